@@ -1,0 +1,53 @@
+const FIREBASE_SETTING_NAMES = {
+  apiKey: 'FIREBASE_API_KEY',
+  appId: 'FIREBASE_APP_ID',
+  projectId: 'FIREBASE_PROJECT_ID',
+  region: 'FIREBASE_REGION',
+};
+
+const BRAND_COLOR = '#028578';
+const applicationId = process.env.APPLICATION_ID ?? 'com.dostika.app';
+
+const firebase = Object.fromEntries(
+  Object.entries(FIREBASE_SETTING_NAMES).map(([key, settingName]) => [key, process.env[settingName] ?? '']),
+);
+const missingSettingNames = Object.values(FIREBASE_SETTING_NAMES).filter((settingName) => !process.env[settingName]);
+
+module.exports = {
+  name: 'Dostika',
+  slug: 'dostika',
+  scheme: 'dostika',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: false,
+  },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    'expo-font',
+    // Its `supportsRTL` option would reset the direction to the device's at every start, overriding the user's language.
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+  ],
+  extra: { firebase, missingSettingNames },
+};

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
+import { initializeApp } from 'firebase-admin/app';
+
+import { createServices } from '../../functions/src/createServices.js';
+import { getPorts, getUrls, LOOPBACK_HOST, PROJECT_ID } from '../environment.js';
+import { createDevConfiguration } from '../functions/createDevConfiguration.js';
+
+/** Returns the services with which the seed, tests and benchmarks call handlers in process. */
+export function createEmulatorServices({ basePort, projectId = PROJECT_ID, urls, logger = console }) {
+  const ports = getPorts(basePort);
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  // Keeps firebase-admin from probing for a cloud metadata server.
+  process.env.METADATA_SERVER_DETECTION = 'none';
+
+  return createServices({
+    firebaseApp: initializeApp({ projectId }, randomUUID()),
+    logger,
+    ...createDevConfiguration({ ...getUrls(basePort), ...urls }),
+  });
+}

@@ -1,0 +1,51 @@
+import { runScheduledTasks } from '../../functions/src/jobs/runScheduledTasks.js';
+import { createDevConsole } from '../console/createDevConsole.js';
+import { DEV_SETTINGS, getPorts, getUrls, LOOPBACK_HOST } from '../environment.js';
+import { CommandError } from '../scripts/commands.js';
+import { seedDemoData } from '../seed/seedDemoData.js';
+import { createFakeMetaServer } from '../servers/meta/createFakeMetaServer.js';
+import { startHttpServer } from '../servers/startHttpServer.js';
+import { createEmulatorServices } from './createEmulatorServices.js';
+import { findBusyPort } from './ports.js';
+import { startEmulators } from './startEmulators.js';
+
+const SCHEDULE_INTERVAL_MS = 15000;
+const HTTP_FUNCTION_NAMES = ['runOperation', 'receiveMetaWebhook'];
+
+// Any request starts a function's process; OPTIONS has no effect and logs nothing.
+function warmUpFunctions(functionsUrl) {
+  return Promise.all(HTTP_FUNCTION_NAMES.map((name) => fetch(`${functionsUrl}/${name}`, { method: 'OPTIONS' })));
+}
+
+/** Starts the emulators, fake servers and dev console. Each registers its shutdown with `addCleanup`. */
+export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSeed = true, addCleanup }) {
+  const busyPort = await findBusyPort(basePort);
+  if (busyPort) {
+    throw new CommandError(`Port ${busyPort} is in use. Stop its process, or set DOSTIKA_BASE_PORT to another port.`);
+  }
+  const ports = getPorts(basePort);
+  const urls = getUrls(basePort);
+  await startEmulators({ basePort, host, addCleanup });
+
+  const services = createEmulatorServices({ basePort });
+  const fakeMeta = createFakeMetaServer({
+    appSecret: DEV_SETTINGS.metaAppSecret,
+    webhookUrl: `${urls.functionsUrl}/receiveMetaWebhook`,
+  });
+  const metaServer = await startHttpServer(fakeMeta.app, { port: ports.meta });
+  addCleanup(metaServer.stopServer);
+
+  const [demoData] = await Promise.all([
+    shouldSeed ? seedDemoData({ services, fakeMeta }) : { workspaceId: null, accounts: [], channels: [] },
+    warmUpFunctions(urls.functionsUrl),
+  ]);
+  const consoleApp = createDevConsole({ urls, demoData, fakeMeta });
+  const consoleServer = await startHttpServer(consoleApp, { port: ports.console });
+  addCleanup(consoleServer.stopServer);
+
+  // The emulator never fires scheduled functions.
+  const scheduleTimer = setInterval(() => runScheduledTasks(services), SCHEDULE_INTERVAL_MS);
+  addCleanup(() => clearInterval(scheduleTimer));
+
+  return { basePort, urls, services, fakeMeta, demoData };
+}

@@ -1,0 +1,52 @@
+import { fileURLToPath } from 'node:url';
+
+import express from 'express';
+
+import { DEV_SETTINGS, PROJECT_ID } from '../environment.js';
+import { generateTotpCode } from '../seed/generateTotpCode.js';
+
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
+
+export function createDevConsole({ urls, demoData, fakeMeta }) {
+  const { authUrl, firestoreUrl, functionsUrl } = urls;
+  const app = express();
+  app.use(express.static(PUBLIC_DIRECTORY));
+  app.use(express.json());
+
+  app.get('/api/environment', (request, response) => {
+    const { metaAppSecret } = DEV_SETTINGS;
+    response.json({ projectId: PROJECT_ID, authUrl, firestoreUrl, functionsUrl, metaAppSecret, ...demoData });
+  });
+
+  app.get('/api/logins', (request, response) => {
+    response.json(
+      demoData.accounts.map((account) => ({
+        ...account,
+        totpCode: account.totpSecret && generateTotpCode(account.totpSecret),
+      })),
+    );
+  });
+
+  app.get('/api/provider-requests', (request, response) => response.json(fakeMeta.getRequests()));
+
+  app.get('/api/accepted-messages/:accountId', (request, response) => {
+    response.json(fakeMeta.getAcceptedMessages(request.params.accountId));
+  });
+
+  app.post('/api/whatsapp-messages', async (request, response) => {
+    const { externalAccountId, ...message } = request.body;
+    if (!message.waId && !message.userId) {
+      response.status(400).json({ error: 'Either waId or userId is required' });
+      return;
+    }
+    await fakeMeta.sendCustomerMessage({ externalAccountId }, message);
+    response.json({});
+  });
+
+  app.post('/api/meta-faults', (request, response) => {
+    fakeMeta.injectFault(request.body.externalAccountId, request.body.fault);
+    response.json({});
+  });
+
+  return app;
+}

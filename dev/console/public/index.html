@@ -1,0 +1,57 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Dostika dev console</title>
+    <link rel="stylesheet" href="console.css" />
+    <script type="module" src="console.js"></script>
+  </head>
+  <body>
+    <h1>Dostika dev console</h1>
+
+    <section>
+      <h2>Test logins</h2>
+      <p>A code works once. After using one, wait for the next.</p>
+      <table>
+        <thead>
+          <tr>
+            <th>Account</th>
+            <th>Email</th>
+            <th>Password</th>
+            <th>Code</th>
+          </tr>
+        </thead>
+        <tbody id="logins"></tbody>
+      </table>
+    </section>
+
+    <form action="/api/whatsapp-messages" data-channel-type="whatsapp">
+      <h2>Write as a WhatsApp customer</h2>
+      <label>Name <input name="name" value="Ayşe Yıldız" required /></label>
+      <label>Phone, digits only <input name="waId" value="905321234567" pattern="\d{5,15}" /></label>
+      <label>Business-scoped id, for a customer without a phone <input name="userId" placeholder="TR.1001" /></label>
+      <label>Group id, for a group message <input name="groupId" /></label>
+      <label>Message <textarea name="body" dir="auto" required>Merhaba! Is my order on its way?</textarea></label>
+      <button>Send message</button> <output></output>
+    </form>
+
+    <form action="/api/meta-faults" data-channel-type="whatsapp">
+      <h2>Fail the next WhatsApp reply</h2>
+      <label>
+        Fault
+        <select name="fault" data-json>
+          <option value='{"errorCode":130429}'>Throttled</option>
+          <option value='{"errorCode":190,"httpStatus":401}'>Access token expired</option>
+          <option value='{"statuses":["failed"],"statusErrorCode":131047}'>Accepted, then reply window closed</option>
+          <option value='{"statuses":["failed"],"statusErrorCode":131026}'>Accepted, then undeliverable</option>
+          <option value='{"shouldDropResponse":true,"statuses":[]}'>Accepted, with no response or status</option>
+          <option value='{"shouldReportBeforeResponse":true,"statuses":["read","sent","delivered"]}'>
+            Statuses early and out of order
+          </option>
+        </select>
+      </label>
+      <button>Inject fault</button> <output></output>
+    </form>
+  </body>
+</html>

@@ -1,0 +1,8 @@
+import { createFunctions } from '../../functions/src/createFunctions.js';
+import { getBasePort, getUrls, REGION } from '../environment.js';
+import { createDevConfiguration } from './createDevConfiguration.js';
+
+export const { runOperation, receiveMetaWebhook } = createFunctions({
+  runtimeOptions: { region: REGION },
+  loadConfiguration: () => createDevConfiguration(getUrls(getBasePort())),
+});

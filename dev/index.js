@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createNativeAdapters } from '../src/adapters/createNativeAdapters';
+import App from '../src/App';
+import { connectToEmulators, DEV_FIREBASE_SETTINGS } from './app/connectToEmulators';
+import { createPreviewAdapters } from './app/createPreviewAdapters';
+import PreviewFrame from './app/PreviewFrame';
+import { DEFAULT_BASE_PORT } from './environment';
+
+// The screenshot script runs a backend on ports of its own, and sets the global.
+const basePort = Number(globalThis.DOSTIKA_BASE_PORT ?? process.env.EXPO_PUBLIC_BASE_PORT ?? DEFAULT_BASE_PORT);
+const isPreview = Platform.OS === 'web';
+const host = isPreview ? globalThis.location.hostname : Constants.expoConfig.hostUri?.split(':')[0];
+
+const platformAdapters = (isPreview ? createPreviewAdapters : createNativeAdapters)(DEV_FIREBASE_SETTINGS);
+connectToEmulators(platformAdapters.firebaseClient, { host, basePort });
+
+function DevApp() {
+  const app = <App platformAdapters={platformAdapters} />;
+  return isPreview ? <PreviewFrame layoutDirection={platformAdapters.layoutDirection}>{app}</PreviewFrame> : app;
+}
+
+registerRootComponent(DevApp);

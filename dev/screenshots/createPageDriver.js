@@ -1,0 +1,61 @@
+import path from 'node:path';
+
+import { getMfaCredentialRef, getWorkspaceRef } from '../../functions/src/database/references.js';
+import { PROJECT_ROOT } from '../scripts/commands.js';
+import { generateTotpCode } from '../seed/generateTotpCode.js';
+
+const TRANSITION_MS = 500;
+const THEME_CHANGE_MS = 250;
+
+/** Returns what a scenario uses to operate the preview and save its screenshots. */
+export function createPageDriver({ page, t, backend, variants }) {
+  const findControl = (name, role = 'button') => page.getByRole(role, { name }).filter({ visible: true }).last();
+  const fillField = (label, text) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+
+  async function pressControl(name, role) {
+    await findControl(name, role).click();
+    // Playwright would scroll a sheet that is still opening into view, which displaces it.
+    await page.waitForTimeout(TRANSITION_MS);
+  }
+
+  async function submitPassword(userId) {
+    const account = backend.demoData.accounts.find((candidate) => candidate.userId === userId);
+    await fillField(t('auth.email'), account.email);
+    await fillField(t('auth.password'), account.password);
+    await pressControl(t('auth.continue'));
+    return account;
+  }
+
+  async function signIn(userId) {
+    const { workspaceId, totpSecret } = await submitPassword(userId);
+    // Scenarios sign in more often than once per code.
+    await getMfaCredentialRef(getWorkspaceRef(backend.services.firestore, workspaceId), userId).update({
+      lastUsedTimeStep: 0,
+    });
+    await fillField(t('auth.totpCode'), generateTotpCode(totpSecret));
+    await findControl(t('inbox.tabs.mine'), 'tab').waitFor();
+  }
+
+  async function saveScreenshot(screenName) {
+    await page.waitForTimeout(TRANSITION_MS);
+    for (const [index, { name }] of variants.entries()) {
+      await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', name, `${screenName}.png`) });
+      await page.emulateMedia({ colorScheme: variants[(index + 1) % variants.length].colorScheme });
+      await page.waitForTimeout(variants.length > 1 ? THEME_CHANGE_MS : 0);
+    }
+  }
+
+  return {
+    page,
+    t,
+    backend,
+    findControl,
+    pressControl,
+    fillField,
+    waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    submitPassword,
+    signIn,
+    saveScreenshot,
+  };
+}

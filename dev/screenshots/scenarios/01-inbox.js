@@ -1,0 +1,39 @@
+export async function captureInbox({ page, t, signIn, pressControl, findControl, waitForText, saveScreenshot }) {
+  await signIn('deniz');
+  await waitForText('Elif Şahin');
+  await saveScreenshot('inbox');
+  await pressControl(t('inbox.tabs.unassigned'), 'tab');
+  await saveScreenshot('inbox-unassigned');
+
+  const { x, y, width, height } = await findControl('İpek Işık').boundingBox();
+  const isRtl = (await page.locator('[dir=rtl]').count()) > 0;
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + (isRtl ? 120 : -120), y + height / 2, { steps: 10 });
+  await saveScreenshot('inbox-swipe');
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
+  await page.reload();
+  await page.mouse.up();
+
+  await pressControl(t('inbox.tabs.all'), 'tab');
+  await saveScreenshot('inbox-all');
+  await pressControl(t('inbox.allChannels'));
+  await saveScreenshot('inbox-channel-filter');
+  await pressControl(t('channelTypes.facebook'), 'radio');
+  await pressControl(t('common.labelledValue', { label: t('inbox.status'), value: t('inbox.statuses.open') }));
+  await page.getByRole('radio', { name: t('inbox.statuses.closed'), exact: true }).click();
+  await waitForText(t('inbox.noResultsTitle'));
+  await saveScreenshot('inbox-no-results');
+}
+
+export async function captureEmptyInbox({ t, signIn, waitForText, saveScreenshot }) {
+  await signIn('mira');
+  await waitForText(t('inbox.emptyTitle'));
+  await saveScreenshot('inbox-empty');
+}
+
+export async function captureLoadingInbox({ page, backend, signIn, saveScreenshot }) {
+  await page.route(`${backend.urls.firestoreUrl}/**`, (route) => route.abort());
+  await signIn('deniz');
+  await saveScreenshot('inbox-loading');
+}

@@ -1,0 +1,12 @@
+import { findFreeBasePort } from '../backend/ports.js';
+import { startDevBackend } from '../backend/startDevBackend.js';
+import { runCommand, runNodeScript } from './commands.js';
+
+await runCommand(async ({ addCleanup }) => {
+  const basePort = await findFreeBasePort();
+  await startDevBackend({ basePort, shouldSeed: false, addCleanup });
+  await runNodeScript('jest/bin/jest', process.argv.slice(2), {
+    env: { DOSTIKA_BASE_PORT: String(basePort) },
+    addCleanup,
+  });
+});

@@ -1,0 +1,120 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { createMfaCredential, generateTotpSecret, hashRecoveryCode } from '../../functions/src/auth/mfaCredentials.js';
+import { encodeWithUpdatedAt } from '../../functions/src/database/documents.js';
+import {
+  getChannelAccountRef,
+  getChannelRef,
+  getChannelSecretRef,
+  getMembershipRef,
+  getMfaCredentialRef,
+  getUserRef,
+  getWorkspaceRef,
+} from '../../functions/src/database/references.js';
+import { FAKE_ACCESS_TOKEN } from '../servers/meta/graphResponses.js';
+
+// The seed, tests and benchmarks create their data with these.
+
+const TEST_PASSWORD = 'dostika-demo';
+export const TEST_RECOVERY_CODE = 'TESTS-23456';
+
+function createNumericId() {
+  return String(randomInt(10 ** 13, 10 ** 14));
+}
+
+export async function createWorkspace({ firestore }, { id = randomUUID(), ...fields } = {}) {
+  const workspaceRef = getWorkspaceRef(firestore, id);
+  await workspaceRef.create({
+    name: 'Test workspace',
+    defaultLanguage: 'en',
+    defaultCountry: 'TR',
+    timeZone: 'Europe/Istanbul',
+    slaTargetMinutes: 15,
+    ...fields,
+  });
+  return workspaceRef;
+}
+
+/** Creates a Firebase account that belongs to no workspace. */
+export async function createAccount({ auth }, { id = randomUUID(), email = `${id}@example.org` } = {}) {
+  await auth.createUser({ uid: id, email, password: TEST_PASSWORD });
+  return { id, email, password: TEST_PASSWORD, totpSecret: null, role: null, workspaceId: null };
+}
+
+/** With `totpSecret: null` the member has not enrolled. */
+export async function createMember(
+  services,
+  workspaceRef,
+  { id, email, totpSecret = generateTotpSecret(), ...fields },
+) {
+  const { firestore, secretCipher } = services;
+  const account = await createAccount(services, { id, email });
+  const user = {
+    workspaceId: workspaceRef.id,
+    name: 'Test Member',
+    email: account.email,
+    role: 'agent',
+    extension: '',
+    availability: 'available',
+    language: 'en',
+    mfaEnrolled: totpSecret !== null,
+    status: 'active',
+    sessionVersion: 1,
+    ...fields,
+  };
+
+  const batch = firestore.batch();
+  batch.create(getMembershipRef(firestore, account.id), { workspaceId: workspaceRef.id });
+  batch.create(getUserRef(workspaceRef, account.id), user);
+  if (totpSecret !== null) {
+    batch.create(getMfaCredentialRef(workspaceRef, account.id), {
+      ...createMfaCredential(secretCipher, totpSecret),
+      recoveryCodeHashes: [hashRecoveryCode(secretCipher, TEST_RECOVERY_CODE)],
+      hasSavedRecoveryCodes: true,
+    });
+  }
+  await batch.commit();
+  return { ...account, ...user, totpSecret };
+}
+
+export async function createTeam(workspaceRef, { id = randomUUID(), name, members }) {
+  const team = { name, memberIds: members.map((member) => member.id) };
+  await workspaceRef.collection('teams').doc(id).create(team);
+  return { ...team, id };
+}
+
+export async function createChannel({ firestore, secretCipher }, workspaceRef, { id = randomUUID(), ...fields } = {}) {
+  const type = fields.type ?? 'whatsapp';
+  const channel = {
+    type,
+    externalAccountId: createNumericId(),
+    businessAccountId: type === 'whatsapp' ? createNumericId() : null,
+    displayName: 'Test channel',
+    status: 'connected',
+    errorReason: null,
+    workingHours: [],
+    closedDates: [],
+    timeZone: 'Europe/Istanbul',
+    greeting: '',
+    awayMessage: '',
+    aiEnabled: false,
+    aiInstructions: '',
+    commentFilter: { keywords: [], action: 'flag' },
+    voiceCalling: false,
+    groupPermissions: 'all',
+    ...fields,
+  };
+
+  const batch = firestore.batch();
+  batch.create(getChannelRef(workspaceRef, id), encodeWithUpdatedAt(channel));
+  batch.create(getChannelSecretRef(workspaceRef, id), {
+    encryptedAccessToken: secretCipher.encryptSecret(FAKE_ACCESS_TOKEN),
+  });
+  batch.create(getChannelAccountRef(firestore, type, channel.externalAccountId), {
+    workspaceId: workspaceRef.id,
+    channelId: id,
+    businessAccountId: channel.businessAccountId,
+  });
+  await batch.commit();
+  return { ...channel, id };
+}

@@ -1,0 +1,56 @@
+import {
+  ACCOUNT_WITHOUT_WORKSPACE,
+  DEMO_CHANNELS,
+  DEMO_MEMBERS,
+  DEMO_TEAMS,
+  EMPTY_WORKSPACE_ADMIN,
+} from './demoAccounts.js';
+import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
+import { seedConversation } from './seedConversation.js';
+import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
+
+function describeAccount({ id, email, password, totpSecret, role, workspaceId }, description) {
+  return { userId: id, email, password, totpSecret, role, workspaceId, description };
+}
+
+async function seedShop({ services, fakeMeta, language }) {
+  const workspaceRef = await createWorkspace(services, { id: 'kumsal', name: 'Kumsal Store' });
+  const members = await Promise.all(
+    DEMO_MEMBERS.map((member) => createMember(services, workspaceRef, { ...member, language })),
+  );
+  const channels = await Promise.all(DEMO_CHANNELS.map((channel) => createChannel(services, workspaceRef, channel)));
+  const membersById = Object.fromEntries(members.map((member) => [member.id, member]));
+
+  for (const { memberIds, ...team } of DEMO_TEAMS) {
+    await createTeam(workspaceRef, { ...team, members: memberIds.map((id) => membersById[id]) });
+  }
+  const channel = channels.find(({ type }) => type === 'whatsapp');
+  for (const conversation of WHATSAPP_CONVERSATIONS) {
+    await seedConversation({ services, fakeMeta, workspaceRef, channel, membersById }, conversation);
+  }
+  return { workspaceRef, members, channels };
+}
+
+export async function seedDemoData({ services, fakeMeta, language = 'en' }) {
+  const { workspaceRef, members, channels } = await seedShop({ services, fakeMeta, language });
+  const accountWithoutWorkspace = await createAccount(services, ACCOUNT_WITHOUT_WORKSPACE);
+  const emptyWorkspaceRef = await createWorkspace(services, { id: 'atolye', name: 'Atölye Mira' });
+  const emptyWorkspaceAdmin = await createMember(services, emptyWorkspaceRef, { ...EMPTY_WORKSPACE_ADMIN, language });
+
+  return {
+    workspaceId: workspaceRef.id,
+    accounts: [
+      ...members.map((member) =>
+        describeAccount(member, member.mfaEnrolled ? member.role : `${member.role}, not enrolled`),
+      ),
+      describeAccount(accountWithoutWorkspace, 'no workspace'),
+      describeAccount(emptyWorkspaceAdmin, 'admin, empty workspace'),
+    ],
+    channels: channels.map(({ id, type, externalAccountId, businessAccountId }) => ({
+      id,
+      type,
+      externalAccountId,
+      ...(businessAccountId && { businessAccountId }),
+    })),
+  };
+}

@@ -1,0 +1,30 @@
+import { getReplyWindowRemainingMs } from './channelPolicies.js';
+import { hasMinimumRole } from './roles.js';
+
+/** Agents transfer and close the conversations that they hold; supervisors and admins, any. */
+export function canManageConversation(user, conversation) {
+  return conversation.assigneeId === user.id || hasMinimumRole(user.role, 'supervisor');
+}
+
+/** Returns the error reason that prevents `userId` from sending free text, or null when nothing does. */
+export function getReplyRefusalReason(conversation, userId, now) {
+  if (conversation.assigneeId !== userId) {
+    return 'not-assignee';
+  }
+  if (conversation.status === 'closed') {
+    return 'conversation-closed';
+  }
+  return getReplyWindowRemainingMs(conversation, now) > 0 ? null : 'reply-window-closed';
+}
+
+export function isAvailableUser({ status, availability }) {
+  return status === 'active' && availability === 'available';
+}
+
+/** Returns the available candidate with the lowest `openConversationCount`, or null when none is available. */
+export function pickTeamAssignee(candidates) {
+  const availableCandidates = candidates
+    .filter(isAvailableUser)
+    .sort((first, second) => first.openConversationCount - second.openConversationCount);
+  return availableCandidates[0] ?? null;
+}

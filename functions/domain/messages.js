@@ -1,0 +1,34 @@
+const PREVIEW_LENGTH = 140;
+
+export function getMessagesPath(conversationId) {
+  return `conversations/${conversationId}/messages`;
+}
+
+/** `fields` needs `conversationId`, `direction` and `at`. `details` holds what is particular to the `type`. */
+export function createMessage(fields) {
+  return {
+    type: 'text',
+    body: '',
+    attachments: [],
+    details: null,
+    templateId: null,
+    sentById: null,
+    senderName: null,
+    deliveryStatus: 'delivered',
+    failureReason: null,
+    externalId: null,
+    quotedMessage: null,
+    referral: null,
+    reactions: [],
+    isForwarded: false,
+    editedAt: null,
+    ...fields,
+  };
+}
+
+/** Returns the copy of a message that an Inbox row or a quote shows. */
+export function summarizeMessage({ id, direction, type, body, attachments, deliveryStatus, senderName, sentById }) {
+  const text = body || (attachments[0]?.name ?? '');
+  const preview = [...text.replace(/\s+/g, ' ').trim()].slice(0, PREVIEW_LENGTH).join('');
+  return { id, direction, type, body: preview, deliveryStatus, senderName, sentById };
+}

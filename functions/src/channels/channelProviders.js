@@ -1,0 +1,20 @@
+import { whatsappProvider } from './whatsapp/whatsappProvider.js';
+
+/**
+ * The channel interface. A provider has:
+ * - `sendMessage(context, { channel, conversation, message })`, which returns `{ externalId }` or throws a
+ *   ProviderError;
+ * - for a Meta channel, `webhookObject` and `parseWebhookEntry(entry, now)`, which returns the channel-neutral events
+ *   that `applyChannelEvents` describes and never throws.
+ */
+const PROVIDERS_BY_CHANNEL_TYPE = {
+  whatsapp: whatsappProvider,
+};
+
+export function findChannelProvider(channelType) {
+  return PROVIDERS_BY_CHANNEL_TYPE[channelType];
+}
+
+export function findWebhookProvider(webhookObject) {
+  return Object.values(PROVIDERS_BY_CHANNEL_TYPE).find((provider) => provider.webhookObject === webhookObject);
+}

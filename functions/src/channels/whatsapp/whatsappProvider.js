@@ -1,0 +1,8 @@
+import { parseWhatsappEntry } from './parseWhatsappEntry.js';
+import { sendWhatsappMessage } from './sendWhatsappMessage.js';
+
+export const whatsappProvider = {
+  webhookObject: 'whatsapp_business_account',
+  parseWebhookEntry: parseWhatsappEntry,
+  sendMessage: sendWhatsappMessage,
+};

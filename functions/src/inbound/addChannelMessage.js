@@ -1,0 +1,72 @@
+import {
+  createConversation,
+  getInboundUpdate,
+  getLastMessageUpdate,
+  getReplyUpdate,
+  getThreadTime,
+} from '@dostika/domain/conversationUpdates';
+import { encodeFields } from '@dostika/domain/documentCodec';
+import { createMessage, summarizeMessage } from '@dostika/domain/messages';
+
+import { decodeSnapshot } from '../database/documents.js';
+import { saveConversation } from './conversationLookup.js';
+import { findMessageByExternalId } from './findMessageByExternalId.js';
+import { linkContact } from './linkContact.js';
+
+const MAX_GROUP_TITLE_NAMES = 8;
+
+// Message webhooks carry no group subject, so a group is titled with its participants.
+function getGroupFields(conversation, { groupId, customer }) {
+  const names = [...conversation.participantNames, customer.name].filter(Boolean);
+  const participantNames = [...new Set(names)].slice(0, MAX_GROUP_TITLE_NAMES);
+  return { isGroup: true, recipientAddress: groupId, participantNames, contactName: participantNames.join(', ') };
+}
+
+async function getCustomerFields(context, batch, conversation, { channelType, customer, at }) {
+  const link = await linkContact(context, batch, { channelType, customer, contactId: conversation.contactId });
+  // A delayed message must not restore an address that the customer has left.
+  const isLatestAddress = at >= (conversation.addressConfirmedAt ?? 0);
+  return { ...link, ...(isLatestAddress && { recipientAddress: customer.address, addressConfirmedAt: at }) };
+}
+
+async function findQuotedMessage(context, conversationId, quotedExternalId) {
+  const snapshot = quotedExternalId && (await findMessageByExternalId(context, conversationId, quotedExternalId));
+  return snapshot ? summarizeMessage(decodeSnapshot(snapshot)) : null;
+}
+
+function getThreadUpdate(conversation, message) {
+  // A provider notice, such as a changed number, neither opens the reply window nor awaits an answer.
+  if (message.type === 'event') {
+    return conversation.lastMessage ? {} : getLastMessageUpdate(conversation, message);
+  }
+  return message.direction === 'in' ? getInboundUpdate(conversation, message) : getReplyUpdate(conversation, message);
+}
+
+/** Adds a new message, with its contact and conversation changes, to `batch`. Returns the message's id. */
+export async function addChannelMessage(context, batch, { lookup, event }) {
+  const { conversationRef } = lookup;
+  const { channelType, direction, externalId, customer, groupId } = event;
+  const conversation = lookup.conversation ?? createConversation({ channelId: context.channelId, channelType });
+
+  const [participantFields, quotedMessage] = await Promise.all([
+    groupId ? getGroupFields(conversation, event) : getCustomerFields(context, batch, conversation, event),
+    findQuotedMessage(context, conversationRef.id, event.quotedExternalId),
+  ]);
+  const messageRef = conversationRef.collection('messages').doc();
+  const message = createMessage({
+    ...event.content,
+    conversationId: conversationRef.id,
+    direction,
+    externalId,
+    quotedMessage,
+    deliveryStatus: direction === 'in' ? 'delivered' : 'sent',
+    senderName: groupId && direction === 'in' ? (customer.name ?? customer.phones[0] ?? '') : null,
+    editedAt: event.change?.kind === 'edit' ? event.at : null,
+    at: getThreadTime(conversation, event.at),
+  });
+  const update = { ...participantFields, ...getThreadUpdate(conversation, { ...message, id: messageRef.id }) };
+
+  batch.create(messageRef, encodeFields(message));
+  saveConversation(batch, lookup, lookup.conversation ? update : { ...conversation, ...update });
+  return messageRef.id;
+}

@@ -1,0 +1,44 @@
+import { commitWithRetry } from '../database/commitWithRetry.js';
+import { getDocument } from '../database/documents.js';
+import { getExternalMessageRef } from '../database/references.js';
+import { addChannelMessage } from './addChannelMessage.js';
+import { addMessageChange } from './addMessageChange.js';
+import { findConversationByKeys } from './conversationLookup.js';
+import { findMessageByExternalId } from './findMessageByExternalId.js';
+
+// An edit or deletion can arrive before its original. It is stored in the original's stead, which then is a duplicate.
+async function reserveOriginalId({ workspaceRef, channelId }, batch, change, messageIds) {
+  const originalRef = getExternalMessageRef(workspaceRef, channelId, change.targetExternalId);
+  if (!(await originalRef.get()).exists) {
+    batch.create(originalRef, messageIds);
+  }
+}
+
+/** Stores a `message` event once, in one atomic commit, and returns `{ conversationId, messageId }`. */
+export function storeChannelMessage(context, event) {
+  const { externalId, customer, groupId, change } = event;
+  const externalMessageRef = getExternalMessageRef(context.workspaceRef, context.channelId, externalId);
+
+  return commitWithRetry(context.firestore, async (batch) => {
+    const [storedIds, lookup] = await Promise.all([
+      getDocument(externalMessageRef),
+      findConversationByKeys(context, groupId ? [groupId] : customer.externalIds),
+    ]);
+    if (storedIds) {
+      return storedIds;
+    }
+
+    const conversationId = lookup.conversationRef.id;
+    const targetSnapshot = change && (await findMessageByExternalId(context, conversationId, change.targetExternalId));
+    const messageId = targetSnapshot
+      ? addMessageChange(batch, { lookup, targetSnapshot, event })
+      : await addChannelMessage(context, batch, { lookup, event });
+
+    const messageIds = { conversationId, messageId };
+    batch.create(externalMessageRef, messageIds);
+    if (change && !targetSnapshot && change.kind !== 'reaction' && change.targetExternalId !== externalId) {
+      await reserveOriginalId(context, batch, change, messageIds);
+    }
+    return messageIds;
+  });
+}

@@ -1,0 +1,12 @@
+import { failExpiredSends } from '../outbound/failExpiredSends.js';
+
+const SCHEDULED_TASKS = [failExpiredSends];
+
+/** Runs once a minute. A task that fails does not stop the others. */
+export async function runScheduledTasks(services) {
+  await Promise.all(
+    SCHEDULED_TASKS.map((runTask) =>
+      runTask(services).catch((error) => services.logger.error(`Scheduled task ${runTask.name} failed`, error)),
+    ),
+  );
+}

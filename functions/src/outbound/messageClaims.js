@@ -1,0 +1,39 @@
+import { getChannelPolicy, isTextTooLong } from '@dostika/domain/channelPolicies';
+import { getReplyRefusalReason } from '@dostika/domain/conversationRules';
+
+import { findChannelProvider } from '../channels/channelProviders.js';
+import { getDocument } from '../database/documents.js';
+import { getChannelRef } from '../database/references.js';
+import { OperationError } from '../operations/OperationError.js';
+
+// Providers have no idempotency key. A function claims a message in one atomic commit, and only the claim's holder calls
+// the provider. The lease outlasts the function timeout, so an expired lease means that its holder has stopped.
+const LEASE_MS = 90000;
+
+export function createClaimFields(attemptCount, now) {
+  return { deliveryStatus: 'pending', failureReason: null, attemptCount, leaseExpiresAt: now + LEASE_MS, at: now };
+}
+
+/** Throws unless the caller may send `message` in `conversation` now. Returns the conversation's channel. */
+export async function authorizeSend({ workspaceRef, user, getNow }, conversation, message) {
+  const { id, status, assigneeId, lastInboundAt, channelId, channelType } = conversation;
+  const refusalReason = getReplyRefusalReason(conversation, user.id, getNow());
+  if (refusalReason) {
+    throw new OperationError(
+      refusalReason,
+      `Conversation ${id} has status ${status}, assigneeId ${assigneeId} and lastInboundAt ${lastInboundAt}`,
+    );
+  }
+  if (isTextTooLong(channelType, message.body)) {
+    const limit = getChannelPolicy(channelType).maxTextLength;
+    throw new OperationError('text-too-long', `body exceeds the ${channelType} limit ${limit}`, {
+      field: 'body',
+      limit,
+    });
+  }
+  const channel = await getDocument(getChannelRef(workspaceRef, channelId));
+  if (!channel || channel.status === 'disconnected' || !findChannelProvider(channel.type)) {
+    throw new OperationError('channel-disconnected', `Channel ${channelId} with status ${channel?.status} cannot send`);
+  }
+  return channel;
+}

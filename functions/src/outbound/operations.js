@@ -1,0 +1,2 @@
+export { retryMessage } from './retryMessage.js';
+export { sendMessage } from './sendMessage.js';

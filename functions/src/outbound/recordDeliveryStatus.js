@@ -1,0 +1,43 @@
+import { getDeliveryUpdate } from '@dostika/domain/conversationUpdates';
+import { shouldApplyDeliveryStatus } from '@dostika/domain/deliveryStatus';
+
+import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
+import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
+import { getConversationRef, getExternalMessageRef, getMessageRef } from '../database/references.js';
+
+// A redelivered `sent` or `failed` of an attempt that Retry replaced says nothing about the current attempt.
+function isAboutReplacedAttempt(message, { externalId, deliveryStatus }) {
+  return Boolean(message.replacedExternalIds?.includes(externalId)) && ['sent', 'failed'].includes(deliveryStatus);
+}
+
+/** Applies `report` to an outbound message and its Inbox row, and returns the resulting message. */
+export function recordDeliveryStatus({ firestore, workspaceRef }, { conversationId, messageId }, report) {
+  return commitWithRetry(firestore, async (batch) => {
+    const [conversationSnapshot, messageSnapshot] = await firestore.getAll(
+      getConversationRef(workspaceRef, conversationId),
+      getMessageRef(workspaceRef, conversationId, messageId),
+    );
+    const conversation = decodeSnapshot(conversationSnapshot);
+    const message = decodeSnapshot(messageSnapshot);
+    if (
+      message?.direction !== 'out' ||
+      isAboutReplacedAttempt(message, report) ||
+      !shouldApplyDeliveryStatus(message, report.deliveryStatus)
+    ) {
+      return message;
+    }
+
+    const { deliveryStatus, failureReason = null, externalId = message.externalId } = report;
+    const messageUpdate = { deliveryStatus, failureReason, externalId, leaseExpiresAt: null };
+    const updatedMessage = { ...message, ...messageUpdate };
+    updateIfUnchanged(batch, messageSnapshot, messageUpdate);
+    if (externalId !== message.externalId) {
+      batch.set(getExternalMessageRef(workspaceRef, conversation.channelId, externalId), { conversationId, messageId });
+    }
+    const conversationUpdate = getDeliveryUpdate(conversation, message.deliveryStatus, updatedMessage);
+    if (Object.keys(conversationUpdate).length > 0) {
+      updateIfUnchanged(batch, conversationSnapshot, encodeWithUpdatedAt(conversationUpdate));
+    }
+    return updatedMessage;
+  });
+}

@@ -1,0 +1,65 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Expected dates and times in tests are written in this zone.
+process.env.TZ = 'Europe/Istanbul';
+
+// These packages ship ES modules, JSX or Flow.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@firebase',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'expo',
+  'firebase/',
+  'immer',
+  'jest-expo',
+  'p-map',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+};
+
+// `.test.js` runs in Node; `.test.jsx` runs on both phone presets.
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.js'],
+  transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
+  transformIgnorePatterns: ['/node_modules/(?!p-map)'],
+};
+
+function createPhoneProject(displayName, { watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    ...sharedOptions,
+    displayName,
+    testEnvironment: '<rootDir>/tests/support/app/PhoneTestEnvironment.js',
+    resolver: '<rootDir>/tests/support/app/resolveModule.js',
+    testMatch: ['**/*.test.jsx'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/app/setUpRuntime.js',
+      '<rootDir>/tests/support/app/mockNativeModules.js',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios', iosPreset), createPhoneProject('android', androidPreset)],
+  testTimeout: 120000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '2GB',
+};

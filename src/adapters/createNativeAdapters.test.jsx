@@ -1,0 +1,32 @@
+import { createTestAdapters } from '../../tests/support/app/createTestAdapters';
+import { createNativeAdapters } from './createNativeAdapters';
+
+const { firebaseClient, ...nativeAdapters } = createNativeAdapters({
+  apiKey: 'key',
+  projectId: 'demo-adapters',
+  region: 'europe-west1',
+});
+const fakeAdapters = createTestAdapters();
+
+function listMethodNames(adapter) {
+  return Object.keys(adapter)
+    .filter((name) => name !== 'controls')
+    .sort();
+}
+
+test('every production adapter has a fake', () => {
+  expect(listMethodNames(fakeAdapters)).toEqual(listMethodNames(nativeAdapters));
+});
+
+test.each(Object.keys(fakeAdapters).filter((name) => name !== 'keyValueStorage'))(
+  'the fake %s has the production methods',
+  (name) => {
+    expect(listMethodNames(fakeAdapters[name])).toEqual(listMethodNames(nativeAdapters[name]));
+  },
+);
+
+test('the fake keyValueStorage has only AsyncStorage methods', () => {
+  expect(listMethodNames(nativeAdapters.keyValueStorage)).toEqual(
+    expect.arrayContaining(listMethodNames(fakeAdapters.keyValueStorage)),
+  );
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import IconButton from './IconButton';
+import UserText from './UserText';
+
+/** Shows `title`, or `children` in its position. `actions` are icon buttons at the end. */
+export default function ScreenHeader({ title, onBack, actions, children }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={[styles.header, onBack && styles.headerWithBack]}>
+      {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+      <View style={styles.content}>
+        {children}
+        {Boolean(title) && (
+          <UserText role="heading" size="display" weight="bold" numberOfLines={1}>
+            {title}
+          </UserText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.md, paddingEnd: 6 },
+  headerWithBack: { paddingStart: SPACING.xs },
+  content: { flex: 1, paddingHorizontal: SPACING.xs },
+});

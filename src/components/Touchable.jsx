@@ -1,0 +1,15 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { useTheme } from '../theme/useTheme';
+
+/** A Pressable that shows the press: by fading, or with `hasHighlight` by tinting its background. */
+export default function Touchable({ hasHighlight = false, style, ...props }) {
+  const { colors } = useTheme();
+  const pressedStyle = hasHighlight ? { backgroundColor: colors.pressed } : styles.faded;
+
+  return <Pressable role="button" style={({ pressed }) => [style, pressed && pressedStyle]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  faded: { opacity: 0.65 },
+});

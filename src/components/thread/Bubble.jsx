@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getTextDirection } from '../../i18n/textDirection';
+import { useFormatters } from '../../i18n/useFormatters';
+import { RADII, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import { BUBBLE_PALETTES } from './bubblePalettes';
+import DeliveryStatusIcon from './DeliveryStatusIcon';
+import FormattedText from './FormattedText';
+
+const FIGURE_SPACE = '\u2007';
+// The time is set in 11 points and the spacer in 15.
+const SPACES_PER_TIME_CHARACTER = 0.75;
+const STATUS_ICON_SPACES = 2;
+
+// Non-breaking spaces reserve room for the time at the end of the last line, and wrap when there is none.
+function createTimeSpacer(timeText, hasStatus) {
+  const spaceCount = Math.ceil(timeText.length * SPACES_PER_TIME_CHARACTER) + (hasStatus ? STATUS_ICON_SPACES : 0);
+  return ` ${FIGURE_SPACE.repeat(spaceCount)}`;
+}
+
+/** Shows `children`, then `text`, then the message's time and delivery status. */
+export default function Bubble({ message, text, isFirstInGroup, onLongPress, onOpenUrl, children }) {
+  const { t } = useTranslation();
+  const { colors, direction } = useTheme();
+  const { formatTime } = useFormatters();
+  const palette = BUBBLE_PALETTES[message.direction];
+  const isIncoming = message.direction === 'in';
+  const hasStatus = message.direction === 'out' || Boolean(message.isInOutbox);
+  const timeText = message.editedAt ? t('thread.editedTime', { time: formatTime(message.at) }) : formatTime(message.at);
+  const isTimeInline = Boolean(text) && getTextDirection(text) === direction;
+
+  return (
+    <Touchable
+      role="article"
+      accessibilityActions={[{ name: 'longpress', label: t('thread.messageActions') }]}
+      style={[
+        styles.bubble,
+        isIncoming ? styles.incoming : styles.outgoing,
+        isFirstInGroup && (isIncoming ? styles.firstIncoming : styles.firstOutgoing),
+        message.direction === 'internal' && [styles.internal, { borderColor: colors.warningBorder }],
+        { backgroundColor: colors[palette.background] },
+      ]}
+      onAccessibilityAction={() => onLongPress(message)}
+      onLongPress={() => onLongPress(message)}
+    >
+      {children}
+      {Boolean(text) && (
+        <FormattedText
+          text={text}
+          suffix={isTimeInline && createTimeSpacer(timeText, hasStatus)}
+          color={palette.text}
+          linkColor={palette.accent}
+          onOpenUrl={onOpenUrl}
+        />
+      )}
+      <View style={[styles.meta, isTimeInline && styles.inlineMeta]}>
+        <AppText size="micro" color={palette.meta}>
+          {timeText}
+        </AppText>
+        {hasStatus && (
+          <DeliveryStatusIcon
+            deliveryStatus={message.deliveryStatus}
+            color={palette.meta}
+            readColor="outgoingReadTick"
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { maxWidth: '80%', gap: SPACING.xs, paddingHorizontal: 9, paddingVertical: 6, borderRadius: RADII.md },
+  incoming: { alignSelf: 'flex-start' },
+  outgoing: { alignSelf: 'flex-end' },
+  firstIncoming: { borderTopStartRadius: 3 },
+  firstOutgoing: { borderTopEndRadius: 3 },
+  internal: { borderWidth: 1 },
+  meta: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  inlineMeta: { position: 'absolute', end: 9, bottom: 5 },
+});

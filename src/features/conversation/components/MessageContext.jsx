@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import BubbleCard from '../../../components/thread/BubbleCard';
+import BubbleLabel from '../../../components/thread/BubbleLabel';
+import { useUserName } from '../../../hooks/useUserName';
+import { selectUserId } from '../../../store/session/sessionSlice';
+import QuotedMessage from './QuotedMessage';
+
+// Returns null for the user's own replies and for the customer of a direct conversation.
+function useAuthorName({ direction, sentById, senderName }) {
+  const { t } = useTranslation();
+  const isOwn = useSelector(selectUserId) === sentById;
+  const userName = useUserName(sentById);
+  if (direction === 'in') {
+    return senderName === '' ? t('common.unnamedCustomer') : senderName;
+  }
+  if (sentById === null) {
+    return t('thread.sentFromProviderApp');
+  }
+  return isOwn ? null : userName;
+}
+
+/** What a bubble shows above its content: the author, and where the message came from. */
+export default function MessageContext({ message, palette, isFirstInGroup }) {
+  const { t } = useTranslation();
+  const authorName = useAuthorName(message);
+  const { direction, isForwarded, referral, productId, quotedMessage } = message;
+  const isNote = direction === 'internal';
+
+  return (
+    <>
+      {isNote && (
+        <BubbleLabel
+          icon="lock-closed"
+          text={t('thread.internalNoteBy', { name: authorName ?? t('conversation.you') })}
+          color={palette.accent}
+        />
+      )}
+      {!isNote && isFirstInGroup && authorName && <BubbleLabel text={authorName} color={palette.accent} />}
+      {isForwarded && <BubbleLabel icon="arrow-redo" text={t('thread.forwarded')} color={palette.meta} />}
+      {referral && (
+        <BubbleCard
+          palette={palette}
+          icon="megaphone"
+          title={t('thread.fromAdvertisement')}
+          lines={[referral.headline, referral.body]}
+        />
+      )}
+      {productId && (
+        <BubbleCard palette={palette} icon="pricetag" title={t('thread.aboutProduct')} lines={[productId]} />
+      )}
+      {quotedMessage && (
+        <QuotedMessage conversationId={message.conversationId} quotedMessage={quotedMessage} palette={palette} />
+      )}
+    </>
+  );
+}

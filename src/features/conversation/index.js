@@ -1,0 +1,3 @@
+import ConversationScreen from './screens/ConversationScreen';
+
+export const CONVERSATION_SCREENS = { Conversation: ConversationScreen };

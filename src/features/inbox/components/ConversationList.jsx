@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import CloseConversationSheet from '../../../components/CloseConversationSheet';
+import QueryList from '../../../components/QueryList';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCloseConversation } from '../../../hooks/useCloseConversation';
+import { useNow } from '../../../hooks/useNow';
+import { takeOverConversation } from '../../../store/conversations/conversationThunks';
+import { selectInboxView } from '../../../store/inbox/inboxSlice';
+import { useInboxConversations } from '../hooks/useInboxConversations';
+import { useInboxEmptyState } from '../hooks/useInboxEmptyState';
+import ConversationRow from './ConversationRow';
+
+export default function ConversationList() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const view = useSelector(selectInboxView);
+  const query = useInboxConversations();
+  const emptyState = useInboxEmptyState();
+  const now = useNow();
+  const [closingConversation, setClosingConversation] = useState(null);
+  const closeAction = useCloseConversation(closingConversation, () => setClosingConversation(null));
+
+  const openConversation = useCallback(
+    ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
+    [navigation],
+  );
+  const takeOver = useAsyncAction(async (conversation) => {
+    await dispatch(takeOverConversation(conversation.id));
+    openConversation(conversation);
+  });
+
+  function renderRow({ item }) {
+    return (
+      <ConversationRow
+        conversation={item}
+        tab={view.tab}
+        now={now}
+        onOpen={openConversation}
+        onTakeOver={takeOver.runAction}
+        onClose={setClosingConversation}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryList
+        key={JSON.stringify(view)}
+        aria-label={t('inbox.conversations')}
+        query={query}
+        emptyState={emptyState}
+        renderItem={renderRow}
+      />
+      {closingConversation && (
+        <CloseConversationSheet action={closeAction} onClose={() => setClosingConversation(null)} />
+      )}
+    </>
+  );
+}

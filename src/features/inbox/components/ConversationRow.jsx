@@ -1,0 +1,104 @@
+import { canManageConversation } from '@dostika/domain/conversationRules';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import AppText from '../../../components/AppText';
+import ConversationAvatar from '../../../components/ConversationAvatar';
+import CountBadge from '../../../components/CountBadge';
+import StatusPill from '../../../components/StatusPill';
+import { getConversationTitle } from '../../../components/thread/messageLabels';
+import Touchable from '../../../components/Touchable';
+import UserText from '../../../components/UserText';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { selectSessionUser } from '../../../store/session/sessionSlice';
+import { SPACING } from '../../../theme/metrics';
+import AssigneeMark from './AssigneeMark';
+import MessagePreview from './MessagePreview';
+import SlaPill from './SlaPill';
+import SwipeAction from './SwipeAction';
+
+function ConversationRow({ conversation, tab, now, onOpen, onTakeOver, onClose }) {
+  const { t } = useTranslation();
+  const { formatListTime } = useFormatters();
+  const user = useSelector(selectSessionUser);
+  const { id, status, assigneeId, unread, slaStartedAt } = conversation;
+
+  function getSwipeAction() {
+    if (status === 'unassigned') {
+      return {
+        label: t('conversation.takeOver'),
+        icon: 'hand-right-outline',
+        onPerform: () => onTakeOver(conversation),
+      };
+    }
+    if (status === 'assigned' && canManageConversation(user, conversation)) {
+      return { label: t('close.confirm'), icon: 'checkmark-circle-outline', onPerform: () => onClose(conversation) };
+    }
+    return null;
+  }
+  const swipeAction = getSwipeAction();
+
+  return (
+    <SwipeAction rowId={id} action={swipeAction}>
+      <Touchable
+        hasHighlight
+        accessibilityActions={swipeAction ? [{ name: 'swipe', label: swipeAction.label }] : []}
+        style={styles.row}
+        onAccessibilityAction={swipeAction?.onPerform}
+        onPress={() => onOpen(conversation)}
+      >
+        <ConversationAvatar conversation={conversation} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <UserText size="title" weight="semibold" numberOfLines={1} style={styles.title}>
+              {getConversationTitle(t, conversation)}
+            </UserText>
+            {tab !== 'mine' && assigneeId && (
+              <AssigneeMark assigneeId={assigneeId} isNameVisible={tab === 'unassigned'} />
+            )}
+            <AppText
+              size="caption"
+              weight={unread > 0 ? 'medium' : 'regular'}
+              color={unread > 0 ? 'accentText' : 'textSecondary'}
+            >
+              {formatListTime(conversation.lastMessageAt, now)}
+            </AppText>
+          </View>
+          <View style={styles.line}>
+            <View style={styles.preview}>
+              <MessagePreview conversation={conversation} />
+            </View>
+            {status === 'closed' && (
+              <StatusPill icon="checkmark" label={conversation.closeTag ?? t('conversation.closed')} />
+            )}
+            {slaStartedAt !== null && <SlaPill slaStartedAt={slaStartedAt} now={now} />}
+            {unread > 0 && (
+              <View role="img" aria-label={t('inbox.unreadCount', { count: unread })}>
+                <CountBadge count={unread} />
+              </View>
+            )}
+          </View>
+        </View>
+      </Touchable>
+    </SwipeAction>
+  );
+}
+
+export default memo(ConversationRow);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 70,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1, gap: 3 },
+  line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+  preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { playSuccessHaptic } from '../components/haptics';
+import { closeConversation } from '../store/conversations/conversationThunks';
+import { useAsyncAction } from './useAsyncAction';
+import { useToast } from './useToast';
+
+/** Returns the action behind CloseConversationSheet. `conversation` is the version that the user last saw. */
+export function useCloseConversation(conversation, onClosed) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+
+  return useAsyncAction(async (tag) => {
+    await dispatch(closeConversation(conversation, tag));
+    playSuccessHaptic();
+    showToast(t('close.done'));
+    onClosed();
+  });
+}

@@ -1,0 +1,54 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+
+import { reportError } from '../services/reportError';
+import { selectIsInForeground } from '../store/device/deviceSlice';
+import { selectDraft } from '../store/drafts/draftsSlice';
+import { saveDraft } from '../store/drafts/draftThunks';
+
+const SAVE_DELAY_MS = 400;
+
+/**
+ * Composer text that is saved after a pause in typing, on leaving the screen and on leaving the app.
+ * Give the calling component a `key` when `draftId` can change.
+ */
+export function useDraft(draftId) {
+  const store = useStore();
+  const isInForeground = useSelector(selectIsInForeground);
+  const [text, setTextState] = useState(() => selectDraft(store.getState(), draftId));
+  const latestTextRef = useRef(text);
+
+  const saveLatestText = useCallback(() => {
+    store.dispatch(saveDraft(draftId, latestTextRef.current)).catch(reportError);
+  }, [store, draftId]);
+
+  useEffect(() => {
+    const timer = setTimeout(saveLatestText, SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text, saveLatestText]);
+
+  useEffect(() => saveLatestText, [isInForeground, saveLatestText]);
+
+  function setText(nextText) {
+    latestTextRef.current = nextText;
+    setTextState(nextText);
+  }
+
+  /** Empties the draft and passes its text to `sendText`. The text returns to the draft when that rejects. */
+  async function submitDraft(sendText) {
+    const submittedText = latestTextRef.current;
+    if (submittedText.trim() === '') {
+      return;
+    }
+    setText('');
+    try {
+      await sendText(submittedText.trim());
+      saveLatestText();
+    } catch (error) {
+      setText(submittedText + latestTextRef.current);
+      throw error;
+    }
+  }
+
+  return { text, setText, submitDraft };
+}

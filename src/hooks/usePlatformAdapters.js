@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const PlatformAdaptersContext = createContext(null);
+
+export function usePlatformAdapters() {
+  return useContext(PlatformAdaptersContext);
+}

@@ -1,0 +1,66 @@
+import 'moment/locale/ar';
+import 'moment/locale/tr';
+
+import moment from 'moment';
+
+// Every language shows Western digits, as phone numbers and codes do.
+moment.updateLocale('ar', { postformat: (text) => text.replace(/,/g, '،') });
+// Importing a locale activates it, and stored values need the English one.
+moment.locale('en');
+
+const WEEKDAY_RANGE_DAYS = 7;
+
+function countDaysAgo(time, now) {
+  return moment(now).startOf('day').diff(moment(time).startOf('day'), 'days');
+}
+
+export function createFormatters({ t, language, uses24HourClock }) {
+  function formatMoment(time, format) {
+    return moment(time).locale(language).format(format);
+  }
+
+  function formatTime(time) {
+    return formatMoment(time, uses24HourClock ? 'HH:mm' : 'h:mm A');
+  }
+
+  function formatDate(time, now) {
+    return formatMoment(
+      time,
+      moment(time).isSame(now, 'year') ? t('dateFormats.dayMonth') : t('dateFormats.dayMonthYear'),
+    );
+  }
+
+  /** "Today", "Yesterday", a weekday within the last week, otherwise the date. */
+  function formatDay(time, now) {
+    const daysAgo = countDaysAgo(time, now);
+    if (daysAgo === 0) {
+      return t('time.today');
+    }
+    if (daysAgo === 1) {
+      return t('time.yesterday');
+    }
+    return daysAgo > 1 && daysAgo < WEEKDAY_RANGE_DAYS ? formatMoment(time, 'dddd') : formatDate(time, now);
+  }
+
+  /** The time of day for today, otherwise the day. */
+  function formatListTime(time, now) {
+    return countDaysAgo(time, now) === 0 ? formatTime(time) : formatDay(time, now);
+  }
+
+  /** The largest whole unit: "12m", "3h", "2d". */
+  function formatShortDuration(durationMs) {
+    const duration = moment.duration(Math.max(0, durationMs));
+    if (duration.asHours() >= 48) {
+      return t('time.shortDays', { value: Math.floor(duration.asDays()) });
+    }
+    return duration.asHours() >= 1
+      ? t('time.shortHours', { value: Math.floor(duration.asHours()) })
+      : t('time.shortMinutes', { value: duration.minutes() });
+  }
+
+  function formatNumber(value, options) {
+    return value.toLocaleString(`${language}-u-nu-latn`, options);
+  }
+
+  return { formatTime, formatDate, formatDay, formatListTime, formatShortDuration, formatNumber };
+}

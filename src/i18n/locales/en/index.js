@@ -1,0 +1,7 @@
+import auth from './auth.json';
+import common from './common.json';
+import conversation from './conversation.json';
+import inbox from './inbox.json';
+import settings from './settings.json';
+
+export default [auth, common, conversation, inbox, settings];

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { InboxScreen, InboxTabBadge } from '../features/inbox';
+import { MoreScreen } from '../features/settings';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export default function MainTabs() {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ title: t('inbox.title'), icon: 'chatbubbles', Badge: InboxTabBadge }}
+      />
+      <Tab.Screen name="More" component={MoreScreen} options={{ title: t('more.title'), icon: 'grid' }} />
+    </Tab.Navigator>
+  );
+}

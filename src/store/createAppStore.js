@@ -1,0 +1,42 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { deviceSlice } from './device/deviceSlice';
+import { documentsSlice } from './documents/documentsSlice';
+import { draftsSlice } from './drafts/draftsSlice';
+import { inboxSlice } from './inbox/inboxSlice';
+import { confirmOutboxEntries } from './outbox/confirmOutboxEntries';
+import { outboxSlice } from './outbox/outboxSlice';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { sessionEnded, sessionSlice } from './session/sessionSlice';
+import { toastSlice } from './toast/toastSlice';
+
+const reduceSlices = combineSlices(
+  deviceSlice,
+  documentsSlice,
+  draftsSlice,
+  inboxSlice,
+  outboxSlice,
+  preferencesSlice,
+  sessionSlice,
+  toastSlice,
+);
+
+// Only the state of the phone itself outlasts a session.
+function reduceRootState(state, action) {
+  const retainedState = sessionEnded.match(action) ? { device: state.device, preferences: state.preferences } : state;
+  return reduceSlices(retainedState, action);
+}
+
+/** Thunks receive the platform adapters, and `sessionServices`, which holds the signed-in user's outbox. */
+export function createAppStore(platformAdapters) {
+  return configureStore({
+    reducer: reduceRootState,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { ...platformAdapters, sessionServices: {} } },
+        // Both development checks traverse every loaded document on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(confirmOutboxEntries),
+  });
+}

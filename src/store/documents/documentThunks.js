@@ -1,0 +1,81 @@
+import { countOnServer, subscribeToDocument, subscribeToQuery } from '../../services/firebase/firestoreReads';
+import { findStaleIds } from '../../services/queryEvaluation';
+import { reportError } from '../../services/reportError';
+import { verifySession } from '../session/sessionEndThunks';
+import { selectWorkspaceId } from '../session/sessionSlice';
+import { selectCollection, selectHasDocumentListener } from './documentSelectors';
+import { documentListenerAdded, documentListenerRemoved, documentsReceived, documentsRemoved } from './documentsSlice';
+
+// Returns the `workspace` argument of the Firestore services.
+function getWorkspace(state, firebaseClient) {
+  return { firestore: firebaseClient.firestore, workspaceId: selectWorkspaceId(state) };
+}
+
+function handleListenerError(error) {
+  return (dispatch) => (error.reason === 'permission-denied' ? dispatch(verifySession()) : reportError(error));
+}
+
+export function applyQueryResult(definition, result) {
+  return (dispatch, getState) => {
+    const { collectionPath } = definition;
+    if (result.documents.length > 0) {
+      dispatch(documentsReceived({ collectionPath, documents: result.documents }));
+    }
+    // A document with its own listener is about to receive its new values from that listener.
+    const ids = findStaleIds(selectCollection(getState(), collectionPath), definition, result).filter(
+      (id) => !selectHasDocumentListener(getState(), collectionPath, id),
+    );
+    if (ids.length > 0) {
+      dispatch(documentsRemoved({ collectionPath, ids }));
+    }
+  };
+}
+
+/** Keeps the store current with a query. Returns the function that stops the listener. */
+export function watchQuery(definition, { onLoad, onError }) {
+  return (dispatch, getState, { firebaseClient }) =>
+    subscribeToQuery(getWorkspace(getState(), firebaseClient), definition, {
+      onResult(result) {
+        dispatch(applyQueryResult(definition, result));
+        if (result.isFromServer) {
+          onLoad();
+        }
+      },
+      onError(error) {
+        dispatch(handleListenerError(error));
+        onError(error);
+      },
+    });
+}
+
+/** Keeps the store current with the document `{ collectionPath, id }`. Returns the function that stops the listener. */
+export function watchDocument(documentKey, { onLoad, onError } = {}) {
+  return (dispatch, getState, { firebaseClient }) => {
+    const { collectionPath, id } = documentKey;
+    dispatch(documentListenerAdded(`${collectionPath}/${id}`));
+    const unsubscribe = subscribeToDocument(getWorkspace(getState(), firebaseClient), documentKey, {
+      onResult(document) {
+        dispatch(
+          document
+            ? documentsReceived({ collectionPath, documents: [document] })
+            : documentsRemoved({ collectionPath, ids: [id] }),
+        );
+        onLoad?.();
+      },
+      onError(error) {
+        dispatch(handleListenerError(error));
+        onError?.(error);
+      },
+    });
+    return () => {
+      unsubscribe();
+      dispatch(documentListenerRemoved(`${collectionPath}/${id}`));
+    };
+  };
+}
+
+/** Counts up to the definition's `limit`. */
+export function countDocuments(definition) {
+  return (dispatch, getState, { firebaseClient }) =>
+    countOnServer(getWorkspace(getState(), firebaseClient), definition);
+}

@@ -1,0 +1,68 @@
+import { createOutbox } from '../../services/outbox/createOutbox';
+import { RequestError } from '../../services/RequestError';
+import { createRecordStorage } from '../../services/storage/userStorage';
+import { assertOnline } from '../operations/runOperation';
+import { selectUserId } from '../session/sessionSlice';
+import { outboxChanged, selectQueueEntries } from './outboxSlice';
+import { sendOutboxEntry } from './sendOutboxEntry';
+
+const QUEUE_POLL_INTERVAL_MS = 50;
+
+export function openOutbox(userId) {
+  return async (dispatch, getState, { keyValueStorage, sessionServices }) => {
+    const outbox = await createOutbox({
+      recordStorage: createRecordStorage(keyValueStorage, userId, 'outbox'),
+      sendEntry: (entry) => dispatch(sendOutboxEntry(entry)),
+      onEntriesChange(entries) {
+        // A request can finish after its session has ended.
+        if (sessionServices.outbox === outbox && selectUserId(getState()) === userId) {
+          dispatch(outboxChanged(entries));
+        }
+      },
+    });
+    sessionServices.outbox = outbox;
+    dispatch(outboxChanged(outbox.getEntries()));
+  };
+}
+
+export function setOutboxOnline(isOnline) {
+  return (dispatch, getState, { sessionServices }) => sessionServices.outbox.setOnline(isOnline);
+}
+
+/**
+ * Queues an idempotent operation that creates `document` in `collectionPath` and returns
+ * `{ collectionPath, document }`. Screens show the given `document` until the server's replaces it. Each collection is
+ * one queue. Resolves once the entry is stored on the phone.
+ */
+export function enqueueOperation({ operationName, input, collectionPath, document }) {
+  return (dispatch, getState, { sessionServices }) =>
+    sessionServices.outbox.addEntry({
+      kind: 'operation',
+      id: document.id,
+      queueKey: collectionPath,
+      operationName,
+      input,
+      document,
+    });
+}
+
+export function retryOutboxEntry(entryId) {
+  return (dispatch, getState, { sessionServices }) => sessionServices.outbox.retryEntry(entryId);
+}
+
+export function removeOutboxEntry(entryId) {
+  return (dispatch, getState, { sessionServices }) => sessionServices.outbox.removeEntry(entryId);
+}
+
+/** Resolves when the queue is empty. Rejects when offline, or when an entry needs the user's Retry or Discard. */
+export function waitUntilQueueEmpty(queueKey) {
+  return async (dispatch, getState) => {
+    while (selectQueueEntries(getState(), queueKey).length > 0) {
+      assertOnline(getState());
+      if (selectQueueEntries(getState(), queueKey).some(({ status }) => status !== 'pending')) {
+        throw new RequestError('unsent-messages');
+      }
+      await new Promise((resolve) => setTimeout(resolve, QUEUE_POLL_INTERVAL_MS));
+    }
+  };
+}

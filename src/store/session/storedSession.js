@@ -1,0 +1,16 @@
+import { readJson, writeJson } from '../../services/storage/jsonStorage';
+
+// Firebase Authentication reports its user only after a network request. This copy lets the app start without one.
+const STORAGE_KEY = 'session';
+
+export function readStoredSession(storage) {
+  return readJson(storage, STORAGE_KEY);
+}
+
+export function writeStoredSession(storage, session) {
+  return writeJson(storage, STORAGE_KEY, session);
+}
+
+export function removeStoredSession(storage) {
+  return storage.removeItem(STORAGE_KEY);
+}

@@ -1,0 +1,44 @@
+import { CHANNEL_TYPES } from '@dostika/domain/channelPolicies';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { WORKSPACES_PATH } from '../../services/firebase/firestoreReferences';
+import { selectCollection, selectDocument } from '../documents/documentSelectors';
+import { selectUserId, selectWorkspaceId } from '../session/sessionSlice';
+
+const DEFAULT_SLA_TARGET_MINUTES = 15;
+
+function sortByName(documents) {
+  return documents.sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function selectWorkspace(state) {
+  return selectDocument(state, WORKSPACES_PATH, selectWorkspaceId(state));
+}
+
+export function selectSlaTargetMinutes(state) {
+  return selectWorkspace(state)?.slaTargetMinutes ?? DEFAULT_SLA_TARGET_MINUTES;
+}
+
+export function selectUsersById(state) {
+  return selectCollection(state, 'users');
+}
+
+export function selectCurrentUser(state) {
+  return selectUsersById(state)[selectUserId(state)];
+}
+
+export function selectUserName(state, userId) {
+  return selectUsersById(state)[userId]?.name;
+}
+
+export const selectActiveUsers = createSelector([selectUsersById], (usersById) =>
+  sortByName(Object.values(usersById).filter(({ status }) => status === 'active')),
+);
+
+export const selectTeams = createSelector([(state) => selectCollection(state, 'teams')], (teamsById) =>
+  sortByName(Object.values(teamsById)),
+);
+
+export const selectChannelTypes = createSelector([(state) => selectCollection(state, 'channels')], (channelsById) =>
+  CHANNEL_TYPES.filter((channelType) => Object.values(channelsById).some(({ type }) => type === channelType)),
+);

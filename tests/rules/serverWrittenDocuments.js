@@ -1,0 +1,21 @@
+import { MEMBERS } from './setUpRules.js';
+
+const SHOP = 'workspaces/shop';
+
+/** One document of each collection that no client writes, with the callers who may read it. */
+export const SERVER_WRITTEN_DOCUMENTS = [
+  { path: SHOP, readers: MEMBERS },
+  { path: `${SHOP}/channels/one`, readers: MEMBERS },
+  { path: `${SHOP}/channelSecrets/one`, readers: [] },
+  { path: `${SHOP}/contactAddresses/one`, readers: [] },
+  { path: `${SHOP}/contacts/one`, readers: MEMBERS },
+  { path: `${SHOP}/conversationKeys/one`, readers: [] },
+  { path: `${SHOP}/conversations/one`, readers: MEMBERS, fields: { assigneeId: 'owner', status: 'assigned' } },
+  { path: `${SHOP}/conversations/one/messages/one`, readers: MEMBERS, fields: { sentById: 'owner' } },
+  { path: `${SHOP}/externalMessages/one`, readers: [] },
+  { path: `${SHOP}/mfaCredentials/owner`, readers: [] },
+  { path: `${SHOP}/teams/one`, readers: MEMBERS },
+  { path: 'channelAccounts/one', readers: [] },
+  { path: 'memberships/owner', readers: [] },
+  { path: 'unprocessedEvents/one', readers: [] },
+];

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, cleanup, render } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import { connectToEmulators, DEV_FIREBASE_SETTINGS } from '../../../dev/app/connectToEmulators';
+import { getBasePort } from '../../../dev/environment';
+import { createFirebaseClient } from '../../../src/adapters/createFirebaseClient';
+import App from '../../../src/App';
+import { createTestAdapters } from './createTestAdapters';
+import { setNetworkAvailable } from './network';
+import { signIn } from './userActions';
+
+let runningClient = null;
+
+async function stopApp() {
+  cleanup();
+  if (runningClient) {
+    const { app } = runningClient;
+    runningClient = null;
+    await deleteApp(app);
+  }
+}
+
+afterEach(stopApp);
+
+/** A phone runs the real App against the emulators. One runs at a time. */
+export function createPhone() {
+  const adapters = createTestAdapters();
+  // Firebase Authentication stores its user under the app's name.
+  const appName = randomUUID();
+  let isOnline = true;
+
+  async function launchApp() {
+    runningClient = createFirebaseClient(DEV_FIREBASE_SETTINGS, {
+      appName,
+      persistence: getReactNativePersistence(adapters.keyValueStorage),
+    });
+    connectToEmulators(runningClient, { basePort: getBasePort() });
+    if (!isOnline) {
+      await disableNetwork(runningClient.firestore);
+    }
+    render(<App platformAdapters={{ ...adapters, firebaseClient: runningClient }} />);
+  }
+
+  return {
+    adapters,
+    launchApp,
+    stopApp,
+
+    async restartApp() {
+      await stopApp();
+      await launchApp();
+    },
+
+    async setOnline(value) {
+      isOnline = value;
+      setNetworkAvailable(value);
+      if (runningClient) {
+        await (value ? enableNetwork : disableNetwork)(runningClient.firestore);
+      }
+      await act(async () => adapters.connectivity.controls.setOnline(value));
+    },
+  };
+}
+
+export async function launchSignedOut() {
+  const phone = createPhone();
+  await phone.launchApp();
+  return phone;
+}
+
+/** Launches the app on a new phone and signs `member` in through the screens. */
+export async function launchSignedIn(member) {
+  const phone = await launchSignedOut();
+  await signIn(member);
+  return phone;
+}

@@ -1,0 +1,37 @@
+import { Agent } from 'node:http';
+
+import { configure } from '@testing-library/react-native';
+import NodeXmlHttpRequest from 'xhr2';
+
+Object.assign(globalThis, globalThis.nodeGlobals);
+
+// Firestore's React Native build uses XMLHttpRequest. A reused socket intermittently reads as "client is offline".
+NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
+  send(body) {
+    super.send(body || undefined);
+  }
+};
+
+// Hermes lacks these, so code that uses them must fail here too.
+['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].forEach((name) => delete Intl[name]);
+Object.defineProperty(globalThis, 'crypto', { value: undefined });
+
+// Libraries print these under Jest, where they have no native views and no UI thread.
+const LIBRARY_NOISE_PATTERN =
+  /InteractionManager has been deprecated|find the scrollable node handle|callbacks in the gesture are worklets/;
+for (const level of ['warn', 'error']) {
+  const printMessage = console[level];
+  console[level] = (message, ...details) => {
+    if (!LIBRARY_NOISE_PATTERN.test(message)) {
+      printMessage(message, ...details);
+    }
+  };
+}
+
+configure({ asyncUtilTimeout: 20000 });
+
+// Listeners update the app whenever the emulators answer, as on a phone, so updates cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { generateTotpCode } from '../../../dev/seed/generateTotpCode';
+
+// Each action waits for its control. A string matches a whole label or text; a RegExp, a part.
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitPassword({ email, password }) {
+  await fillField('Work email', email);
+  await fillField('Password', password);
+  await pressControl('Continue');
+}
+
+export async function signIn(member) {
+  await submitPassword(member);
+  await fillField('6-digit code', generateTotpCode(member.totpSecret));
+  await screen.findAllByRole('tab');
+}
+
+export async function sendReply(text) {
+  await fillField('Message', text);
+  await pressControl('Send');
+  await screen.findByRole('article', { name: text });
+}

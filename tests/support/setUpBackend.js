@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import express from 'express';
+
+import { createEmulatorServices } from '../../dev/backend/createEmulatorServices.js';
+import { DEV_SETTINGS, getBasePort } from '../../dev/environment.js';
+import { createFakeMetaServer } from '../../dev/servers/meta/createFakeMetaServer.js';
+import { startHttpServer } from '../../dev/servers/startHttpServer.js';
+import { handleMetaWebhook } from '../../functions/src/inbound/handleMetaWebhook.js';
+import { createTestWorkspace } from './createTestWorkspace.js';
+
+// Cloud Functions provides `rawBody`.
+function keepRawBody(request, response, body) {
+  request.rawBody = body;
+}
+
+function createFunctionsApp(backend) {
+  return express()
+    .use(express.json({ limit: '32mb', verify: keepRawBody }))
+    .use('/receiveMetaWebhook', (request, response) => handleMetaWebhook(backend.services, request, response));
+}
+
+/**
+ * Runs the handlers in this process, against the emulators and a fake Meta server of the test file's own.
+ * The file also has its own Firebase project, in which no trigger fires.
+ */
+export function setUpBackend() {
+  const servers = [];
+  const backend = {
+    createWorkspace: (workspaceFields) => createTestWorkspace(backend.services, workspaceFields),
+  };
+
+  beforeAll(async () => {
+    const functionsServer = await startHttpServer(createFunctionsApp(backend));
+    backend.functionsUrl = functionsServer.url;
+    backend.fakeMeta = createFakeMetaServer({
+      appSecret: DEV_SETTINGS.metaAppSecret,
+      webhookUrl: `${functionsServer.url}/receiveMetaWebhook`,
+      defaultStatuses: [],
+    });
+    const metaServer = await startHttpServer(backend.fakeMeta.app);
+    servers.push(functionsServer, metaServer);
+    backend.services = createEmulatorServices({
+      basePort: getBasePort(),
+      projectId: `demo-${randomUUID().slice(0, 18)}`,
+      urls: { metaUrl: metaServer.url, functionsUrl: functionsServer.url },
+      logger: { info: jest.fn(), warn: jest.fn(), error: jest.fn() },
+    });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  afterAll(async () => {
+    await Promise.all(servers.map((server) => server.stopServer()));
+    await backend.services.firestore.terminate();
+  });
+
+  return backend;
+}
