@@ -29,6 +29,8 @@ module.exports = {
   android: {
     package: applicationId,
     allowBackup: false,
+    // Android needs it to obtain a push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -37,6 +39,8 @@ module.exports = {
   },
   plugins: [
     'expo-font',
+    'expo-sqlite',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' }],
     // Its `supportsRTL` option would reset the direction to the device's at every start, overriding the user's language.
     'expo-localization',
     [

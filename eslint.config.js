@@ -31,7 +31,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'screenshots/']),
   expoConfig,
   {
+    // The linter resolves Firebase's browser build, which lacks the React Native exports.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      'import/named': 'error',
       curly: 'error',
       eqeqeq: 'error',
       'no-empty': 'error',

@@ -26,17 +26,57 @@ service cloud.firestore {
       }
 
       function changesOnly(fieldNames) {
-        return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
+        let changedFields = request.resource.data.diff(resource.data).affectedKeys();
+        return changedFields.hasOnly(fieldNames.concat(['updatedAt']))
+          && (!('updatedAt' in changedFields) || request.resource.data.updatedAt == request.time);
+      }
+
+      function hasOnlyFields(fieldNames) {
+        return request.resource.data.keys().hasOnly(fieldNames.concat(['updatedAt']))
+          && request.resource.data.get('updatedAt', request.time) == request.time;
+      }
+
+      function isText(value, maxLength) {
+        return value is string && value.size() <= maxLength;
+      }
+
+      function isOptionalText(value, maxLength) {
+        return value == null || isText(value, maxLength);
       }
 
       allow get: if isMember();
 
       match /users/{userId} {
+        function areValidPreferences(preferences) {
+          let mutedKinds = preferences.get('mutedKinds', []);
+          return preferences.keys().hasOnly(['mutedKinds', 'shouldHidePreviews'])
+            && preferences.get('shouldHidePreviews', false) is bool
+            && mutedKinds is list
+            && mutedKinds.join(',').matches('[A-Za-z,]{0,500}');
+        }
+
         allow read: if isMember();
         allow update: if isOwner(userId)
-          && changesOnly(['availability', 'language'])
+          && changesOnly(['availability', 'language', 'notificationPreferences'])
+          && areValidPreferences(request.resource.data.get('notificationPreferences', {}))
           && request.resource.data.availability in ['available', 'busy', 'offline']
           && request.resource.data.language in ['tr', 'en', 'de', 'fr', 'ru', 'es', 'ar', 'uz'];
+
+        match /devices/{deviceId} {
+          allow read, delete: if isOwner(userId);
+          allow create, update: if isOwner(userId)
+            && hasOnlyFields(['deviceId', 'platform', 'pushToken', 'voipToken', 'sessionVersion'])
+            && request.resource.data.deviceId == deviceId
+            && request.resource.data.platform in ['ios', 'android']
+            && request.resource.data.sessionVersion == request.auth.token.sessionVersion
+            && isOptionalText(request.resource.data.get('pushToken', null), 4096)
+            && isOptionalText(request.resource.data.get('voipToken', null), 4096);
+        }
+
+        match /notifications/{notificationId} {
+          allow read: if isOwner(userId);
+          allow update: if isOwner(userId) && changesOnly(['isRead']) && request.resource.data.isRead is bool;
+        }
       }
 
       match /teams/{teamId} {

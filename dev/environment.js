@@ -36,6 +36,7 @@ export function getUrls(basePort, host = LOOPBACK_HOST) {
     authUrl: `http://${host}:${ports.auth}`,
     firestoreUrl: `http://${host}:${ports.firestore}`,
     functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
+    hubUrl: `http://${host}:${ports.hub}`,
     metaUrl: `http://${host}:${ports.meta}`,
   };
 }

@@ -1,18 +1,25 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { createConnectivity } from '../../src/adapters/createConnectivity';
-import { createFirebaseClient } from '../../src/adapters/createFirebaseClient';
+import { createPortableAdapters } from '../../src/adapters/createPortableAdapters';
+import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeLayoutDirection } from '../fakes/createFakeLayoutDirection';
+import { createFakeSystemNotifications } from '../fakes/createFakeSystemNotifications';
+
+// In Chromium, NetInfo misses the return from offline.
+function createBrowserConnectivity() {
+  const connectivity = createFakeConnectivity(navigator.onLine);
+  for (const eventName of ['online', 'offline']) {
+    globalThis.addEventListener(eventName, () => connectivity.controls.setOnline(navigator.onLine));
+  }
+  return connectivity;
+}
 
 /** The browser preview uses each production adapter that can run there, and a fake for the rest. */
 export function createPreviewAdapters(firebaseSettings) {
   return {
-    firebaseClient: createFirebaseClient(firebaseSettings, { persistence: browserLocalPersistence }),
-    keyValueStorage: AsyncStorage,
-    generateId: randomUUID,
-    connectivity: createConnectivity(),
+    ...createPortableAdapters(firebaseSettings, browserLocalPersistence),
+    connectivity: createBrowserConnectivity(),
     layoutDirection: createFakeLayoutDirection(),
+    systemNotifications: createFakeSystemNotifications({ isGranted: !globalThis.DOSTIKA_DENY_NOTIFICATIONS }),
   };
 }

@@ -2,11 +2,11 @@ import { runScheduledTasks } from '../../functions/src/jobs/runScheduledTasks.js
 import { createDevConsole } from '../console/createDevConsole.js';
 import { DEV_SETTINGS, getPorts, getUrls, LOOPBACK_HOST } from '../environment.js';
 import { CommandError } from '../scripts/commands.js';
-import { seedDemoData } from '../seed/seedDemoData.js';
 import { createFakeMetaServer } from '../servers/meta/createFakeMetaServer.js';
 import { startHttpServer } from '../servers/startHttpServer.js';
 import { createEmulatorServices } from './createEmulatorServices.js';
 import { findBusyPort } from './ports.js';
+import { seedWithoutTriggers } from './seedWithoutTriggers.js';
 import { startEmulators } from './startEmulators.js';
 
 const SCHEDULE_INTERVAL_MS = 15000;
@@ -35,11 +35,10 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   const metaServer = await startHttpServer(fakeMeta.app, { port: ports.meta });
   addCleanup(metaServer.stopServer);
 
-  const [demoData] = await Promise.all([
-    shouldSeed ? seedDemoData({ services, fakeMeta }) : { workspaceId: null, accounts: [], channels: [] },
-    warmUpFunctions(urls.functionsUrl),
-  ]);
-  const consoleApp = createDevConsole({ urls, demoData, fakeMeta });
+  const backend = { basePort, urls, services, fakeMeta };
+  const demoData = shouldSeed ? await seedWithoutTriggers(backend) : { workspaceId: null, accounts: [], channels: [] };
+  await warmUpFunctions(urls.functionsUrl);
+  const consoleApp = createDevConsole({ ...backend, demoData });
   const consoleServer = await startHttpServer(consoleApp, { port: ports.console });
   addCleanup(consoleServer.stopServer);
 
@@ -47,5 +46,5 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   const scheduleTimer = setInterval(() => runScheduledTasks(services), SCHEDULE_INTERVAL_MS);
   addCleanup(() => clearInterval(scheduleTimer));
 
-  return { basePort, urls, services, fakeMeta, demoData };
+  return { ...backend, demoData };
 }

@@ -82,6 +82,8 @@ export async function startEmulators({ basePort, host, addCleanup }) {
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
+        // Java's optimizing compiler costs more CPU than it saves in an emulator that runs for minutes.
+        JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       },
     },
   );

@@ -3,11 +3,12 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 
 import { DEV_SETTINGS, PROJECT_ID } from '../environment.js';
+import { listRecordedPushes } from '../fakes/createFakePushGateway.js';
 import { generateTotpCode } from '../seed/generateTotpCode.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
 
-export function createDevConsole({ urls, demoData, fakeMeta }) {
+export function createDevConsole({ urls, services, demoData, fakeMeta }) {
   const { authUrl, firestoreUrl, functionsUrl } = urls;
   const app = express();
   app.use(express.static(PUBLIC_DIRECTORY));
@@ -28,6 +29,8 @@ export function createDevConsole({ urls, demoData, fakeMeta }) {
   });
 
   app.get('/api/provider-requests', (request, response) => response.json(fakeMeta.getRequests()));
+
+  app.get('/api/pushes', async (request, response) => response.json(await listRecordedPushes(services.firestore)));
 
   app.get('/api/accepted-messages/:accountId', (request, response) => {
     response.json(fakeMeta.getAcceptedMessages(request.params.accountId));

@@ -1,12 +1,15 @@
 import { createGraphApiClient } from '../../functions/src/gateways/createGraphApiClient.js';
 import { DEV_SETTINGS, GRAPH_API_VERSION } from '../environment.js';
+import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 
-/** Returns the production gateways, pointed at the local fake servers. */
-export function createDevConfiguration({ metaUrl }) {
+/** Points the production clients at the local fake servers. */
+export function createDevConfiguration(urls) {
   return {
     settings: DEV_SETTINGS,
-    gateways: {
-      graphApi: createGraphApiClient({ baseUrl: `${metaUrl}/${GRAPH_API_VERSION}` }),
-    },
+    createGateways: (dependencies) => ({
+      graphApi: createGraphApiClient({ baseUrl: `${urls.metaUrl}/${GRAPH_API_VERSION}` }),
+      push: createFakePushGateway(dependencies),
+      pushRelay: null,
+    }),
   };
 }

@@ -27,7 +27,7 @@ export function createPageDriver({ page, t, backend, variants }) {
     return account;
   }
 
-  async function signIn(userId) {
+  async function signIn(userId, { shouldWaitForData = true } = {}) {
     const { workspaceId, totpSecret } = await submitPassword(userId);
     // Scenarios sign in more often than once per code.
     await getMfaCredentialRef(getWorkspaceRef(backend.services.firestore, workspaceId), userId).update({
@@ -35,6 +35,9 @@ export function createPageDriver({ page, t, backend, variants }) {
     });
     await fillField(t('auth.totpCode'), generateTotpCode(totpSecret));
     await findControl(t('inbox.tabs.mine'), 'tab').waitFor();
+    if (shouldWaitForData) {
+      await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+    }
   }
 
   async function saveScreenshot(screenName) {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getConfig } from 'expo/config';
+import { getConfig } from 'expo/config/index.js';
 import { loadProjectEnv } from '@expo/env';
 
 import { CommandError, PROJECT_ROOT, runCommand, runExpo } from './commands.js';

@@ -6,12 +6,12 @@ import { parseArgs } from 'node:util';
 import express from 'express';
 
 import { findFreeBasePort } from '../backend/ports.js';
+import { seedWithoutTriggers } from '../backend/seedWithoutTriggers.js';
 import { startDevBackend } from '../backend/startDevBackend.js';
 import { PROJECT_ID } from '../environment.js';
 import { createPageDriver } from '../screenshots/createPageDriver.js';
 import { createTranslator } from '../screenshots/createTranslator.js';
 import { launchChromium } from '../screenshots/launchChromium.js';
-import { seedDemoData } from '../seed/seedDemoData.js';
 import { startHttpServer } from '../servers/startHttpServer.js';
 import { PROJECT_ROOT, runCommand, runExpo } from './commands.js';
 
@@ -54,7 +54,7 @@ async function resetDemoData(backend, language) {
   const { authUrl, firestoreUrl } = backend.urls;
   await fetch(`${firestoreUrl}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, { method: 'DELETE' });
   await fetch(`${authUrl}/emulator/v1/projects/${PROJECT_ID}/accounts`, { method: 'DELETE' });
-  return { ...backend, demoData: await seedDemoData({ ...backend, language }) };
+  return { ...backend, demoData: await seedWithoutTriggers({ ...backend, language }) };
 }
 
 // Returns the problems that occurred.

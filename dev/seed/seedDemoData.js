@@ -6,6 +6,7 @@ import {
   EMPTY_WORKSPACE_ADMIN,
 } from './demoAccounts.js';
 import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
+import { runPendingJobs } from './inProcessCalls.js';
 import { seedConversation } from './seedConversation.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
 
@@ -28,6 +29,7 @@ async function seedShop({ services, fakeMeta, language }) {
   for (const conversation of WHATSAPP_CONVERSATIONS) {
     await seedConversation({ services, fakeMeta, workspaceRef, channel, membersById }, conversation);
   }
+  await runPendingJobs(services, workspaceRef);
   return { workspaceRef, members, channels };
 }
 

@@ -1,16 +1,20 @@
 import { initializeApp } from 'firebase-admin/app';
 import { onInit } from 'firebase-functions/core';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createServices } from './createServices.js';
 import { handleMetaWebhook } from './inbound/handleMetaWebhook.js';
+import { runJob } from './jobs/runJob.js';
 import { runScheduledTasks } from './jobs/runScheduledTasks.js';
 import { dispatchOperation } from './operations/dispatchOperation.js';
 
-/** `loadConfiguration` returns `{ settings, gateways }`. It runs at instance start, when secrets are readable. */
+/** `loadConfiguration` returns `{ settings, createGateways }`. It runs at instance start, when secrets are readable. */
 export function createFunctions({ runtimeOptions, loadConfiguration }) {
+  // A job can hold a whole attachment in memory.
+  const jobOptions = { ...runtimeOptions, memory: '1GiB', concurrency: 8, timeoutSeconds: 120 };
   let services;
   onInit(() => {
     services = createServices({ firebaseApp: initializeApp(), logger, ...loadConfiguration() });
@@ -23,6 +27,10 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
       handleMetaWebhook(services, request, response),
     ),
 
-    runScheduledJobs: onSchedule({ ...runtimeOptions, schedule: 'every 1 minutes' }, () => runScheduledTasks(services)),
+    processJob: onDocumentCreated({ ...jobOptions, document: 'jobs/{jobId}' }, (event) =>
+      runJob(services, event.params.jobId),
+    ),
+
+    runScheduledJobs: onSchedule({ ...jobOptions, schedule: 'every 1 minutes' }, () => runScheduledTasks(services)),
   };
 }

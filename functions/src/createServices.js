@@ -6,17 +6,18 @@ import { createSecretCipher } from './security/createSecretCipher.js';
 const REQUIRED_SETTING_NAMES = ['encryptionKey', 'metaAppSecret', 'metaVerifyToken'];
 
 /** Returns the dependencies that every operation, webhook and job receives. */
-export function createServices({ firebaseApp, settings, gateways, logger }) {
+export function createServices({ firebaseApp, settings, createGateways, logger }) {
   const missingNames = REQUIRED_SETTING_NAMES.filter((name) => !settings[name]);
   if (missingNames.length > 0) {
     throw new Error(`Missing function settings: ${missingNames.join(', ')}`);
   }
+  const firestore = getFirestore(firebaseApp);
   return {
-    firestore: getFirestore(firebaseApp),
+    firestore,
     auth: getAuth(firebaseApp),
     secretCipher: createSecretCipher(settings.encryptionKey),
     settings,
-    gateways,
+    gateways: createGateways({ firestore, logger }),
     logger,
     getNow: Date.now,
   };

@@ -1,17 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { createConnectivity } from './createConnectivity';
-import { createFirebaseClient } from './createFirebaseClient';
 import { createLayoutDirection } from './createLayoutDirection';
+import { createPortableAdapters } from './createPortableAdapters';
+import { createSystemNotifications } from './createSystemNotifications';
 
 export function createNativeAdapters(firebaseSettings) {
   return {
-    firebaseClient: createFirebaseClient(firebaseSettings, { persistence: getReactNativePersistence(AsyncStorage) }),
-    keyValueStorage: AsyncStorage,
-    generateId: randomUUID,
-    connectivity: createConnectivity(),
+    ...createPortableAdapters(firebaseSettings, getReactNativePersistence(AsyncStorage)),
     layoutDirection: createLayoutDirection(AsyncStorage),
+    systemNotifications: createSystemNotifications(),
   };
 }

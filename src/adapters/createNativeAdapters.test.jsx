@@ -1,7 +1,8 @@
 import { createTestAdapters } from '../../tests/support/app/createTestAdapters';
 import { createNativeAdapters } from './createNativeAdapters';
 
-const { firebaseClient, ...nativeAdapters } = createNativeAdapters({
+// These two have no fake: tests run them against the emulators.
+const { firebaseClient, pushGateway, ...nativeAdapters } = createNativeAdapters({
   apiKey: 'key',
   projectId: 'demo-adapters',
   region: 'europe-west1',

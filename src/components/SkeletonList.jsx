@@ -9,7 +9,7 @@ import { useTheme } from '../theme/useTheme';
 const SHOW_DELAY_MS = 200;
 const LINE_WIDTHS = ['72%', '58%', '84%', '64%', '76%', '52%', '68%'];
 
-export default function SkeletonList() {
+export default function SkeletonList({ rowCount }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isVisible, setIsVisible] = useState(false);
@@ -23,7 +23,7 @@ export default function SkeletonList() {
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
       {isVisible &&
-        LINE_WIDTHS.map((width) => (
+        LINE_WIDTHS.slice(0, rowCount).map((width) => (
           <View key={width} style={styles.row}>
             <View style={[styles.avatar, fillStyle]} />
             <View style={styles.lines}>
@@ -37,7 +37,7 @@ export default function SkeletonList() {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, overflow: 'hidden' },
+  list: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   row: { height: 70, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
   avatar: { width: 48, height: 48, borderRadius: RADII.pill },
   lines: { flex: 1, gap: SPACING.sm },

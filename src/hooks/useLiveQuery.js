@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { createQuerySelector } from '../store/documents/documentSelectors';
+import { getQuerySelector } from '../store/documents/documentSelectors';
 import { watchQuery } from '../store/documents/documentThunks';
 import { useListener } from './useListener';
 import { useStableValue } from './useStableValue';
@@ -17,7 +17,7 @@ export function useLiveQuery(definition) {
   const pagedDefinition = useMemo(() => ({ ...firstPage, limit }), [firstPage, limit]);
 
   const listener = useListener(watchQuery, pagedDefinition);
-  const documents = useSelector(useMemo(() => createQuerySelector(pagedDefinition), [pagedDefinition]));
+  const documents = useSelector(useMemo(() => getQuerySelector(pagedDefinition), [pagedDefinition]));
   const hasMore = documents.length >= limit;
   const isLoadingMore = listener.status === 'loading' && limit > firstPage.limit;
 

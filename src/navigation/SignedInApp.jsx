@@ -1,5 +1,9 @@
 import { CONVERSATION_SCREENS } from '../features/conversation';
+import { NOTIFICATION_SCREENS, NotificationHost } from '../features/notifications';
+import { SETTINGS_SCREENS } from '../features/settings';
+import CacheTasks from './CacheTasks';
 import MainTabs from './MainTabs';
+import OfflineStrip from './OfflineStrip';
 import ScreenStack from './ScreenStack';
 import SessionTasks from './SessionTasks';
 
@@ -7,13 +11,19 @@ import SessionTasks from './SessionTasks';
 const SCREENS = {
   MainTabs,
   ...CONVERSATION_SCREENS,
+  ...NOTIFICATION_SCREENS,
+  ...SETTINGS_SCREENS,
 };
 
 export default function SignedInApp() {
   return (
     <>
       <SessionTasks />
-      <ScreenStack screens={SCREENS} />
+      <CacheTasks />
+      <OfflineStrip>
+        <ScreenStack screens={SCREENS} />
+      </OfflineStrip>
+      <NotificationHost />
     </>
   );
 }

@@ -3,9 +3,9 @@ export function reportError(error) {
   console.error(error);
 }
 
-/** For a background request that is repeated anyway, where a network failure is expected. */
+/** For a background request that is repeated anyway. A network failure or an ended session is expected there. */
 export function reportUnlessRetryable(error) {
-  if (!error.isRetryable) {
+  if (!error.isRetryable && error.reason !== 'permission-denied') {
     reportError(error);
   }
 }

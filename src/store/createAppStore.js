@@ -1,5 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { createDocumentCache } from '../services/cache/createDocumentCache';
+import { rewriteCache } from './cache/cacheThunks';
+import { createCacheMiddleware } from './cache/createCacheMiddleware';
 import { deviceSlice } from './device/deviceSlice';
 import { documentsSlice } from './documents/documentsSlice';
 import { draftsSlice } from './drafts/draftsSlice';
@@ -27,16 +30,25 @@ function reduceRootState(state, action) {
   return reduceSlices(retainedState, action);
 }
 
-/** Thunks receive the platform adapters, and `sessionServices`, which holds the signed-in user's outbox. */
+/**
+ * Thunks receive the platform adapters, and:
+ * - `documentCache`: the SQLite copy of the loaded documents.
+ * - `activeQueries`: the query definitions that have a listener.
+ * - `sessionServices`: the signed-in user's `outbox`, and the state of the cache tasks.
+ */
 export function createAppStore(platformAdapters) {
-  return configureStore({
+  const documentCache = createDocumentCache(platformAdapters.database, {
+    onReset: () => store.dispatch(rewriteCache()),
+  });
+  const store = configureStore({
     reducer: reduceRootState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...platformAdapters, sessionServices: {} } },
+        thunk: { extraArgument: { ...platformAdapters, documentCache, activeQueries: new Set(), sessionServices: {} } },
         // Both development checks traverse every loaded document on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(confirmOutboxEntries),
+      }).concat(confirmOutboxEntries, createCacheMiddleware(documentCache)),
   });
+  return store;
 }

@@ -8,7 +8,7 @@ import { generateTotpCode } from '../../dev/seed/generateTotpCode';
 import { createWorkspace } from '../support/app/devBackend';
 import { dropNextRequest } from '../support/app/network';
 import { launchSignedIn, launchSignedOut } from '../support/app/phone';
-import { fillField, pressControl, submitPassword } from '../support/app/userActions';
+import { fillField, pressControl, signOut, submitPassword } from '../support/app/userActions';
 
 function findInbox() {
   return screen.findByRole('tab', { name: 'Inbox', selected: true });
@@ -129,10 +129,7 @@ test('the session survives a restart', async () => {
 test('sign-out lasts across a restart', async () => {
   const { agent } = await createWorkspace();
   const phone = await launchSignedIn(agent);
-  await pressControl('More', 'tab');
-  await pressControl('Sign out');
-  await pressControl('Yes, sign out');
-  await screen.findByText('Sign in to your workspace');
+  await signOut();
 
   await phone.restartApp();
 

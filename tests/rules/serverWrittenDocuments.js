@@ -16,6 +16,7 @@ export const SERVER_WRITTEN_DOCUMENTS = [
   { path: `${SHOP}/mfaCredentials/owner`, readers: [] },
   { path: `${SHOP}/teams/one`, readers: MEMBERS },
   { path: 'channelAccounts/one', readers: [] },
+  { path: 'jobs/one', readers: [] },
   { path: 'memberships/owner', readers: [] },
   { path: 'unprocessedEvents/one', readers: [] },
 ];

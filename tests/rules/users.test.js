@@ -13,7 +13,11 @@ test('members list users', async () => {
   expect(await listAllowedCallers((database) => getDocs(collection(database, USERS_PATH)))).toEqual(MEMBERS);
 });
 
-test.each([{ availability: 'busy' }, { language: 'ar' }])('only the owner sets %j', async (fields) => {
+test.each([
+  { availability: 'busy' },
+  { language: 'ar' },
+  { notificationPreferences: { mutedKinds: ['transfer'], shouldHidePreviews: true } },
+])('only the owner sets %j', async (fields) => {
   expect(await listUpdaters(fields)).toEqual(['owner']);
 });
 
@@ -27,6 +31,8 @@ test.each([
   { workspaceId: 'other' },
   { availability: 'asleep' },
   { language: 7 },
+  { notificationPreferences: { role: 'admin' } },
+  { notificationPreferences: { mutedKinds: 'all' } },
 ])('no client sets %j', async (fields) => {
   expect(await listUpdaters(fields)).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 
+import { listRecordedPushes } from '../../dev/fakes/createFakePushGateway.js';
 import { createChannel, createMember, createWorkspace } from '../../dev/seed/factories.js';
-import { runOperationInProcess, storeWhatsappMessage } from '../../dev/seed/inProcessCalls.js';
+import { runOperationInProcess, runPendingJobs, storeWhatsappMessage } from '../../dev/seed/inProcessCalls.js';
 import { decodeSnapshot, getDocument } from '../../functions/src/database/documents.js';
 
 export function createWaId() {
@@ -58,6 +59,9 @@ export async function createTestWorkspace(services, workspaceFields) {
     supervisor,
     admin,
     channel,
+    runPendingJobs: () => runPendingJobs(services, workspaceRef),
+    listPushes: async () =>
+      (await listRecordedPushes(services.firestore)).filter(({ payload }) => payload.workspaceId === workspaceRef.id),
     runOperationAs,
     readDocument,
     listDocuments,

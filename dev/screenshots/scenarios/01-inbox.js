@@ -34,6 +34,6 @@ export async function captureEmptyInbox({ t, signIn, waitForText, saveScreenshot
 
 export async function captureLoadingInbox({ page, backend, signIn, saveScreenshot }) {
   await page.route(`${backend.urls.firestoreUrl}/**`, (route) => route.abort());
-  await signIn('deniz');
+  await signIn('deniz', { shouldWaitForData: false });
   await saveScreenshot('inbox-loading');
 }

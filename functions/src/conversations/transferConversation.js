@@ -3,10 +3,11 @@ import * as z from 'zod/mini';
 
 import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getConversationRef, getUserRef } from '../database/references.js';
+import { addJob } from '../jobs/addJob.js';
 import { OperationError } from '../operations/OperationError.js';
 import { assertCanManage, assertNotClosed, createAlreadyAssignedError } from './conversationGuards.js';
 import { findTeamAssignee } from './findTeamAssignee.js';
-import { addAssignmentEvent, addInternalMessage } from './internalMessages.js';
+import { addAssignmentEvent, addInternalNote } from './internalMessages.js';
 
 function hasOneTarget({ userId, teamId }) {
   return Boolean(userId) !== Boolean(teamId);
@@ -23,7 +24,8 @@ export const transferConversation = {
     })
     .check(z.refine(hasOneTarget, { path: ['userId'], error: 'expected exactly one of userId and teamId' })),
 
-  handleRequest({ conversationId, userId, teamId, note }, { firestore, workspaceRef, user, getNow }) {
+  handleRequest({ conversationId, userId, teamId, note }, context) {
+    const { firestore, workspaceRef, user, getNow } = context;
     const conversationRef = getConversationRef(workspaceRef, conversationId);
 
     return firestore.runTransaction(async (transaction) => {
@@ -45,8 +47,9 @@ export const transferConversation = {
       transaction.update(conversationRef, encodeWithUpdatedAt({ status: 'assigned', assigneeId }));
       addAssignmentEvent(transaction, conversationRef, { eventName: 'transferred', actorId: user.id, assigneeId, at });
       if (note) {
-        addInternalMessage(transaction, conversationRef, { body: note, sentById: user.id, at: at + 1 });
+        addInternalNote(transaction, context, conversationRef, { body: note, sentById: user.id, at: at + 1 });
       }
+      addJob(transaction, context, 'conversationTransferred', { conversationId, actorId: user.id, assigneeId });
       return { assigneeId };
     });
   },

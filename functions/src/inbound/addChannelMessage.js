@@ -9,6 +9,7 @@ import { encodeFields } from '@dostika/domain/documentCodec';
 import { createMessage, summarizeMessage } from '@dostika/domain/messages';
 
 import { decodeSnapshot } from '../database/documents.js';
+import { addJob } from '../jobs/addJob.js';
 import { saveConversation } from './conversationLookup.js';
 import { findMessageByExternalId } from './findMessageByExternalId.js';
 import { linkContact } from './linkContact.js';
@@ -68,5 +69,11 @@ export async function addChannelMessage(context, batch, { lookup, event }) {
 
   batch.create(messageRef, encodeFields(message));
   saveConversation(batch, lookup, lookup.conversation ? update : { ...conversation, ...update });
+  addJob(batch, context, 'messageStored', {
+    conversationId: conversationRef.id,
+    messageId: messageRef.id,
+    direction,
+    hasOpenedConversation: update.status === 'unassigned',
+  });
   return messageRef.id;
 }

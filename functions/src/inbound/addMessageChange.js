@@ -4,6 +4,7 @@ import { summarizeMessage } from '@dostika/domain/messages';
 
 import { updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot } from '../database/documents.js';
+import { addJob } from '../jobs/addJob.js';
 import { saveConversation } from './conversationLookup.js';
 
 // Each author has one reaction per message. A customer's ids can change, so only a group distinguishes by id.
@@ -15,12 +16,13 @@ function getAuthorKey({ direction, groupId, customer }) {
 }
 
 /** Applies a reaction, edit or deletion to the message in `targetSnapshot`, and returns that message's id. */
-export function addMessageChange(batch, { lookup, targetSnapshot, event }) {
+export function addMessageChange(context, batch, { lookup, targetSnapshot, event }) {
   const message = decodeSnapshot(targetSnapshot);
   const { change, content, at } = event;
   const update = getMessageChangeUpdate(message, { kind: change.kind, authorKey: getAuthorKey(event), content, at });
   if (update) {
     updateIfUnchanged(batch, targetSnapshot, encodeFields(update));
+    addJob(batch, context, 'messageChanged', { conversationId: message.conversationId, messageId: message.id });
     if (lookup.conversation.lastMessage?.id === message.id) {
       saveConversation(batch, lookup, { lastMessage: summarizeMessage({ ...message, ...update }) });
     }

@@ -31,7 +31,7 @@ export function storeChannelMessage(context, event) {
     const conversationId = lookup.conversationRef.id;
     const targetSnapshot = change && (await findMessageByExternalId(context, conversationId, change.targetExternalId));
     const messageId = targetSnapshot
-      ? addMessageChange(batch, { lookup, targetSnapshot, event })
+      ? addMessageChange(context, batch, { lookup, targetSnapshot, event })
       : await addChannelMessage(context, batch, { lookup, event });
 
     const messageIds = { conversationId, messageId };

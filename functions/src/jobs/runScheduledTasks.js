@@ -1,6 +1,7 @@
 import { failExpiredSends } from '../outbound/failExpiredSends.js';
+import { runDueJobs } from './runJob.js';
 
-const SCHEDULED_TASKS = [failExpiredSends];
+const SCHEDULED_TASKS = [runDueJobs, failExpiredSends];
 
 /** Runs once a minute. A task that fails does not stop the others. */
 export async function runScheduledTasks(services) {

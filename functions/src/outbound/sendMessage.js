@@ -7,6 +7,7 @@ import * as z from 'zod/mini';
 import { commitWithRetry } from '../database/commitWithRetry.js';
 import { decodeRequiredSnapshot, decodeSnapshot } from '../database/documents.js';
 import { getConversationRef, getExternalMessageRef, getMessageRef } from '../database/references.js';
+import { addJob } from '../jobs/addJob.js';
 import { OperationError } from '../operations/OperationError.js';
 import { deliverClaimedMessage } from './deliverClaimedMessage.js';
 import { failExpiredSend } from './failExpiredSends.js';
@@ -39,6 +40,7 @@ function claimNewMessage(context, { conversationId, messageId, body }) {
     batch.create(messageRef, encodeFields(message));
     // Lets a status that arrives before the provider's response find the message by its correlation id.
     batch.set(getExternalMessageRef(workspaceRef, channel.id, messageId), { conversationId, messageId });
+    addJob(batch, context, 'messageStored', { conversationId, messageId, direction: 'out' });
     return { claim: { channel, conversation, message: { ...message, id: messageId } } };
   });
 }

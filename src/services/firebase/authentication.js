@@ -12,11 +12,16 @@ export async function authenticateWithPassword({ auth }, { email, password }) {
   await signInWithEmailAndPassword(auth, email, password).catch(throwRequestError);
 }
 
-/** Returns the session `{ userId, workspaceId, role }`. */
+/** Returns the session `{ userId, workspaceId, role, sessionVersion }`. */
 export async function authenticateWithToken({ auth }, customToken) {
   const { user } = await signInWithCustomToken(auth, customToken).catch(throwRequestError);
   const { claims } = await user.getIdTokenResult();
-  return { userId: user.uid, workspaceId: claims.workspaceId, role: claims.role };
+  return {
+    userId: user.uid,
+    workspaceId: claims.workspaceId,
+    role: claims.role,
+    sessionVersion: claims.sessionVersion,
+  };
 }
 
 export async function sendResetEmail({ auth }, { email, language }) {

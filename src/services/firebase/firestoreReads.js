@@ -1,5 +1,5 @@
 import { decodeFields } from '@dostika/domain/documentCodec';
-import { getCountFromServer, onSnapshot } from 'firebase/firestore';
+import { getCountFromServer, getDocsFromServer, onSnapshot } from 'firebase/firestore';
 
 import { convertToRequestError, throwRequestError } from '../RequestError';
 import { buildFirestoreQuery, getDocumentRef } from './firestoreReferences';
@@ -55,6 +55,13 @@ export function subscribeToDocument(workspace, documentKey, { onResult, onError 
   return onSnapshot(getDocumentRef(workspace, documentKey), LISTEN_OPTIONS, handleSnapshot, (error) =>
     onError(convertToRequestError(error)),
   );
+}
+
+/** Reads a query once. The result has the shape of a listener's first result from the server. */
+export async function readQueryFromServer(workspace, definition) {
+  const snapshot = await getDocsFromServer(buildFirestoreQuery(workspace, definition)).catch(throwRequestError);
+  const documents = snapshot.docs.map(decodeSnapshot);
+  return { documents, resultIds: documents.map(({ id }) => id), lastId: getLastId(snapshot, definition) };
 }
 
 export async function countOnServer(workspace, definition) {

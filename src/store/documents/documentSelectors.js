@@ -1,13 +1,26 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { evaluateQuery } from '../../services/queryEvaluation';
+import { selectOutboxEntries } from '../outbox/outboxSlice';
+import { applyOwnerWrites } from './applyOwnerWrites';
 
 const EMPTY_COLLECTION = {};
+const SHARED_SELECTOR_COUNT = 20;
+const applyOwnerWritesOnce = weakMapMemoize(applyOwnerWrites);
 
-/** Returns the loaded documents of a collection, by id. */
-export function selectCollection(state, collectionPath) {
+/** Returns the documents of a collection, by id, as the server last reported them. */
+export function selectStoredCollection(state, collectionPath) {
   return state.documents.collections[collectionPath] ?? EMPTY_COLLECTION;
+}
+
+/** Returns the loaded documents of a collection, by id, with the user's unsent changes. */
+export function selectCollection(state, collectionPath) {
+  return applyOwnerWritesOnce(
+    selectStoredCollection(state, collectionPath),
+    selectOutboxEntries(state),
+    collectionPath,
+  );
 }
 
 export function selectDocument(state, collectionPath, id) {
@@ -18,11 +31,18 @@ export function selectHasDocumentListener(state, collectionPath, id) {
   return `${collectionPath}/${id}` in state.documents.listenerCountsByPath;
 }
 
-/** Returns a selector that evaluates a query definition over the loaded documents. */
-export function createQuerySelector(definition) {
+function createQuerySelector(definitionJson) {
+  const definition = JSON.parse(definitionJson);
   return createSelector(
     [(state) => selectCollection(state, definition.collectionPath)],
     (documentsById) => evaluateQuery(documentsById, definition),
     { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
+}
+
+const getSharedSelector = lruMemoize(createQuerySelector, { maxSize: SHARED_SELECTOR_COUNT });
+
+/** Returns a selector that evaluates a query definition over the loaded documents. Equal definitions share one. */
+export function getQuerySelector(definition) {
+  return getSharedSelector(JSON.stringify(definition));
 }

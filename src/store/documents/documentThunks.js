@@ -1,13 +1,20 @@
-import { countOnServer, subscribeToDocument, subscribeToQuery } from '../../services/firebase/firestoreReads';
+import {
+  countOnServer,
+  readQueryFromServer,
+  subscribeToDocument,
+  subscribeToQuery,
+} from '../../services/firebase/firestoreReads';
 import { findStaleIds } from '../../services/queryEvaluation';
 import { reportError } from '../../services/reportError';
+import { RequestError } from '../../services/RequestError';
+import { recordThreadOpened } from '../cache/offlineThreads';
 import { verifySession } from '../session/sessionEndThunks';
 import { selectWorkspaceId } from '../session/sessionSlice';
-import { selectCollection, selectHasDocumentListener } from './documentSelectors';
+import { selectHasDocumentListener, selectStoredCollection } from './documentSelectors';
 import { documentListenerAdded, documentListenerRemoved, documentsReceived, documentsRemoved } from './documentsSlice';
 
-// Returns the `workspace` argument of the Firestore services.
-function getWorkspace(state, firebaseClient) {
+/** Returns the `workspace` argument of the Firestore services. */
+export function getWorkspace(state, firebaseClient) {
   return { firestore: firebaseClient.firestore, workspaceId: selectWorkspaceId(state) };
 }
 
@@ -22,7 +29,7 @@ export function applyQueryResult(definition, result) {
       dispatch(documentsReceived({ collectionPath, documents: result.documents }));
     }
     // A document with its own listener is about to receive its new values from that listener.
-    const ids = findStaleIds(selectCollection(getState(), collectionPath), definition, result).filter(
+    const ids = findStaleIds(selectStoredCollection(getState(), collectionPath), definition, result).filter(
       (id) => !selectHasDocumentListener(getState(), collectionPath, id),
     );
     if (ids.length > 0) {
@@ -33,8 +40,14 @@ export function applyQueryResult(definition, result) {
 
 /** Keeps the store current with a query. Returns the function that stops the listener. */
 export function watchQuery(definition, { onLoad, onError }) {
-  return (dispatch, getState, { firebaseClient }) =>
-    subscribeToQuery(getWorkspace(getState(), firebaseClient), definition, {
+  return (dispatch, getState, { firebaseClient, activeQueries }) => {
+    // A copy, because two listeners can share one definition object.
+    const activeQuery = { ...definition };
+    activeQueries.add(activeQuery);
+    if (definition.collectionPath.includes('/')) {
+      dispatch(recordThreadOpened(definition.collectionPath));
+    }
+    const unsubscribe = subscribeToQuery(getWorkspace(getState(), firebaseClient), definition, {
       onResult(result) {
         dispatch(applyQueryResult(definition, result));
         if (result.isFromServer) {
@@ -46,6 +59,24 @@ export function watchQuery(definition, { onLoad, onError }) {
         onError(error);
       },
     });
+    return () => {
+      unsubscribe();
+      activeQueries.delete(activeQuery);
+    };
+  };
+}
+
+/** Reads a query from the server once, stores the result and returns its documents. */
+export function fetchQuery(definition) {
+  return async (dispatch, getState, { firebaseClient }) => {
+    const { session } = getState();
+    const result = await readQueryFromServer(getWorkspace(getState(), firebaseClient), definition);
+    if (getState().session !== session) {
+      throw new RequestError('session-revoked');
+    }
+    dispatch(applyQueryResult(definition, result));
+    return result.documents;
+  };
 }
 
 /** Keeps the store current with the document `{ collectionPath, id }`. Returns the function that stops the listener. */

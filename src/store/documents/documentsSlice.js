@@ -17,7 +17,21 @@ export const documentsSlice = createSlice({
       }
     },
     documentsRemoved(state, { payload: { collectionPath, ids } }) {
+      const storedDocuments = original(state).collections[collectionPath] ?? {};
       ids.forEach((id) => delete state.collections[collectionPath]?.[id]);
+      // Eviction removes a whole thread at once.
+      if (ids.length > 1 && Object.keys(storedDocuments).every((id) => ids.includes(id))) {
+        delete state.collections[collectionPath];
+      }
+    },
+    cacheLoaded(state, { payload: cachedCollections }) {
+      // A listener may already have delivered newer versions.
+      for (const [collectionPath, documentsById] of Object.entries(cachedCollections)) {
+        state.collections[collectionPath] = Object.freeze({
+          ...documentsById,
+          ...original(state).collections[collectionPath],
+        });
+      }
     },
     documentListenerAdded(state, { payload: documentPath }) {
       state.listenerCountsByPath[documentPath] = (state.listenerCountsByPath[documentPath] ?? 0) + 1;
@@ -32,5 +46,5 @@ export const documentsSlice = createSlice({
   },
 });
 
-export const { documentsReceived, documentsRemoved, documentListenerAdded, documentListenerRemoved } =
+export const { cacheLoaded, documentsReceived, documentsRemoved, documentListenerAdded, documentListenerRemoved } =
   documentsSlice.actions;

@@ -1,6 +1,6 @@
 import { DEFAULT_INBOX_FILTERS } from './inboxSlice';
 
-const PAGE_SIZE = 25;
+const PAGE_SIZE = 15;
 
 const STATUSES_BY_FILTER = {
   open: ['unassigned', 'assigned'],

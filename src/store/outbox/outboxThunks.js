@@ -46,6 +46,22 @@ export function enqueueOperation({ operationName, input, collectionPath, documen
     });
 }
 
+/**
+ * Queues a merge of `fields` into a document that the user owns, or its deletion when `fields` is null. Selectors show
+ * the change at once. `summary` is the text that identifies it in the list of unsent items.
+ */
+export function enqueueOwnerWrite({ collectionPath, id, fields, summary }) {
+  return (dispatch, getState, { sessionServices, generateId }) =>
+    sessionServices.outbox.addEntry({
+      kind: 'ownerWrite',
+      id: generateId(),
+      queueKey: `${collectionPath}/${id}`,
+      documentKey: { collectionPath, id },
+      fields,
+      summary,
+    });
+}
+
 export function retryOutboxEntry(entryId) {
   return (dispatch, getState, { sessionServices }) => sessionServices.outbox.retryEntry(entryId);
 }

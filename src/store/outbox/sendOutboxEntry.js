@@ -1,17 +1,53 @@
-import { selectDocument } from '../documents/documentSelectors';
-import { documentsReceived } from '../documents/documentsSlice';
+import { writeOwnedDocument } from '../../services/firebase/writeOwnedDocument';
+import { selectStoredCollection } from '../documents/documentSelectors';
+import { documentsReceived, documentsRemoved } from '../documents/documentsSlice';
+import { getWorkspace } from '../documents/documentThunks';
 import { runOperation } from '../operations/runOperation';
+import { verifySession } from '../session/sessionEndThunks';
 
-export function sendOutboxEntry({ operationName, input }) {
+// Each sender stores its result, which closes the gap between the entry's removal and the listener's snapshot.
+
+function sendOperation({ operationName, input }) {
   return async (dispatch, getState) => {
     const { session } = getState();
     const { collectionPath, document } = await dispatch(runOperation(operationName, input));
 
-    // Storing the result closes the gap between the entry's removal and the listener's snapshot.
-    const storedDocument = selectDocument(getState(), collectionPath, document.id);
+    const storedDocument = selectStoredCollection(getState(), collectionPath)[document.id];
     const isListenerBehind = !storedDocument || storedDocument.deliveryStatus === 'pending';
     if (isListenerBehind && getState().session === session) {
       dispatch(documentsReceived({ collectionPath, documents: [document] }));
     }
   };
+}
+
+function sendOwnerWrite({ documentKey, fields }) {
+  return async (dispatch, getState, { firebaseClient }) => {
+    const { collectionPath, id } = documentKey;
+    try {
+      await writeOwnedDocument(getWorkspace(getState(), firebaseClient), documentKey, fields);
+    } catch (error) {
+      if (error.reason === 'permission-denied') {
+        await dispatch(verifySession());
+      }
+      throw error;
+    }
+
+    const document = {
+      updatedAt: Date.now(),
+      ...selectStoredCollection(getState(), collectionPath)[id],
+      ...fields,
+      id,
+    };
+    dispatch(
+      fields
+        ? documentsReceived({ collectionPath, documents: [document] })
+        : documentsRemoved({ collectionPath, ids: [id] }),
+    );
+  };
+}
+
+const SENDERS_BY_KIND = { operation: sendOperation, ownerWrite: sendOwnerWrite };
+
+export function sendOutboxEntry(entry) {
+  return SENDERS_BY_KIND[entry.kind](entry);
 }

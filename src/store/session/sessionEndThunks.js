@@ -1,24 +1,35 @@
 import { clearAuthentication, subscribeToUserId } from '../../services/firebase/authentication';
 import { callOperation } from '../../services/firebase/callOperation';
 import { reportError, reportUnlessRetryable } from '../../services/reportError';
+import { removeStoredSession } from '../../services/storage/storedSession';
 import { eraseUserRecords } from '../../services/storage/userStorage';
+import { selectIsOnline } from '../device/deviceSlice';
 import { selectUserId, sessionEnded } from './sessionSlice';
-import { removeStoredSession } from './storedSession';
 
 // Unsent entries and drafts stay on the phone until the user signs out or another user signs in.
 function endSession(endReason) {
-  return async (dispatch, getState, { firebaseClient, keyValueStorage, sessionServices }) => {
+  return async (dispatch, getState, services) => {
+    const { firebaseClient, keyValueStorage, documentCache, systemNotifications, sessionServices } = services;
     if (selectUserId(getState()) === null) {
       return;
     }
     sessionServices.outbox.setOnline(false);
     dispatch(sessionEnded({ endReason }));
-    await Promise.all([removeStoredSession(keyValueStorage), clearAuthentication(firebaseClient)]);
+    await Promise.all([
+      removeStoredSession(keyValueStorage),
+      clearAuthentication(firebaseClient),
+      documentCache.eraseCache(),
+      systemNotifications.removeAllNotifications(),
+    ]);
   };
 }
 
 export function signOut() {
-  return async (dispatch, getState, { keyValueStorage }) => {
+  return async (dispatch, getState, { keyValueStorage, pushGateway }) => {
+    // Offline, the registration stays until the phone's next sign-in claims the device.
+    if (selectIsOnline(getState())) {
+      await pushGateway.unregister().catch(reportUnlessRetryable);
+    }
     await dispatch(endSession(null));
     await eraseUserRecords(keyValueStorage);
   };

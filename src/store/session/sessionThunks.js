@@ -1,13 +1,19 @@
+import { readStoredSession, writeStoredSession } from '../../services/storage/storedSession';
 import { eraseUserRecords } from '../../services/storage/userStorage';
+import { loadCachedLists, loadCachedThreads } from '../cache/cacheThunks';
 import { loadDrafts } from '../drafts/draftThunks';
 import { openOutbox } from '../outbox/outboxThunks';
 import { sessionStarted } from './sessionSlice';
-import { readStoredSession, writeStoredSession } from './storedSession';
 
 function openSession(session) {
   return async (dispatch) => {
-    await Promise.all([dispatch(openOutbox(session.userId)), dispatch(loadDrafts(session.userId))]);
+    await Promise.all([
+      dispatch(openOutbox(session.userId)),
+      dispatch(loadDrafts(session.userId)),
+      dispatch(loadCachedLists()),
+    ]);
     dispatch(sessionStarted(session));
+    dispatch(loadCachedThreads());
   };
 }
 
@@ -21,7 +27,9 @@ export function restoreSession() {
 }
 
 export function startSession(session) {
-  return async (dispatch, getState, { keyValueStorage }) => {
+  return async (dispatch, getState, { keyValueStorage, documentCache }) => {
+    // The app may have been killed while the previous session was ending.
+    await documentCache.eraseCache();
     await eraseUserRecords(keyValueStorage, { exceptUserId: session.userId });
     await writeStoredSession(keyValueStorage, session);
     await dispatch(openSession(session));

@@ -15,6 +15,11 @@ export function selectWorkspace(state) {
   return selectDocument(state, WORKSPACES_PATH, selectWorkspaceId(state));
 }
 
+/** Returns the result of getDeploymentCapabilities, or undefined before the first one. */
+export function selectCapabilities(state) {
+  return selectDocument(state, 'deployment', 'capabilities');
+}
+
 export function selectSlaTargetMinutes(state) {
   return selectWorkspace(state)?.slaTargetMinutes ?? DEFAULT_SLA_TARGET_MINUTES;
 }

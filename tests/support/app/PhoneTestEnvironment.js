@@ -3,8 +3,9 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const NODE_GLOBAL_NAMES = ['fetch', 'Headers', 'Request', 'Response', 'AbortController', 'AbortSignal'];
 
 module.exports = class PhoneTestEnvironment extends ReactNativeEnvironment {
-  constructor(...constructorArguments) {
-    super(...constructorArguments);
+  constructor(config, context) {
+    super(config, context);
+    this.remainingFailureCount = config.globalConfig.bail || Infinity;
     // jest-expo replaces fetch with a stub; setUpRuntime restores these.
     this.global.nodeGlobals = Object.fromEntries(NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]));
 
@@ -12,6 +13,15 @@ module.exports = class PhoneTestEnvironment extends ReactNativeEnvironment {
     const { setTimeout: startTimer } = this.global;
     this.global.setTimeout = (...timerArguments) => startTimer(...timerArguments).unref();
     this.keepAliveTimer = setInterval(Date.now, 1000);
+  }
+
+  // Jest applies --bail only between files, and each further test of a broken app would wait for its timeout.
+  handleTestEvent({ name, test }) {
+    if (name === 'test_fn_failure') {
+      this.remainingFailureCount -= 1;
+    } else if (name === 'test_start' && this.remainingFailureCount <= 0) {
+      test.mode = 'skip';
+    }
   }
 
   async teardown() {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeConnectivity } from '../../../dev/fakes/createFakeConnectivity';
+import { createFakeDatabase } from '../../../dev/fakes/createFakeDatabase';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
 import { createFakeLayoutDirection } from '../../../dev/fakes/createFakeLayoutDirection';
+import { createFakeSystemNotifications } from '../../../dev/fakes/createFakeSystemNotifications';
 
 /** One phone's fakes. They outlast a restart of the app; a fake's test-only methods are under `controls`. */
 export function createTestAdapters() {
@@ -10,6 +12,8 @@ export function createTestAdapters() {
     keyValueStorage: createFakeKeyValueStorage(),
     generateId: randomUUID,
     connectivity: createFakeConnectivity(),
+    database: createFakeDatabase(),
     layoutDirection: createFakeLayoutDirection(),
+    systemNotifications: createFakeSystemNotifications({ pushToken: 'test-push-token' }),
   };
 }

@@ -4,14 +4,24 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AppState } from 'react-native';
 
 import { connectToEmulators, DEV_FIREBASE_SETTINGS } from '../../../dev/app/connectToEmulators';
 import { getBasePort } from '../../../dev/environment';
+import { createListenerSet } from '../../../dev/fakes/createListenerSet';
 import { createFirebaseClient } from '../../../src/adapters/createFirebaseClient';
+import { createPushGateway } from '../../../src/adapters/createPushGateway';
 import App from '../../../src/App';
+import { createRecordStorage } from '../../../src/services/storage/userStorage';
+import { waitUntil } from '../waitUntil';
 import { createTestAdapters } from './createTestAdapters';
 import { setNetworkAvailable } from './network';
 import { signIn } from './userActions';
+
+const appStateListeners = createListenerSet();
+AppState.addEventListener.mockImplementation((eventName, listener) => ({
+  remove: appStateListeners.addListener(listener),
+}));
 
 let runningClient = null;
 
@@ -42,18 +52,24 @@ export function createPhone() {
     if (!isOnline) {
       await disableNetwork(runningClient.firestore);
     }
-    render(<App platformAdapters={{ ...adapters, firebaseClient: runningClient }} />);
+    const launchAdapters = { ...adapters, firebaseClient: runningClient };
+    render(<App platformAdapters={{ ...launchAdapters, pushGateway: createPushGateway(launchAdapters) }} />);
   }
 
   return {
     adapters,
     launchApp,
     stopApp,
+    readOutboxEntries: (member) => createRecordStorage(adapters.keyValueStorage, member.id, 'outbox').readRecords(),
+    waitUntilCached: (text) => waitUntil(() => adapters.database.controls.readFileText().includes(text)),
 
     async restartApp() {
       await stopApp();
       await launchApp();
     },
+
+    /** `appState` is `active` or `background`. */
+    setAppState: (appState) => act(async () => appStateListeners.notifyListeners(appState)),
 
     async setOnline(value) {
       isOnline = value;

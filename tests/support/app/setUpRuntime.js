@@ -19,11 +19,13 @@ Object.defineProperty(globalThis, 'crypto', { value: undefined });
 
 // Libraries print these under Jest, where they have no native views and no UI thread.
 const LIBRARY_NOISE_PATTERN =
-  /InteractionManager has been deprecated|find the scrollable node handle|callbacks in the gesture are worklets/;
+  /InteractionManager has been deprecated|find the scrollable node handle|callbacks in the gesture are worklets|not wrapped in act/;
+// Killing the app in a test rejects its open requests, which on a phone would end with the process.
+const KILLED_APP_PATTERN = /Firestore shutting down|instance was deleted|client has already been terminated/;
 for (const level of ['warn', 'error']) {
   const printMessage = console[level];
   console[level] = (message, ...details) => {
-    if (!LIBRARY_NOISE_PATTERN.test(message)) {
+    if (!LIBRARY_NOISE_PATTERN.test(message) && !KILLED_APP_PATTERN.test(message?.cause ?? message)) {
       printMessage(message, ...details);
     }
   };

@@ -24,6 +24,13 @@ export async function signIn(member) {
   await screen.findAllByRole('tab');
 }
 
+export async function signOut() {
+  await pressControl('More', 'tab');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+  await screen.findByText('Sign in to your workspace');
+}
+
 export async function sendReply(text) {
   await fillField('Message', text);
   await pressControl('Send');

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import ActionSheet from '../../../components/ActionSheet';
-import ConfirmDialog from '../../../components/ConfirmDialog';
 import { playSelectionHaptic } from '../../../components/haptics';
+import DiscardEntryDialog from '../../../components/thread/DiscardEntryDialog';
 import MessageList from '../../../components/thread/MessageList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useDiscardEntry } from '../../../hooks/useDiscardEntry';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useThread } from '../../../hooks/useThread';
 import { retryMessage } from '../../../store/messages/messageThunks';
-import { removeOutboxEntry } from '../../../store/outbox/outboxThunks';
 import { useMarkRead } from '../hooks/useMarkRead';
 import ConversationMessage from './ConversationMessage';
 
@@ -23,14 +23,11 @@ export default function ConversationThread({ conversation, now }) {
   const openUrl = useOpenUrl();
   const thread = useThread(getMessagesPath(conversation.id));
   const [selectedMessage, setSelectedMessage] = useState(null);
-  const [discardedMessage, setDiscardedMessage] = useState(null);
+  const { requestDiscard, dialogProps } = useDiscardEntry();
   useMarkRead(conversation, thread.status === 'ready');
 
   const retry = useAsyncAction((message) => dispatch(retryMessage(message)));
-  const discard = useAsyncAction(async () => {
-    setDiscardedMessage(null);
-    await dispatch(removeOutboxEntry(discardedMessage.id));
-  });
+
   const selectMessage = useCallback((message) => {
     if (message.body) {
       playSelectionHaptic();
@@ -46,7 +43,7 @@ export default function ConversationThread({ conversation, now }) {
         onSelect={selectMessage}
         onOpenUrl={openUrl}
         onRetry={retry.runAction}
-        onDiscard={setDiscardedMessage}
+        onDiscard={requestDiscard}
       />
     );
   }
@@ -60,16 +57,7 @@ export default function ConversationThread({ conversation, now }) {
           onClose={() => setSelectedMessage(null)}
         />
       )}
-      {discardedMessage && (
-        <ConfirmDialog
-          icon="trash-outline"
-          title={t('thread.discardTitle')}
-          message={t('thread.discardMessage')}
-          confirmLabel={t('thread.discardConfirm')}
-          onConfirm={discard.runAction}
-          onCancel={() => setDiscardedMessage(null)}
-        />
-      )}
+      <DiscardEntryDialog {...dialogProps} />
     </>
   );
 }

@@ -1,16 +1,24 @@
 import Logo from '../../../components/Logo';
+import NotificationsOffBanner from '../../../components/NotificationsOffBanner';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import ConversationList from '../components/ConversationList';
+import FailedEntriesBanner from '../components/FailedEntriesBanner';
 import InboxControls from '../components/InboxControls';
+import NotificationBell from '../components/NotificationBell';
 
 export default function InboxScreen() {
+  const notificationPermission = useNotificationPermission();
+
   return (
     <Screen>
-      <ScreenHeader>
+      <ScreenHeader actions={<NotificationBell />}>
         <Logo />
       </ScreenHeader>
       <InboxControls />
+      <NotificationsOffBanner {...notificationPermission} />
+      <FailedEntriesBanner />
       <ConversationList />
     </Screen>
   );

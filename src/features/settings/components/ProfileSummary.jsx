@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
+import SkeletonList from '../../../components/SkeletonList';
 import UserText from '../../../components/UserText';
 import { selectCurrentUser } from '../../../store/workspace/workspaceSelectors';
 import { SPACING } from '../../../theme/metrics';
@@ -12,7 +13,7 @@ export default function ProfileSummary() {
   const { t } = useTranslation();
   const user = useSelector(selectCurrentUser);
   if (!user) {
-    return null;
+    return <SkeletonList rowCount={1} />;
   }
   const role = t(`roles.${user.role}`);
 

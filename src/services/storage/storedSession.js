@@ -1,4 +1,4 @@
-import { readJson, writeJson } from '../../services/storage/jsonStorage';
+import { readJson, writeJson } from './jsonStorage';
 
 // Firebase Authentication reports its user only after a network request. This copy lets the app start without one.
 const STORAGE_KEY = 'session';

@@ -1,0 +1,4 @@
+export {
+  notifyOfMessage as messageStored,
+  notifyOfTransfer as conversationTransferred,
+} from './conversationNotifications.js';

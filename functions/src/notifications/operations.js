@@ -1,0 +1,2 @@
+export { claimDevice } from './claimDevice.js';
+export { getDeploymentCapabilities } from './getDeploymentCapabilities.js';

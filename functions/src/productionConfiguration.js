@@ -1,0 +1,37 @@
+import { defineJsonSecret, defineString } from 'firebase-functions/params';
+
+import { createGraphApiClient } from './gateways/createGraphApiClient.js';
+import { createPushGateway } from './gateways/createPushGateway.js';
+import { createPushRelayClient } from './gateways/createPushRelayClient.js';
+
+const DEFAULT_SETTINGS = {
+  APPLICATION_ID: 'com.dostika.app',
+  GRAPH_API_URL: 'https://graph.facebook.com/v27.0',
+};
+
+// One JSON secret, because a declared secret must exist and several of the values are optional.
+const secrets = defineJsonSecret('DOSTIKA_SECRETS');
+
+export const RUNTIME_OPTIONS = { region: defineString('REGION', { default: 'us-central1' }), secrets: [secrets] };
+
+export function loadConfiguration() {
+  const values = { ...DEFAULT_SETTINGS, ...process.env, ...secrets.value() };
+
+  return {
+    settings: {
+      encryptionKey: values.ENCRYPTION_KEY,
+      metaAppSecret: values.META_APP_SECRET,
+      metaVerifyToken: values.META_VERIFY_TOKEN,
+    },
+    createGateways(dependencies) {
+      const pushRelay = values.PUSH_RELAY_URL
+        ? createPushRelayClient({ url: values.PUSH_RELAY_URL, secret: values.PUSH_RELAY_SECRET })
+        : null;
+      return {
+        graphApi: createGraphApiClient({ baseUrl: values.GRAPH_API_URL }),
+        push: createPushGateway({ ...dependencies, pushRelay, bundleId: values.APPLICATION_ID }),
+        pushRelay,
+      };
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createConnectivity } from './createConnectivity';
+import { createDatabase } from './createDatabase';
+import { createFirebaseClient } from './createFirebaseClient';
+import { createPushGateway } from './createPushGateway';
+
+/** The adapters for storage and the network, whose libraries run on every platform. */
+export function createPortableAdapters(firebaseSettings, persistence) {
+  const adapters = {
+    firebaseClient: createFirebaseClient(firebaseSettings, { persistence }),
+    keyValueStorage: AsyncStorage,
+    generateId: randomUUID,
+    connectivity: createConnectivity(),
+    database: createDatabase(),
+  };
+  return { ...adapters, pushGateway: createPushGateway(adapters) };
+}

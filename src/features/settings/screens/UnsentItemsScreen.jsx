@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '../../../components/Button';
+import IconTile from '../../../components/IconTile';
+import ListRow from '../../../components/ListRow';
+import QueryList from '../../../components/QueryList';
+import Screen from '../../../components/Screen';
+import ScreenHeader from '../../../components/ScreenHeader';
+import DiscardEntryDialog from '../../../components/thread/DiscardEntryDialog';
+import { describeMessage } from '../../../components/thread/messageLabels';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCopyText } from '../../../hooks/useCopyText';
+import { useDiscardEntry } from '../../../hooks/useDiscardEntry';
+import { translateError } from '../../../i18n/translateError';
+import { selectOutboxEntries } from '../../../store/outbox/outboxSlice';
+import { retryOutboxEntry } from '../../../store/outbox/outboxThunks';
+import { SPACING } from '../../../theme/metrics';
+
+function getEntryText(t, { document, summary }) {
+  return document ? describeMessage(t, { type: 'text', ...document }).text : (summary ?? t('unsent.change'));
+}
+
+/** Lists the whole outbox, so that an entry stays reachable after its conversation has left the user's Inbox. */
+export default function UnsentItemsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const copyText = useCopyText();
+  const entries = useSelector(selectOutboxEntries);
+  const { requestDiscard, dialogProps } = useDiscardEntry();
+  const retry = useAsyncAction(({ id }) => dispatch(retryOutboxEntry(id)));
+
+  function renderEntry({ item: entry }) {
+    const hasFailed = entry.status !== 'pending';
+    const text = getEntryText(t, entry);
+    return (
+      <View>
+        <ListRow
+          leading={
+            <IconTile
+              icon={hasFailed ? 'alert-circle-outline' : 'time-outline'}
+              tone={hasFailed ? 'danger' : 'neutral'}
+            />
+          }
+          title={text}
+          subtitle={hasFailed ? translateError(t, entry.failure) : t('unsent.waiting')}
+        />
+        {hasFailed && (
+          <View style={styles.actions}>
+            <Button variant="text" label={t('thread.copy')} onPress={() => copyText(text)} />
+            <Button variant="text" label={t('common.discard')} onPress={() => requestDiscard(entry)} />
+            <Button variant="text" icon="refresh" label={t('common.retry')} onPress={() => retry.runAction(entry)} />
+          </View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('unsent.title')} onBack={navigation.goBack} />
+      <QueryList
+        query={{ status: 'ready', documents: entries }}
+        emptyState={{ icon: 'cloud-done-outline', title: t('unsent.emptyTitle'), message: t('unsent.emptyMessage') }}
+        renderItem={renderEntry}
+      />
+      <DiscardEntryDialog {...dialogProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+  },
+});

@@ -1,0 +1,16 @@
+import { hasMinimumRole } from '@dostika/domain/roles';
+
+import { createOfflineQuery } from './createOfflineQuery';
+
+/**
+ * Lists what is readable offline whether or not its screen was opened. A feature registers here. Its documents need
+ * `updatedAt`, and a query with filters needs an index.
+ */
+export function listOfflineQueries({ id: userId, role }) {
+  const queueFilters = hasMinimumRole(role, 'supervisor') ? [] : [['status', '==', 'unassigned']];
+  return [
+    createOfflineQuery('conversations', { filters: [['assigneeId', '==', userId]] }),
+    createOfflineQuery('conversations', { filters: queueFilters }),
+    createOfflineQuery('contacts'),
+  ];
+}

@@ -1,0 +1,58 @@
+import { getMessagesPath } from '@dostika/domain/messages';
+
+import { selectDocument, selectStoredCollection } from '../documents/documentSelectors';
+import { documentsReceived } from '../documents/documentsSlice';
+import { fetchQuery } from '../documents/documentThunks';
+import { createThreadQuery } from '../messages/messageQueries';
+import { selectSessionUser } from '../session/sessionSlice';
+import { listOfflineQueries } from './offlineQueries';
+import { selectOwnConversations } from './offlineThreads';
+
+// This collection exists only on the phone. It is cached with the documents that it describes, and lost with them.
+const CURSORS_PATH = 'syncCursors';
+// A cursor cannot report deletions, so each query is also read whole at this interval.
+const FULL_REFRESH_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+function addLowerBound(definition, field, value) {
+  return { ...definition, filters: [...definition.filters, [field, '>=', value]] };
+}
+
+function prefetchQuery(definition) {
+  return async (dispatch, getState) => {
+    const id = JSON.stringify(definition);
+    const cursor = selectDocument(getState(), CURSORS_PATH, id);
+    const isIncremental = cursor && Date.now() - cursor.refreshedAt < FULL_REFRESH_INTERVAL_MS;
+
+    const documents = await dispatch(
+      fetchQuery(isIncremental ? addLowerBound(definition, 'updatedAt', cursor.updatedAt) : definition),
+    );
+    const nextCursor = {
+      id,
+      updatedAt: documents[0]?.updatedAt ?? cursor?.updatedAt ?? 0,
+      refreshedAt: isIncremental ? cursor.refreshedAt : Date.now(),
+    };
+    dispatch(documentsReceived({ collectionPath: CURSORS_PATH, documents: [nextCursor] }));
+  };
+}
+
+export function prefetchLists() {
+  return (dispatch, getState) =>
+    Promise.all(
+      listOfflineQueries(selectSessionUser(getState())).map((definition) => dispatch(prefetchQuery(definition))),
+    );
+}
+
+/** Fetches the new messages of each of the user's open conversations whose last message is not on the phone. */
+export function prefetchOwnThreads() {
+  return async (dispatch, getState, { sessionServices }) => {
+    await sessionServices.threadLoad;
+    for (const { id, lastMessage } of selectOwnConversations(getState())) {
+      const definition = createThreadQuery(getMessagesPath(id));
+      const messagesById = selectStoredCollection(getState(), definition.collectionPath);
+      if (lastMessage && !(lastMessage.id in messagesById)) {
+        const newestAt = Math.max(0, ...Object.values(messagesById).map(({ at }) => at));
+        await dispatch(fetchQuery(addLowerBound(definition, 'at', newestAt)));
+      }
+    }
+  };
+}
