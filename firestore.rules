@@ -91,6 +91,35 @@ service cloud.firestore {
         allow read: if isMember();
       }
 
+      match /companies/{companyId} {
+        allow read: if isMember();
+      }
+
+      match /contactNotes/{noteId} {
+        function isValidNote(note) {
+          return isText(note.body, 4096) && note.body.size() > 0 && note.createdAt is timestamp;
+        }
+
+        allow read: if isMember();
+        allow create: if isOwner(request.resource.data.authorId)
+          && noteId.matches('[A-Za-z0-9_-]{1,128}')
+          && hasOnlyFields(['contactId', 'authorId', 'body', 'createdAt'])
+          && isValidNote(request.resource.data)
+          && isText(request.resource.data.contactId, 128)
+          && exists(/databases/$(database)/documents/workspaces/$(workspaceId)/contacts/$(request.resource.data.contactId));
+        allow update: if isOwner(resource.data.authorId) && changesOnly(['body']) && isValidNote(request.resource.data);
+        // The outbox repeats a deletion whose response was lost.
+        allow delete: if resource == null ? isMember() : isOwner(resource.data.authorId);
+      }
+
+      match /tickets/{ticketId} {
+        allow read: if isMember();
+
+        match /activity/{activityId} {
+          allow read: if isMember();
+        }
+      }
+
       match /conversations/{conversationId} {
         allow get: if isMember();
         allow list: if isSupervisorOrAdmin()

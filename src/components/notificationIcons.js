@@ -2,4 +2,5 @@ export const NOTIFICATION_ICONS = {
   newMessage: 'chatbubble-outline',
   newConversation: 'file-tray-outline',
   transfer: 'arrow-redo-outline',
+  ticket: 'ticket-outline',
 };

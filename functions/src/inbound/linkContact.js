@@ -1,6 +1,8 @@
+import { createContactDocument } from '../contacts/contactWrites.js';
 import { updateIfUnchanged } from '../database/commitWithRetry.js';
-import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
+import { decodeSnapshot } from '../database/documents.js';
 import { getContactAddressRef, getContactRef } from '../database/references.js';
+import { updateIndexedRecord } from '../search/indexedRecords.js';
 
 async function findContactSnapshot({ firestore, workspaceRef }, candidateIds) {
   const contactRefs = [...new Set(candidateIds.filter(Boolean))].map((id) => getContactRef(workspaceRef, id));
@@ -8,15 +10,14 @@ async function findContactSnapshot({ firestore, workspaceRef }, candidateIds) {
   return snapshots.find(({ exists }) => exists);
 }
 
-function createContact({ workspaceRef, getNow }, batch, { customer, handles, phones }) {
-  const contactRef = workspaceRef.collection('contacts').doc();
+function createContact(context, batch, { customer, handles, phones }) {
+  const contactRef = context.workspaceRef.collection('contacts').doc();
   const name = customer.name ?? phones[0] ?? '';
-  const contact = { name, companyId: null, phones, emails: [], handles, tags: [], createdAt: getNow() };
-  batch.create(contactRef, encodeWithUpdatedAt(contact));
+  createContactDocument(context, batch, contactRef, { name, phones, handles });
   return { contactId: contactRef.id, contactName: name };
 }
 
-function extendContact(batch, snapshot, { handles, phones }) {
+function extendContact(context, batch, snapshot, { handles, phones }) {
   const contact = decodeSnapshot(snapshot);
   const newHandles = handles.filter(
     (handle) =>
@@ -31,7 +32,7 @@ function extendContact(batch, snapshot, { handles, phones }) {
       handles: [...contact.handles, ...newHandles],
       phones: hasPhone ? contact.phones : [...contact.phones, ...phones.slice(0, 1)],
     };
-    updateIfUnchanged(batch, snapshot, encodeWithUpdatedAt(update));
+    updateIndexedRecord(context, batch, snapshot, update);
   }
   return newHandles.length > 0;
 }
@@ -55,7 +56,7 @@ export async function linkContact(context, batch, { channelType, customer, conta
   const ownAddressSnapshots = addressSnapshots.slice(0, handles.length + 1);
 
   if (contactSnapshot) {
-    const isExtended = extendContact(batch, contactSnapshot, { handles, phones: customer.phones });
+    const isExtended = extendContact(context, batch, contactSnapshot, { handles, phones: customer.phones });
     const missingSnapshots = isExtended ? ownAddressSnapshots.filter(({ exists }) => !exists) : [];
     missingSnapshots.forEach(({ ref }) => batch.create(ref, { contactId: contactSnapshot.id }));
     return { contactId: contactSnapshot.id, contactName: contactSnapshot.get('name') };

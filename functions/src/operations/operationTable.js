@@ -1,13 +1,19 @@
 import * as authOperations from '../auth/operations.js';
+import * as contactOperations from '../contacts/operations.js';
 import * as conversationOperations from '../conversations/operations.js';
 import * as notificationOperations from '../notifications/operations.js';
 import * as outboundOperations from '../outbound/operations.js';
+import * as searchOperations from '../search/operations.js';
+import * as ticketOperations from '../tickets/operations.js';
 
 export const OPERATIONS_BY_NAME = new Map(
   Object.entries({
     ...authOperations,
+    ...contactOperations,
     ...conversationOperations,
     ...notificationOperations,
     ...outboundOperations,
+    ...searchOperations,
+    ...ticketOperations,
   }),
 );

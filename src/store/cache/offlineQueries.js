@@ -12,5 +12,8 @@ export function listOfflineQueries({ id: userId, role }) {
     createOfflineQuery('conversations', { filters: [['assigneeId', '==', userId]] }),
     createOfflineQuery('conversations', { filters: queueFilters }),
     createOfflineQuery('contacts'),
+    createOfflineQuery('companies'),
+    createOfflineQuery('contactNotes'),
+    createOfflineQuery('tickets'),
   ];
 }

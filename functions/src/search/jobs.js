@@ -1,0 +1,1 @@
+export { indexMessage as messageChanged, indexMessage as messageStored } from './indexMessage.js';

@@ -1,0 +1,2 @@
+export { searchRecords } from './searchRecords.js';
+export { searchWorkspace } from './searchWorkspace.js';

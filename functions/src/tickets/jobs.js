@@ -1,0 +1,1 @@
+export { notifyOfAssignment as ticketAssigned, notifyOfComment as ticketCommented } from './ticketNotifications.js';

@@ -1,0 +1,3 @@
+export { addTicketComment } from './addTicketComment.js';
+export { createTicket } from './createTicket.js';
+export { updateTicket } from './updateTicket.js';

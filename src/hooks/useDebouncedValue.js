@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_PAUSE_MS = 250;
+
+/** Returns `value` once it has stopped changing. */
+export function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return debouncedValue;
+}
