@@ -38,6 +38,7 @@ module.exports = {
     },
   },
   plugins: [
+    '@react-native-community/datetimepicker',
     'expo-font',
     'expo-sqlite',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' }],

@@ -4,6 +4,7 @@ import { createPortableAdapters } from '../../src/adapters/createPortableAdapter
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeLayoutDirection } from '../fakes/createFakeLayoutDirection';
 import { createFakeSystemNotifications } from '../fakes/createFakeSystemNotifications';
+import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
 
 // In Chromium, NetInfo misses the return from offline.
 function createBrowserConnectivity() {
@@ -19,6 +20,7 @@ export function createPreviewAdapters(firebaseSettings) {
   return {
     ...createPortableAdapters(firebaseSettings, browserLocalPersistence),
     connectivity: createBrowserConnectivity(),
+    DateTimePicker: FakeDateTimePicker,
     layoutDirection: createFakeLayoutDirection(),
     systemNotifications: createFakeSystemNotifications({ isGranted: !globalThis.DOSTIKA_DENY_NOTIFICATIONS }),
   };

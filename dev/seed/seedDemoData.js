@@ -8,6 +8,7 @@ import {
 import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
 import { runPendingJobs } from './inProcessCalls.js';
 import { seedConversation } from './seedConversation.js';
+import { seedRecords } from './seedRecords.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
 
 function describeAccount({ id, email, password, totpSecret, role, workspaceId }, description) {
@@ -29,6 +30,7 @@ async function seedShop({ services, fakeMeta, language }) {
   for (const conversation of WHATSAPP_CONVERSATIONS) {
     await seedConversation({ services, fakeMeta, workspaceRef, channel, membersById }, conversation);
   }
+  await seedRecords({ services, workspaceRef, membersById });
   await runPendingJobs(services, workspaceRef);
   return { workspaceRef, members, channels };
 }

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { ContactsScreen } from '../features/contacts';
 import { InboxScreen, InboxTabBadge } from '../features/inbox';
 import { MoreScreen } from '../features/settings';
+import { TicketsScreen } from '../features/tickets';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -21,6 +23,8 @@ export default function MainTabs() {
         component={InboxScreen}
         options={{ title: t('inbox.title'), icon: 'chatbubbles', Badge: InboxTabBadge }}
       />
+      <Tab.Screen name="Contacts" component={ContactsScreen} options={{ title: t('contacts.title'), icon: 'people' }} />
+      <Tab.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tickets.title'), icon: 'ticket' }} />
       <Tab.Screen name="More" component={MoreScreen} options={{ title: t('more.title'), icon: 'grid' }} />
     </Tab.Navigator>
   );

@@ -1,6 +1,9 @@
+import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
 import { NOTIFICATION_SCREENS, NotificationHost } from '../features/notifications';
+import { SEARCH_SCREENS } from '../features/search';
 import { SETTINGS_SCREENS } from '../features/settings';
+import { TICKET_SCREENS } from '../features/tickets';
 import CacheTasks from './CacheTasks';
 import MainTabs from './MainTabs';
 import OfflineStrip from './OfflineStrip';
@@ -10,9 +13,12 @@ import SessionTasks from './SessionTasks';
 // The tabs are one route of the root stack, so detail screens cover the tab bar.
 const SCREENS = {
   MainTabs,
+  ...CONTACT_SCREENS,
   ...CONVERSATION_SCREENS,
   ...NOTIFICATION_SCREENS,
+  ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
+  ...TICKET_SCREENS,
 };
 
 export default function SignedInApp() {

@@ -5,6 +5,7 @@ import { createFakeDatabase } from '../../../dev/fakes/createFakeDatabase';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
 import { createFakeLayoutDirection } from '../../../dev/fakes/createFakeLayoutDirection';
 import { createFakeSystemNotifications } from '../../../dev/fakes/createFakeSystemNotifications';
+import FakeDateTimePicker from '../../../dev/fakes/FakeDateTimePicker';
 
 /** One phone's fakes. They outlast a restart of the app; a fake's test-only methods are under `controls`. */
 export function createTestAdapters() {
@@ -13,6 +14,7 @@ export function createTestAdapters() {
     generateId: randomUUID,
     connectivity: createFakeConnectivity(),
     database: createFakeDatabase(),
+    DateTimePicker: FakeDateTimePicker,
     layoutDirection: createFakeLayoutDirection(),
     systemNotifications: createFakeSystemNotifications({ pushToken: 'test-push-token' }),
   };

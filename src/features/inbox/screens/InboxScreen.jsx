@@ -2,6 +2,7 @@ import Logo from '../../../components/Logo';
 import NotificationsOffBanner from '../../../components/NotificationsOffBanner';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import SearchButton from '../../../components/SearchButton';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import ConversationList from '../components/ConversationList';
 import FailedEntriesBanner from '../components/FailedEntriesBanner';
@@ -13,7 +14,14 @@ export default function InboxScreen() {
 
   return (
     <Screen>
-      <ScreenHeader actions={<NotificationBell />}>
+      <ScreenHeader
+        actions={
+          <>
+            <SearchButton />
+            <NotificationBell />
+          </>
+        }
+      >
         <Logo />
       </ScreenHeader>
       <InboxControls />

@@ -1,0 +1,60 @@
+import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
+import { useTranslation } from 'react-i18next';
+
+import FieldCard from '../../../components/FieldCard';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import { useCopyText } from '../../../hooks/useCopyText';
+import { CHANNEL_APPEARANCES } from '../../../theme/colors';
+
+/** A contact's phones and emails, and the channels on which they have written. */
+export default function ContactAddresses({ contact: { phones, emails, handles } }) {
+  const { t } = useTranslation();
+  const copyText = useCopyText();
+  const channelTypes = [...new Set(handles.map(({ channel }) => channel))];
+
+  function renderCopyButton(address) {
+    return (
+      <IconButton
+        icon="copy-outline"
+        size={18}
+        color="textSecondary"
+        label={t('contacts.copy', { address })}
+        onPress={() => copyText(address)}
+      />
+    );
+  }
+
+  if (phones.length + emails.length + channelTypes.length === 0) {
+    return null;
+  }
+  return (
+    <FieldCard>
+      {phones.map((phone) => (
+        <ListRow
+          key={phone}
+          icon="call-outline"
+          title={formatPhoneNumber(phone)}
+          subtitle={t('contacts.phone')}
+          trailing={renderCopyButton(phone)}
+        />
+      ))}
+      {emails.map((email) => (
+        <ListRow
+          key={email}
+          icon="mail-outline"
+          title={email}
+          subtitle={t('contacts.email')}
+          trailing={renderCopyButton(email)}
+        />
+      ))}
+      {channelTypes.length > 0 && (
+        <ListRow
+          icon={channelTypes.length === 1 ? CHANNEL_APPEARANCES[channelTypes[0]].icon : 'chatbubbles-outline'}
+          title={channelTypes.map((channelType) => t(`channelTypes.${channelType}`)).join(' · ')}
+          subtitle={t('contacts.channels')}
+        />
+      )}
+    </FieldCard>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import StatusPill from '../../../components/StatusPill';
+import Touchable from '../../../components/Touchable';
+import UserText from '../../../components/UserText';
+import { SPACING } from '../../../theme/metrics';
+import ContactAddresses from './ContactAddresses';
+import RecordProfile from './RecordProfile';
+
+export default function ContactSummary({ contact }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: contactId, name, companyId, companyName, tags } = contact;
+
+  const quickActions = [
+    {
+      label: t('contacts.message'),
+      icon: 'chatbubble-outline',
+      onPress: () => navigation.navigate('StartConversation', { contactId }),
+    },
+    {
+      label: t('contacts.ticket'),
+      icon: 'ticket-outline',
+      onPress: () => navigation.navigate('TicketForm', { contactId }),
+    },
+    {
+      label: t('contacts.note'),
+      icon: 'document-text-outline',
+      onPress: () => navigation.navigate('ContactNote', { contactId }),
+    },
+  ];
+  return (
+    <>
+      <RecordProfile id={contactId} name={name || t('common.unnamedCustomer')} quickActions={quickActions}>
+        {companyId && (
+          <Touchable hitSlop={SPACING.md} onPress={() => navigation.navigate('Company', { companyId })}>
+            <UserText size="message" weight="medium" color="accentText">
+              {companyName}
+            </UserText>
+          </Touchable>
+        )}
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            {tags.map((tag) => (
+              <StatusPill key={tag} label={tag} />
+            ))}
+          </View>
+        )}
+      </RecordProfile>
+      <ContactAddresses contact={contact} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6, marginTop: SPACING.sm },
+});

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import ActionSheet from '../../../components/ActionSheet';
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import IconButton from '../../../components/IconButton';
+import ScreenHeader from '../../../components/ScreenHeader';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useToast } from '../../../hooks/useToast';
+import { selectHasRole } from '../../../store/session/sessionSlice';
+
+/** The header of a contact or company: Edit, and Delete for admins. `createDeletion` returns the deleting thunk. */
+export default function RecordHeader({ name, deleteLabel, deleteMessage, createDeletion, onEdit }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const canDelete = useSelector((state) => selectHasRole(state, 'admin'));
+  const [openOverlay, setOpenOverlay] = useState(null);
+  const closeOverlay = () => setOpenOverlay(null);
+
+  const deletion = useAsyncAction(
+    async () => {
+      await dispatch(createDeletion());
+      showToast(t('records.deleted', { name }));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+    { isErrorInline: true },
+  );
+
+  const actions = (
+    <>
+      <IconButton icon="create-outline" label={t('common.edit')} onPress={onEdit} />
+      {canDelete && (
+        <IconButton icon="ellipsis-vertical" label={t('common.moreOptions')} onPress={() => setOpenOverlay('menu')} />
+      )}
+    </>
+  );
+  return (
+    <>
+      <ScreenHeader onBack={navigation.goBack} actions={actions} />
+      {openOverlay === 'menu' && (
+        <ActionSheet
+          actions={[
+            { label: deleteLabel, icon: 'trash-outline', isDanger: true, onPress: () => setOpenOverlay('deletion') },
+          ]}
+          onClose={closeOverlay}
+        />
+      )}
+      {openOverlay === 'deletion' && (
+        <ConfirmDialog
+          icon="trash-outline"
+          title={t('records.deleteTitle', { name })}
+          message={deleteMessage}
+          confirmLabel={t('common.delete')}
+          isPending={deletion.isPending}
+          errorText={deletion.errorText}
+          onConfirm={deletion.runAction}
+          onCancel={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Avatar from '../../../components/Avatar';
+import Icon from '../../../components/Icon';
+import Touchable from '../../../components/Touchable';
+import { getTextDirection } from '../../../i18n/textDirection';
+import { RADII, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
+
+/** The avatar and name, then `children`, then a tile for each of `quickActions`: `{ label, icon, onPress }` or falsy. */
+export default function RecordProfile({ id, name, icon, quickActions, children }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.profile}>
+      <Avatar id={id} name={name} icon={icon} size={84} />
+      <AppText role="heading" size="display" weight="bold" textDirection={getTextDirection(name)} style={styles.name}>
+        {name}
+      </AppText>
+      {children}
+      <View style={styles.actions}>
+        {quickActions.filter(Boolean).map((action) => (
+          <Touchable
+            key={action.label}
+            style={[styles.action, { backgroundColor: colors.accentContainer }]}
+            onPress={() => action.onPress()}
+          >
+            <Icon name={action.icon} size={22} color="accentText" />
+            <AppText size="caption" weight="medium" color="accentText" numberOfLines={1}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { alignItems: 'center', paddingHorizontal: SPACING.lg },
+  name: { marginTop: SPACING.sm, textAlign: 'center' },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.md,
+  },
+  action: {
+    flex: 1,
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: SPACING.xs,
+    borderRadius: RADII.lg,
+  },
+});

@@ -1,0 +1,3 @@
+import SearchScreen from './screens/SearchScreen';
+
+export const SEARCH_SCREENS = { Search: SearchScreen };
