@@ -6,6 +6,7 @@ const FIREBASE_SETTING_NAMES = {
 };
 
 const BRAND_COLOR = '#028578';
+const MICROPHONE_PERMISSION = 'Dostika uses the microphone for your calls and voice messages.';
 const applicationId = process.env.APPLICATION_ID ?? 'com.dostika.app';
 
 const firebase = Object.fromEntries(
@@ -29,6 +30,8 @@ module.exports = {
   android: {
     package: applicationId,
     allowBackup: false,
+    // WebRTC needs both, and its library declares neither.
+    permissions: ['ACCESS_NETWORK_STATE', 'MODIFY_AUDIO_SETTINGS'],
     // Android needs it to obtain a push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
@@ -39,6 +42,14 @@ module.exports = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-callkit-telecom',
+      {
+        microphonePermission: MICROPHONE_PERMISSION,
+        sounds: ['./assets/ringback.wav'],
+        defaultDialtone: 'ringback.wav',
+      },
+    ],
     'expo-font',
     'expo-sqlite',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' }],

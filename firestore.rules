@@ -120,6 +120,57 @@ service cloud.firestore {
         }
       }
 
+      match /outcomeCodes/{outcomeCodeId} {
+        allow read: if isMember();
+      }
+
+      match /calls/{callId} {
+        function isValidCall(call) {
+          return call.direction in ['in', 'out']
+            && isOptionalText(call.get('contactId', null), 128)
+            && isOptionalText(call.get('contactName', null), 1000)
+            && isText(call.number, 32)
+            && call.startedAt is timestamp
+            && call.durationSec is int
+            && call.durationSec >= 0
+            && isText(call.note, 4096)
+            && call.get('isCallbackPending', false) is bool;
+        }
+
+        function isActiveOutcomeCode(outcomeCodeId) {
+          return outcomeCodeId is string
+            && outcomeCodeId.matches('[A-Za-z0-9_-]{1,128}')
+            && get(/databases/$(database)/documents/workspaces/$(workspaceId)/outcomeCodes/$(outcomeCodeId)).data.active;
+        }
+
+        // Only the server sets `missed`.
+        function hasAllowedStatus(call) {
+          return call.status == 'ended'
+            ? isActiveOutcomeCode(call.outcomeCodeId)
+            : call.status in ['ringing', 'active', 'wrapUpPending'] && call.get('outcomeCodeId', null) == null;
+        }
+
+        function keepsStatusAndOutcome() {
+          return !request.resource.data.diff(resource.data).affectedKeys().hasAny(['status', 'outcomeCodeId']);
+        }
+
+        function listChangeableFields() {
+          return ['contactId', 'contactName', 'number', 'startedAt', 'durationSec', 'status', 'outcomeCodeId', 'note',
+            'isCallbackPending'];
+        }
+
+        allow read: if isMember();
+        allow create: if isOwner(request.resource.data.userId)
+          && hasOnlyFields(listChangeableFields().concat(['userId', 'direction']))
+          && isValidCall(request.resource.data)
+          && hasAllowedStatus(request.resource.data);
+        allow update: if isOwner(resource.data.userId)
+          && changesOnly(listChangeableFields())
+          && isValidCall(request.resource.data)
+          && (resource.data.status != 'ended' || request.resource.data.status == 'ended')
+          && (keepsStatusAndOutcome() || hasAllowedStatus(request.resource.data));
+      }
+
       match /conversations/{conversationId} {
         allow get: if isMember();
         allow list: if isSupervisorOrAdmin()

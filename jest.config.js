@@ -33,6 +33,8 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['**/*.test.js'],
+  // `npm run test:interop` runs these with Node's own test runner.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/interop/'],
   transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
   transformIgnorePatterns: ['/node_modules/(?!p-map)'],
 };
@@ -53,6 +55,7 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/app/setUpRuntime.js',
       '<rootDir>/tests/support/app/mockNativeModules.js',
+      '<rootDir>/tests/support/app/mockCallModules.js',
     ],
   };
 }

@@ -23,6 +23,7 @@ const PORT_NAMES = [
   'eventarc',
   'tasks',
   'meta',
+  'pbx',
 ];
 
 export function getPorts(basePort) {
@@ -37,6 +38,7 @@ export function getUrls(basePort, host = LOOPBACK_HOST) {
     firestoreUrl: `http://${host}:${ports.firestore}`,
     functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
     hubUrl: `http://${host}:${ports.hub}`,
+    pbxUrl: `ws://${host}:${ports.pbx}`,
     metaUrl: `http://${host}:${ports.meta}`,
   };
 }

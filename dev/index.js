@@ -8,15 +8,23 @@ import { createNativeAdapters } from '../src/adapters/createNativeAdapters';
 import App from '../src/App';
 import { connectToEmulators, DEV_FIREBASE_SETTINGS } from './app/connectToEmulators';
 import { createPreviewAdapters } from './app/createPreviewAdapters';
+import { openPbxSocket } from './app/openPbxSocket';
 import PreviewFrame from './app/PreviewFrame';
-import { DEFAULT_BASE_PORT } from './environment';
+import { DEFAULT_BASE_PORT, getUrls } from './environment';
+import { createFakeCallAdapters } from './fakes/calls/createFakeCallAdapters';
 
 // The screenshot script runs a backend on ports of its own, and sets the global.
 const basePort = Number(globalThis.DOSTIKA_BASE_PORT ?? process.env.EXPO_PUBLIC_BASE_PORT ?? DEFAULT_BASE_PORT);
 const isPreview = Platform.OS === 'web';
 const host = isPreview ? globalThis.location.hostname : Constants.expoConfig.hostUri?.split(':')[0];
 
-const platformAdapters = (isPreview ? createPreviewAdapters : createNativeAdapters)(DEV_FIREBASE_SETTINGS);
+const platformAdapters = {
+  ...(isPreview ? createPreviewAdapters : createNativeAdapters)(DEV_FIREBASE_SETTINGS),
+  // Neither Expo Go nor a browser has the native call libraries.
+  ...createFakeCallAdapters({
+    openPbxConnection: (handlers) => openPbxSocket(getUrls(basePort, host).pbxUrl, handlers),
+  }),
+};
 connectToEmulators(platformAdapters.firebaseClient, { host, basePort });
 
 function DevApp() {

@@ -1,7 +1,7 @@
 import { createFunctions } from './src/createFunctions.js';
 import { loadConfiguration, RUNTIME_OPTIONS } from './src/productionConfiguration.js';
 
-export const { runOperation, receiveMetaWebhook, processJob, runScheduledJobs } = createFunctions({
+export const { runOperation, receiveMetaWebhook, receivePbxEvent, processJob, runScheduledJobs } = createFunctions({
   runtimeOptions: RUNTIME_OPTIONS,
   loadConfiguration,
 });

@@ -2,7 +2,9 @@ import { runScheduledTasks } from '../../functions/src/jobs/runScheduledTasks.js
 import { createDevConsole } from '../console/createDevConsole.js';
 import { DEV_SETTINGS, getPorts, getUrls, LOOPBACK_HOST } from '../environment.js';
 import { CommandError } from '../scripts/commands.js';
+import { DEMO_WORKSPACE_ID } from '../seed/seedDemoData.js';
 import { createFakeMetaServer } from '../servers/meta/createFakeMetaServer.js';
+import { startFakePbxServer } from '../servers/pbx/startFakePbxServer.js';
 import { startHttpServer } from '../servers/startHttpServer.js';
 import { createEmulatorServices } from './createEmulatorServices.js';
 import { findBusyPort } from './ports.js';
@@ -10,7 +12,7 @@ import { seedWithoutTriggers } from './seedWithoutTriggers.js';
 import { startEmulators } from './startEmulators.js';
 
 const SCHEDULE_INTERVAL_MS = 15000;
-const HTTP_FUNCTION_NAMES = ['runOperation', 'receiveMetaWebhook'];
+const HTTP_FUNCTION_NAMES = ['runOperation', 'receiveMetaWebhook', 'receivePbxEvent'];
 
 // Any request starts a function's process; OPTIONS has no effect and logs nothing.
 function warmUpFunctions(functionsUrl) {
@@ -35,7 +37,15 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   const metaServer = await startHttpServer(fakeMeta.app, { port: ports.meta });
   addCleanup(metaServer.stopServer);
 
-  const backend = { basePort, urls, services, fakeMeta };
+  const pbxServer = await startFakePbxServer({
+    port: ports.pbx,
+    host,
+    functionsUrl: urls.functionsUrl,
+    workspaceId: DEMO_WORKSPACE_ID,
+  });
+  addCleanup(pbxServer.stopServer);
+
+  const backend = { basePort, urls, services, fakeMeta, fakePbx: pbxServer.fakePbx };
   const demoData = shouldSeed ? await seedWithoutTriggers(backend) : { workspaceId: null, accounts: [], channels: [] };
   await warmUpFunctions(urls.functionsUrl);
   const consoleApp = createDevConsole({ ...backend, demoData });

@@ -5,14 +5,16 @@ import express from 'express';
 import { DEV_SETTINGS, PROJECT_ID } from '../environment.js';
 import { listRecordedPushes } from '../fakes/createFakePushGateway.js';
 import { generateTotpCode } from '../seed/generateTotpCode.js';
+import { createCallRoutes } from './createCallRoutes.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
 
-export function createDevConsole({ urls, services, demoData, fakeMeta }) {
+export function createDevConsole({ urls, services, demoData, fakeMeta, fakePbx }) {
   const { authUrl, firestoreUrl, functionsUrl } = urls;
   const app = express();
   app.use(express.static(PUBLIC_DIRECTORY));
   app.use(express.json());
+  app.use(createCallRoutes(fakePbx));
 
   app.get('/api/environment', (request, response) => {
     const { metaAppSecret } = DEV_SETTINGS;

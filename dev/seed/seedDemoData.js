@@ -7,16 +7,19 @@ import {
 } from './demoAccounts.js';
 import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
 import { runPendingJobs } from './inProcessCalls.js';
+import { seedCalls } from './seedCalls.js';
 import { seedConversation } from './seedConversation.js';
 import { seedRecords } from './seedRecords.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
+
+export const DEMO_WORKSPACE_ID = 'kumsal';
 
 function describeAccount({ id, email, password, totpSecret, role, workspaceId }, description) {
   return { userId: id, email, password, totpSecret, role, workspaceId, description };
 }
 
 async function seedShop({ services, fakeMeta, language }) {
-  const workspaceRef = await createWorkspace(services, { id: 'kumsal', name: 'Kumsal Store' });
+  const workspaceRef = await createWorkspace(services, { id: DEMO_WORKSPACE_ID, name: 'Kumsal Store' });
   const members = await Promise.all(
     DEMO_MEMBERS.map((member) => createMember(services, workspaceRef, { ...member, language })),
   );
@@ -32,6 +35,7 @@ async function seedShop({ services, fakeMeta, language }) {
   }
   await seedRecords({ services, workspaceRef, membersById });
   await runPendingJobs(services, workspaceRef);
+  await seedCalls({ services, workspaceRef, membersById });
   return { workspaceRef, members, channels };
 }
 

@@ -1,6 +1,12 @@
 import { hasMinimumRole } from './roles.js';
 
-const MINIMUM_ROLES_BY_KIND = { newMessage: 'agent', newConversation: 'agent', transfer: 'agent', ticket: 'agent' };
+const MINIMUM_ROLES_BY_KIND = {
+  newMessage: 'agent',
+  newConversation: 'agent',
+  transfer: 'agent',
+  missedCall: 'agent',
+  ticket: 'agent',
+};
 
 // Every other kind concerns the recipient's own work.
 const QUEUE_KINDS = ['newConversation'];

@@ -5,6 +5,7 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { handlePbxEvent } from './calls/handlePbxEvent.js';
 import { createServices } from './createServices.js';
 import { handleMetaWebhook } from './inbound/handleMetaWebhook.js';
 import { runJob } from './jobs/runJob.js';
@@ -25,6 +26,10 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
 
     receiveMetaWebhook: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
       handleMetaWebhook(services, request, response),
+    ),
+
+    receivePbxEvent: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
+      handlePbxEvent(services, request, response),
     ),
 
     processJob: onDocumentCreated({ ...jobOptions, document: 'jobs/{jobId}' }, (event) =>

@@ -1,12 +1,16 @@
 import { createTestAdapters } from '../../tests/support/app/createTestAdapters';
+import { createCallAdapters } from './calls/createCallAdapters';
 import { createNativeAdapters } from './createNativeAdapters';
 
 // These two have no fake: tests run them against the emulators.
-const { firebaseClient, pushGateway, ...nativeAdapters } = createNativeAdapters({
-  apiKey: 'key',
-  projectId: 'demo-adapters',
-  region: 'europe-west1',
-});
+const { firebaseClient, pushGateway, ...nativeAdapters } = {
+  ...createNativeAdapters({
+    apiKey: 'key',
+    projectId: 'demo-adapters',
+    region: 'europe-west1',
+  }),
+  ...createCallAdapters(),
+};
 const fakeAdapters = createTestAdapters();
 
 function listMethodNames(adapter) {

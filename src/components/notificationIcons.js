@@ -2,5 +2,6 @@ export const NOTIFICATION_ICONS = {
   newMessage: 'chatbubble-outline',
   newConversation: 'file-tray-outline',
   transfer: 'arrow-redo-outline',
+  missedCall: 'call-outline',
   ticket: 'ticket-outline',
 };

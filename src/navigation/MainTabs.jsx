@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { CallsScreen, CallsTabBadge } from '../features/calls';
 import { ContactsScreen } from '../features/contacts';
 import { InboxScreen, InboxTabBadge } from '../features/inbox';
 import { MoreScreen } from '../features/settings';
@@ -22,6 +23,11 @@ export default function MainTabs() {
         name="Inbox"
         component={InboxScreen}
         options={{ title: t('inbox.title'), icon: 'chatbubbles', Badge: InboxTabBadge }}
+      />
+      <Tab.Screen
+        name="Calls"
+        component={CallsScreen}
+        options={{ title: t('calls.title'), icon: 'call', Badge: CallsTabBadge }}
       />
       <Tab.Screen name="Contacts" component={ContactsScreen} options={{ title: t('contacts.title'), icon: 'people' }} />
       <Tab.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tickets.title'), icon: 'ticket' }} />

@@ -10,6 +10,7 @@ import { createI18n } from '../i18n/createI18n';
 import { getLanguageDirection, resolveLanguage } from '../i18n/languages';
 import { FormattersContext } from '../i18n/useFormatters';
 import { reportError } from '../services/reportError';
+import { selectIsInCall } from '../store/calls/callsSlice';
 import { selectPreferences } from '../store/preferences/preferencesSlice';
 import { createTheme, ThemeContext } from '../theme/useTheme';
 
@@ -17,6 +18,7 @@ import { createTheme, ThemeContext } from '../theme/useTheme';
 export default function PreferencesProvider({ children }) {
   const { layoutDirection } = usePlatformAdapters();
   const preferences = useSelector(selectPreferences);
+  const isInCall = useSelector(selectIsInCall);
   const systemScheme = useColorScheme();
 
   const language = resolveLanguage(preferences.language);
@@ -30,9 +32,12 @@ export default function PreferencesProvider({ children }) {
     [i18n, language],
   );
 
+  // A new direction reloads the app, which would drop a call.
   useEffect(() => {
-    layoutDirection.applyDirection(direction).catch(reportError);
-  }, [layoutDirection, direction]);
+    if (!isInCall) {
+      layoutDirection.applyDirection(direction).catch(reportError);
+    }
+  }, [layoutDirection, direction, isInCall]);
 
   return (
     <I18nextProvider i18n={i18n}>

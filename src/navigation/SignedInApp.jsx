@@ -1,3 +1,4 @@
+import { CALL_SCREENS, CallHost, CallStrip } from '../features/calls';
 import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
 import { NOTIFICATION_SCREENS, NotificationHost } from '../features/notifications';
@@ -13,6 +14,7 @@ import SessionTasks from './SessionTasks';
 // The tabs are one route of the root stack, so detail screens cover the tab bar.
 const SCREENS = {
   MainTabs,
+  ...CALL_SCREENS,
   ...CONTACT_SCREENS,
   ...CONVERSATION_SCREENS,
   ...NOTIFICATION_SCREENS,
@@ -26,10 +28,13 @@ export default function SignedInApp() {
     <>
       <SessionTasks />
       <CacheTasks />
-      <OfflineStrip>
-        <ScreenStack screens={SCREENS} />
-      </OfflineStrip>
+      <CallStrip>
+        <OfflineStrip>
+          <ScreenStack screens={SCREENS} />
+        </OfflineStrip>
+      </CallStrip>
       <NotificationHost />
+      <CallHost />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { createDocumentCache } from '../services/cache/createDocumentCache';
 import { rewriteCache } from './cache/cacheThunks';
 import { createCacheMiddleware } from './cache/createCacheMiddleware';
+import { callsSlice } from './calls/callsSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { documentsSlice } from './documents/documentsSlice';
 import { draftsSlice } from './drafts/draftsSlice';
@@ -14,6 +15,7 @@ import { sessionEnded, sessionSlice } from './session/sessionSlice';
 import { toastSlice } from './toast/toastSlice';
 
 const reduceSlices = combineSlices(
+  callsSlice,
   deviceSlice,
   documentsSlice,
   draftsSlice,

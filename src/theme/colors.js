@@ -6,6 +6,7 @@ const SHARED_COLORS = {
   outgoingReadTick: '#62CDFF',
   outgoingInset: '#014A43',
   onColor: '#FFFFFF',
+  hangUp: '#EA0038',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   shadow: 'rgba(11, 20, 26, 0.16)',
   // A scanner needs dark modules on a light ground in both themes.

@@ -6,6 +6,7 @@ import { createEmulatorServices } from '../../dev/backend/createEmulatorServices
 import { DEV_SETTINGS, getBasePort } from '../../dev/environment.js';
 import { createFakeMetaServer } from '../../dev/servers/meta/createFakeMetaServer.js';
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
+import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
 import { handleMetaWebhook } from '../../functions/src/inbound/handleMetaWebhook.js';
 import { createTestWorkspace } from './createTestWorkspace.js';
 
@@ -17,6 +18,7 @@ function keepRawBody(request, response, body) {
 function createFunctionsApp(backend) {
   return express()
     .use(express.json({ limit: '32mb', verify: keepRawBody }))
+    .use('/receivePbxEvent', (request, response) => handlePbxEvent(backend.services, request, response))
     .use('/receiveMetaWebhook', (request, response) => handleMetaWebhook(backend.services, request, response));
 }
 

@@ -53,5 +53,24 @@
       </label>
       <button>Inject fault</button> <output></output>
     </form>
+
+    <form action="/api/calls">
+      <h2>Ring an extension</h2>
+      <label
+        >Extension: Deniz 104, Selin 101, Kerem 102, Omar 103
+        <input name="extension" value="104" pattern="\d{1,6}" required
+      /></label>
+      <label>Caller ID, or empty to withhold it <input name="from" value="05327418520" /></label>
+      <button>Ring</button> <output></output>
+    </form>
+
+    <form action="/api/call-hangups">
+      <h2>Hang up as the customer</h2>
+      <p>
+        From the app, 486 is busy, 404 is unknown and 480 does not answer. <a href="/api/calls">The call list</a> shows
+        mute, hold and the keys pressed.
+      </p>
+      <button>Hang up</button> <output></output>
+    </form>
   </body>
 </html>

@@ -1,4 +1,5 @@
 import * as authOperations from '../auth/operations.js';
+import * as callOperations from '../calls/operations.js';
 import * as contactOperations from '../contacts/operations.js';
 import * as conversationOperations from '../conversations/operations.js';
 import * as notificationOperations from '../notifications/operations.js';
@@ -9,6 +10,7 @@ import * as ticketOperations from '../tickets/operations.js';
 export const OPERATIONS_BY_NAME = new Map(
   Object.entries({
     ...authOperations,
+    ...callOperations,
     ...contactOperations,
     ...conversationOperations,
     ...notificationOperations,

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeCallAdapters } from '../../../dev/fakes/calls/createFakeCallAdapters';
+import { createFakePbx } from '../../../dev/fakes/calls/createFakePbx';
 import { createFakeConnectivity } from '../../../dev/fakes/createFakeConnectivity';
 import { createFakeDatabase } from '../../../dev/fakes/createFakeDatabase';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
@@ -10,6 +12,7 @@ import FakeDateTimePicker from '../../../dev/fakes/FakeDateTimePicker';
 /** One phone's fakes. They outlast a restart of the app; a fake's test-only methods are under `controls`. */
 export function createTestAdapters() {
   return {
+    ...createFakeCallAdapters({ openPbxConnection: createFakePbx({ postEvent: jest.fn() }).openConnection }),
     keyValueStorage: createFakeKeyValueStorage(),
     generateId: randomUUID,
     connectivity: createFakeConnectivity(),

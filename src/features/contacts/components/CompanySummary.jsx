@@ -6,12 +6,12 @@ import ContactRow from '../../../components/ContactRow';
 import FieldCard from '../../../components/FieldCard';
 import ListHint from '../../../components/ListHint';
 import NavigationRow from '../../../components/NavigationRow';
+import RecordProfile from '../../../components/RecordProfile';
 import UserText from '../../../components/UserText';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { createCompanyContactsQuery } from '../../../store/contacts/contactQueries';
 import { SPACING } from '../../../theme/metrics';
-import RecordProfile from './RecordProfile';
 
 const PREVIEW_COUNT = 3;
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import RecordProfile from '../../../components/RecordProfile';
 import StatusPill from '../../../components/StatusPill';
 import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { SPACING } from '../../../theme/metrics';
 import ContactAddresses from './ContactAddresses';
-import RecordProfile from './RecordProfile';
 
 export default function ContactSummary({ contact }) {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { selectOutboxEntries } from '../../../store/outbox/outboxSlice';
 import AvailabilityControl from '../components/AvailabilityControl';
 import ProfileSummary from '../components/ProfileSummary';
 import SignOutRow from '../components/SignOutRow';
+import WorkspaceMenu from '../components/WorkspaceMenu';
 
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export default function MoreScreen({ navigation }) {
       <ScrollView>
         <ProfileSummary />
         <AvailabilityControl />
+        <WorkspaceMenu />
         <SectionTitle title={t('more.account')} />
         {unsentCount > 0 && (
           <NavigationRow

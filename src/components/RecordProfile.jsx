@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Avatar from '../../../components/Avatar';
-import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
-import { getTextDirection } from '../../../i18n/textDirection';
-import { RADII, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/useTheme';
+import AppText from './AppText';
+import Avatar from './Avatar';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import { getTextDirection } from '../i18n/textDirection';
+import { RADII, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
 
 /** The avatar and name, then `children`, then a tile for each of `quickActions`: `{ label, icon, onPress }` or falsy. */
 export default function RecordProfile({ id, name, icon, quickActions, children }) {

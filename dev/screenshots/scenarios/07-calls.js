@@ -1,0 +1,102 @@
+function matchWhole(text) {
+  return new RegExp(`^${text}$`);
+}
+
+async function enterDigits({ findControl }, digits) {
+  for (const digit of digits) {
+    await findControl(matchWhole(digit)).click();
+  }
+}
+
+async function openCalls({ t, signIn, pressControl, waitForText }) {
+  await signIn('deniz');
+  await pressControl(t('calls.title'), 'tab');
+  await waitForText(new RegExp(`· ${t('calls.registration.registered')}$`));
+}
+
+async function saveWrapUp({ t, pressControl }, outcomeLabel) {
+  await pressControl(outcomeLabel, 'radio');
+  await pressControl(t('common.save'));
+}
+
+export async function captureCallHistory(driver) {
+  const { t, pressControl, saveScreenshot } = driver;
+  await openCalls(driver);
+  await saveScreenshot('calls');
+  await pressControl(/^Jonas Weber/);
+  await saveScreenshot('call-detail');
+  await pressControl(t('common.edit'));
+  await saveScreenshot('call-outcome');
+  await pressControl(matchWhole(t('common.back')));
+  await pressControl(matchWhole(t('calls.openContact')));
+  await saveScreenshot('contact-calls');
+}
+
+export async function captureDialpad(driver) {
+  const { t, pressControl, findControl, saveScreenshot } = driver;
+  await openCalls(driver);
+  await pressControl(t('dialpad.title'));
+  await enterDigits(driver, '0532741');
+  await saveScreenshot('dialpad');
+  await findControl(t('dialpad.deleteDigit')).click({ delay: 800 });
+  await enterDigits(driver, '486');
+  await pressControl(matchWhole(t('calls.call')));
+  await pressControl(t('common.save'));
+  await saveScreenshot('wrap-up-blocked');
+  await saveWrapUp(driver, 'No answer');
+}
+
+export async function captureIncomingCall(driver) {
+  const { page, t, backend, pressControl, findControl, fillField, waitForText, saveScreenshot } = driver;
+  await openCalls(driver);
+  await backend.fakePbx.ringExtension({ extension: '104', from: '004915123456789' });
+  await findControl(matchWhole(t('calls.answer'))).waitFor();
+  await saveScreenshot('call-incoming');
+  await pressControl(matchWhole(t('calls.answer')));
+  await pressControl(t('calls.mute'), 'switch');
+  await saveScreenshot('call-connected');
+  await pressControl(t('calls.keypad'));
+  await enterDigits(driver, '12');
+  await saveScreenshot('call-keypad');
+  await pressControl(t('calls.minimize'));
+  await saveScreenshot('call-minimized');
+
+  await page.reload();
+  await waitForText(t('wrapUp.pending'));
+  await pressControl(t('calls.title'), 'tab');
+  await saveScreenshot('wrap-up-pending');
+  await pressControl(matchWhole(t('wrapUp.finish')));
+  await pressControl('Follow-up', 'radio');
+  await fillField(t('wrapUp.noteField'), 'Wants the invoice by Friday.');
+  await saveScreenshot('wrap-up');
+  await saveWrapUp(driver, 'Follow-up');
+}
+
+export async function capturePhoneSystem({ page, t, signIn, pressControl, waitForText, saveScreenshot }) {
+  await signIn('deniz');
+  await pressControl(t('more.title'), 'tab');
+  await pressControl(t('phoneSystem.title'));
+  await waitForText(t('phoneSystem.extensions'));
+  await saveScreenshot('phone-system');
+  await pressControl('pbx.kumsal.example');
+  await saveScreenshot('phone-system-connection');
+  await pressControl(matchWhole(t('common.back')));
+  await pressControl('Kerem Aydın');
+  await saveScreenshot('phone-system-extension');
+
+  await page.reload();
+  await pressControl(t('more.title'), 'tab');
+  await pressControl(t('outcomeCodes.title'));
+  await saveScreenshot('outcome-codes');
+  await pressControl(/^Sale/);
+  await saveScreenshot('outcome-code-form');
+}
+
+export async function captureWorkspaceWithoutPbx({ t, signIn, pressControl, waitForText, saveScreenshot }) {
+  await signIn('mira');
+  await pressControl(t('calls.title'), 'tab');
+  await saveScreenshot('calls-empty');
+  await pressControl(matchWhole(t('calls.setUp')));
+  await waitForText(t('phoneSystem.emptyTitle'));
+  await saveScreenshot('phone-system-empty');
+}

@@ -1,0 +1,1 @@
+export { notifyOfMissedCall as callMissed } from './notifyOfMissedCall.js';

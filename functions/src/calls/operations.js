@@ -1,0 +1,10 @@
+export { createOutcomeCode } from './createOutcomeCode.js';
+export { getCallerDetails } from './getCallerDetails.js';
+export { getPhoneSystem } from './getPhoneSystem.js';
+export { getSipCredentials } from './getSipCredentials.js';
+export { recordMissedCall } from './recordMissedCall.js';
+export { removeSipPassword } from './removeSipPassword.js';
+export { rotatePbxSecret } from './rotatePbxSecret.js';
+export { savePhoneSystem } from './savePhoneSystem.js';
+export { saveSipAccount } from './saveSipAccount.js';
+export { updateOutcomeCode } from './updateOutcomeCode.js';

@@ -1,0 +1,32 @@
+export const CALL_TEXTS = {
+  en: {
+    incomingCall: 'Incoming call',
+    missedCall: 'Missed call',
+    withheldNumber: 'Private number',
+    resolved: 'Resolved',
+    followUp: 'Follow-up',
+    sale: 'Sale',
+    noAnswer: 'No answer',
+    wrongNumber: 'Wrong number',
+  },
+  tr: {
+    incomingCall: 'Gelen arama',
+    missedCall: 'Cevapsız arama',
+    withheldNumber: 'Gizli numara',
+    resolved: 'Çözüldü',
+    followUp: 'Takip edilecek',
+    sale: 'Satış',
+    noAnswer: 'Cevap yok',
+    wrongNumber: 'Yanlış numara',
+  },
+  ar: {
+    incomingCall: 'مكالمة واردة',
+    missedCall: 'مكالمة فائتة',
+    withheldNumber: 'رقم خاص',
+    resolved: 'تم الحل',
+    followUp: 'متابعة',
+    sale: 'بيع',
+    noAnswer: 'لا يوجد رد',
+    wrongNumber: 'رقم خاطئ',
+  },
+};

@@ -1,0 +1,58 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useListener } from '../../../hooks/useListener';
+import { useStableValue } from '../../../hooks/useStableValue';
+import { createRecentCallsQuery, OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
+import {
+  callUpdated,
+  microphonePromptChanged,
+  selectCurrentCall,
+  selectIsMicrophonePromptOpen,
+  selectWrapUp,
+  wrapUpClosed,
+} from '../../../store/calls/callsSlice';
+import { watchQuery } from '../../../store/documents/documentThunks';
+import { selectUserId } from '../../../store/session/sessionSlice';
+import { useCallSupervision } from '../hooks/useCallSupervision';
+import { useSoftphone } from '../hooks/useSoftphone';
+import CallOverlay from './CallOverlay';
+import MicrophoneSheet from './MicrophoneSheet';
+import WrapUpSheet from './WrapUpSheet';
+
+/** Runs the softphone, and shows the call and its wrap-up above whichever screen is open. */
+export default function CallHost() {
+  const dispatch = useDispatch();
+  const navigationRef = useContext(NavigationContainerRefContext);
+  const call = useSelector(selectCurrentCall);
+  const wrapUp = useSelector(selectWrapUp);
+  const isMicrophonePromptOpen = useSelector(selectIsMicrophonePromptOpen);
+  useSoftphone();
+  useCallSupervision(call);
+  // These keep the wrap-up and the recent calls available offline.
+  useListener(watchQuery, OUTCOME_CODES_QUERY);
+  useListener(watchQuery, useStableValue(createRecentCallsQuery(useSelector(selectUserId))));
+
+  function minimizeCall() {
+    dispatch(callUpdated({ id: call.id, isMinimized: true }));
+  }
+
+  function openRoute(routeName, params) {
+    minimizeCall();
+    navigationRef.navigate(routeName, params);
+  }
+
+  function closeWrapUp() {
+    dispatch(wrapUpClosed());
+    navigationRef.navigate('MainTabs', { screen: 'Calls' }, { pop: true });
+  }
+
+  if (call) {
+    return !call.isMinimized && <CallOverlay call={call} onMinimize={minimizeCall} onOpenRoute={openRoute} />;
+  }
+  if (isMicrophonePromptOpen) {
+    return <MicrophoneSheet onClose={() => dispatch(microphonePromptChanged(false))} />;
+  }
+  return wrapUp && <WrapUpSheet key={wrapUp.call.id} {...wrapUp} onClose={closeWrapUp} />;
+}

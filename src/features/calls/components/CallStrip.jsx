@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Banner from '../../../components/Banner';
+import { formatCallDuration, getCallerName, joinLabels } from '../../../components/callLabels';
+import TopStrip from '../../../components/TopStrip';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { createRecentCallsQuery } from '../../../store/calls/callQueries';
+import { resumeWrapUp } from '../../../store/calls/callRecordThunks';
+import { selectCurrentCall, selectWrapUp } from '../../../store/calls/callsSlice';
+import { selectUserId } from '../../../store/session/sessionSlice';
+import MinimizedCall from './MinimizedCall';
+
+// Keeps the digit groups of a phone number in order within right-to-left text.
+function isolateText(text) {
+  return `\u2068${text}\u2069`;
+}
+
+/** Shows the minimized call, or else a pending wrap-up, above every screen. */
+export default function CallStrip({ children }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const call = useSelector(selectCurrentCall);
+  const wrapUp = useSelector(selectWrapUp);
+  const [pendingCall] = useLiveQuery(createRecentCallsQuery(useSelector(selectUserId), 'wrapUpPending')).documents;
+  const resume = useAsyncAction(() => dispatch(resumeWrapUp(pendingCall)));
+
+  const callContent = call?.isMinimized && <MinimizedCall call={call} />;
+  const wrapUpContent = pendingCall && !wrapUp && (
+    <Banner
+      tone="warning"
+      icon="clipboard-outline"
+      title={t('wrapUp.pending')}
+      message={joinLabels([isolateText(getCallerName(t, pendingCall)), formatCallDuration(t, pendingCall.durationSec)])}
+      action={{ label: t('wrapUp.finish'), onPress: resume.runAction }}
+    />
+  );
+  return (
+    <TopStrip content={call ? callContent : wrapUpContent} color={call ? 'accentContainer' : 'warningContainer'}>
+      {children}
+    </TopStrip>
+  );
+}

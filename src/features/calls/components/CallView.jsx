@@ -1,0 +1,98 @@
+import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import { getCallerName } from '../../../components/callLabels';
+import Wallpaper from '../../../components/thread/Wallpaper';
+import UserText from '../../../components/UserText';
+import { sendDigit } from '../../../store/calls/callControlThunks';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import CallControls from './CallControls';
+import CallerAvatar from './CallerAvatar';
+import CallStatusText from './CallStatusText';
+import HangUpButton from './HangUpButton';
+import Keypad from './Keypad';
+import OpenTicketCard from './OpenTicketCard';
+import RoundButton from './RoundButton';
+
+const MAX_AVATAR_SIZE = 170;
+
+export default function CallView({ call, onMinimize, onOpenRoute }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const avatarSize = Math.min(MAX_AVATAR_SIZE, useWindowDimensions().height / 5);
+  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const { openTicket } = call;
+  const subtitle = call.companyName || (call.contactName && formatPhoneNumber(call.number));
+
+  return (
+    <View aria-modal style={[styles.view, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg }]}>
+      <Wallpaper />
+      <View style={styles.header}>
+        <View style={styles.headerSide}>
+          {onMinimize && (
+            <RoundButton
+              icon="chevron-down"
+              label={t('calls.minimize')}
+              size={MIN_TOUCH_SIZE}
+              hasCaption={false}
+              onPress={onMinimize}
+            />
+          )}
+        </View>
+        <View style={styles.titles}>
+          <UserText role="heading" size="display" weight="bold" numberOfLines={1}>
+            {getCallerName(t, call)}
+          </UserText>
+          {Boolean(subtitle) && (
+            <UserText color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </UserText>
+          )}
+          <CallStatusText call={call} size="title" color={call.isHeld ? 'warning' : 'textSecondary'} />
+        </View>
+        <View style={styles.headerSide} />
+      </View>
+
+      <View style={styles.center}>
+        {isKeypadOpen ? (
+          <AppText size="display" textDirection="ltr" numberOfLines={1} ellipsizeMode="head">
+            {call.sentDigits}
+          </AppText>
+        ) : (
+          <CallerAvatar call={call} size={avatarSize} />
+        )}
+      </View>
+
+      {isKeypadOpen ? (
+        <Keypad
+          centerAction={<HangUpButton callId={call.id} label={t('calls.end')} size={68} hasCaption={false} />}
+          sideAction={<Button variant="text" label={t('calls.hideKeypad')} onPress={() => setIsKeypadOpen(false)} />}
+          onKeyPress={(digit) => dispatch(sendDigit(digit))}
+        />
+      ) : (
+        <View style={styles.panels}>
+          {openTicket && call.phase !== 'incoming' && (
+            <OpenTicketCard ticket={openTicket} onPress={() => onOpenRoute('Ticket', { ticketId: openTicket.id })} />
+          )}
+          <CallControls call={call} onOpenKeypad={() => setIsKeypadOpen(true)} onOpenRoute={onOpenRoute} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  header: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg },
+  headerSide: { width: MIN_TOUCH_SIZE },
+  titles: { flex: 1, alignItems: 'center', gap: 2 },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  panels: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

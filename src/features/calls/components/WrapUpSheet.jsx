@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import { formatCallDuration, getCallerName, getCallKindLabel, joinLabels } from '../../../components/callLabels';
+import { playErrorHaptic, playSuccessHaptic } from '../../../components/haptics';
+import ListRow from '../../../components/ListRow';
+import Sheet from '../../../components/Sheet';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDraft } from '../../../hooks/useDraft';
+import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
+import { getNoteDraftId, saveCallOutcome } from '../../../store/calls/callRecordThunks';
+import { SPACING } from '../../../theme/metrics';
+import CallerAvatar from './CallerAvatar';
+import OutcomeFields from './OutcomeFields';
+import SheetBody from './SheetBody';
+
+const EXPLAINED_END_REASONS = ['busy', 'unknown-number', 'no-answer', 'rejected', 'connection-lost', 'failed'];
+
+function WrapUpForm({ call, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const codes = useLiveQuery(OUTCOME_CODES_QUERY).documents.filter(({ active }) => active);
+  const note = useDraft(getNoteDraftId(call.id));
+  const [outcomeCodeId, setOutcomeCodeId] = useState(null);
+  const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  const hasOutcome = codes.some(({ id }) => id === outcomeCodeId);
+
+  const save = useAsyncAction(async () => {
+    setHasTriedSaving(true);
+    if (!hasOutcome) {
+      playErrorHaptic();
+      return;
+    }
+    await dispatch(saveCallOutcome(call, { outcomeCodeId, note: note.text }));
+    note.setText('');
+    playSuccessHaptic();
+    onClose();
+  });
+
+  // With nothing to choose, a sheet that cannot be dismissed would lock the app. The wrap-up stays pending.
+  if (codes.length === 0) {
+    return (
+      <>
+        <Banner tone="warning" message={t('wrapUp.noCodes')} />
+        <Button variant="neutral" label={t('wrapUp.finishLater')} onPress={onClose} />
+      </>
+    );
+  }
+  return (
+    <>
+      <OutcomeFields
+        codes={codes}
+        outcomeCodeId={outcomeCodeId}
+        note={note.text}
+        errorText={hasTriedSaving && !hasOutcome ? t('wrapUp.outcomeRequired') : null}
+        onOutcomeChange={setOutcomeCodeId}
+        onNoteChange={note.setText}
+      />
+      <Button label={t('common.save')} isPending={save.isPending} onPress={save.runAction} />
+    </>
+  );
+}
+
+export default function WrapUpSheet({ call, endReason, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet title={t('wrapUp.title')} isDismissible={false} onClose={onClose}>
+      <View style={styles.summary}>
+        <ListRow
+          leading={<CallerAvatar call={call} />}
+          title={getCallerName(t, call)}
+          subtitle={joinLabels([getCallKindLabel(t, call), formatCallDuration(t, call.durationSec)])}
+        />
+      </View>
+      <SheetBody>
+        {EXPLAINED_END_REASONS.includes(endReason) && (
+          <Banner tone="warning" message={t(`calls.endReasons.${endReason}`)} />
+        )}
+        <WrapUpForm call={call} onClose={onClose} />
+      </SheetBody>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: SPACING.md },
+});
