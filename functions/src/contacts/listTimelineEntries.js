@@ -36,9 +36,9 @@ async function listContactIdChunks(workspaceRef, companyId) {
 
 // Reads one entry more than a page, which shows whether another page follows.
 async function readEntries(workspaceRef, { kind, contactIds, cursor }) {
-  const { collectionName, timeField } = TIMELINE_SOURCES[kind];
-  const query = workspaceRef
-    .collection(collectionName)
+  const { collectionName, timeField, statuses } = TIMELINE_SOURCES[kind];
+  const collectionRef = workspaceRef.collection(collectionName);
+  const query = (statuses ? collectionRef.where('status', 'in', statuses) : collectionRef)
     .where('contactId', 'in', contactIds)
     // Excludes a null time, as in a conversation without messages.
     .where(timeField, '>=', new Date(0))

@@ -1,3 +1,4 @@
+import { formatCallDuration, getCallKindLabel, joinLabels } from '../../components/callLabels';
 import { describeMessage } from '../../components/thread/messageLabels';
 import { translateError } from '../../i18n/translateError';
 import { CHANNEL_APPEARANCES } from '../../theme/colors';
@@ -11,6 +12,16 @@ function describeConversation({ id, channelType, status, assigneeId, lastMessage
       t(`timeline.conversationStatuses.${status}`, { name: getUserName(assigneeId) }),
     ],
     route: { name: 'Conversation', params: { conversationId: id } },
+  };
+}
+
+function describeCall(call, { t, getUserName, outcomeCodesById }) {
+  return {
+    icon: 'call-outline',
+    tone: call.status === 'missed' ? 'danger' : undefined,
+    title: joinLabels([getCallKindLabel(t, call), formatCallDuration(t, call.durationSec)]),
+    details: [getUserName(call.userId), outcomeCodesById[call.outcomeCodeId]?.label, call.note],
+    route: { name: 'Call', params: { callId: call.id } },
   };
 }
 
@@ -45,9 +56,17 @@ function describeNote({ contactId, body, authorId, outboxEntry }, { t, getUserNa
 }
 
 // One function for each kind in domain/timeline.js.
-const DESCRIBERS_BY_KIND = { conversation: describeConversation, ticket: describeTicket, note: describeNote };
+const DESCRIBERS_BY_KIND = {
+  conversation: describeConversation,
+  call: describeCall,
+  ticket: describeTicket,
+  note: describeNote,
+};
 
-/** Returns a row's `{ icon, tone?, title, titleLineCount?, details, route }`. `context` is `{ t, getUserName }`. */
+/**
+ * Returns a row's `{ icon, tone?, title, titleLineCount?, details, route }`.
+ * `context` is `{ t, getUserName, outcomeCodesById }`.
+ */
 export function describeTimelineEntry({ kind, record }, context) {
   return DESCRIBERS_BY_KIND[kind](record, context);
 }

@@ -9,6 +9,7 @@ const INITIAL_STATE = {
   // A push or an INVITE can arrive after its call has ended.
   finishedCallIds: [],
   wrapUp: null,
+  numberChoices: [],
   isMicrophonePromptOpen: false,
 };
 
@@ -62,6 +63,9 @@ export const callsSlice = createSlice({
     microphonePromptChanged(state, { payload: isOpen }) {
       state.isMicrophonePromptOpen = isOpen;
     },
+    numberChoicesChanged(state, { payload: recipients }) {
+      state.numberChoices = recipients;
+    },
     callsStopped: () => INITIAL_STATE,
   },
   selectors: {
@@ -69,6 +73,7 @@ export const callsSlice = createSlice({
     selectIsInCall: (state) => state.currentCall !== null,
     selectIsCurrentCall: (state, callId) => state.currentCall?.id === callId,
     selectIsCallFinished: (state, callId) => state.finishedCallIds.includes(callId),
+    selectNumberChoices: (state) => state.numberChoices,
     selectWrapUp: (state) => state.wrapUp,
     selectIsMicrophonePromptOpen: (state) => state.isMicrophonePromptOpen,
   },
@@ -82,6 +87,7 @@ export const {
   wrapUpOpened,
   wrapUpClosed,
   microphonePromptChanged,
+  numberChoicesChanged,
   callsStopped,
 } = callsSlice.actions;
 export const {
@@ -89,6 +95,7 @@ export const {
   selectIsInCall,
   selectIsCurrentCall,
   selectIsCallFinished,
+  selectNumberChoices,
   selectWrapUp,
   selectIsMicrophonePromptOpen,
 } = callsSlice.selectors;

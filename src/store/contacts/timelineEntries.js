@@ -10,10 +10,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectCollection } from '../documents/documentSelectors';
 
 export function createTimelineQuery(kind, contactId) {
-  const { collectionName, timeField } = TIMELINE_SOURCES[kind];
+  const { collectionName, timeField, statuses } = TIMELINE_SOURCES[kind];
   return {
     collectionPath: collectionName,
-    filters: [['contactId', '==', contactId]],
+    filters: [['contactId', '==', contactId], ...(statuses ? [['status', 'in', statuses]] : [])],
     orderBy: [[timeField, 'desc']],
     limit: TIMELINE_PAGE_SIZE,
   };
@@ -31,6 +31,7 @@ export function createCachedEntriesSelector({ contactId, companyId }) {
       return TIMELINE_KINDS.flatMap((kind, index) =>
         Object.values(collections[index])
           .filter(isInTimeline)
+          .filter(({ status }) => TIMELINE_SOURCES[kind].statuses?.includes(status) ?? true)
           .map((record) => createTimelineEntry(kind, record)),
       ).filter(({ at }) => at !== null);
     },

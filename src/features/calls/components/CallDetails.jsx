@@ -12,10 +12,10 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScrollArea from '../../../components/ScrollArea';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useNow } from '../../../hooks/useNow';
-import { useStartCall } from '../../../hooks/useStartCall';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { getContactAction } from '../getContactAction';
+import { useStartCall } from '../hooks/useStartCall';
 import CallOutcomeCard from './CallOutcomeCard';
 
 export default function CallDetails({ call }) {

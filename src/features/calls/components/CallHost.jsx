@@ -8,8 +8,10 @@ import { createRecentCallsQuery, OUTCOME_CODES_QUERY } from '../../../store/call
 import {
   callUpdated,
   microphonePromptChanged,
+  numberChoicesChanged,
   selectCurrentCall,
   selectIsMicrophonePromptOpen,
+  selectNumberChoices,
   selectWrapUp,
   wrapUpClosed,
 } from '../../../store/calls/callsSlice';
@@ -19,6 +21,7 @@ import { useCallSupervision } from '../hooks/useCallSupervision';
 import { useSoftphone } from '../hooks/useSoftphone';
 import CallOverlay from './CallOverlay';
 import MicrophoneSheet from './MicrophoneSheet';
+import NumberChoiceSheet from './NumberChoiceSheet';
 import WrapUpSheet from './WrapUpSheet';
 
 /** Runs the softphone, and shows the call and its wrap-up above whichever screen is open. */
@@ -28,6 +31,7 @@ export default function CallHost() {
   const call = useSelector(selectCurrentCall);
   const wrapUp = useSelector(selectWrapUp);
   const isMicrophonePromptOpen = useSelector(selectIsMicrophonePromptOpen);
+  const numberChoices = useSelector(selectNumberChoices);
   useSoftphone();
   useCallSupervision(call);
   // These keep the wrap-up and the recent calls available offline.
@@ -53,6 +57,9 @@ export default function CallHost() {
   }
   if (isMicrophonePromptOpen) {
     return <MicrophoneSheet onClose={() => dispatch(microphonePromptChanged(false))} />;
+  }
+  if (numberChoices.length > 0) {
+    return <NumberChoiceSheet recipients={numberChoices} onClose={() => dispatch(numberChoicesChanged([]))} />;
   }
   return wrapUp && <WrapUpSheet key={wrapUp.call.id} {...wrapUp} onClose={closeWrapUp} />;
 }

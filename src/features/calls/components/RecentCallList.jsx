@@ -8,10 +8,10 @@ import QueryList from '../../../components/QueryList';
 import SectionTitle from '../../../components/SectionTitle';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useNow } from '../../../hooks/useNow';
-import { useStartCall } from '../../../hooks/useStartCall';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createRecentCallsQuery } from '../../../store/calls/callQueries';
 import { selectUserId } from '../../../store/session/sessionSlice';
+import { useStartCall } from '../hooks/useStartCall';
 import CallRow from './CallRow';
 
 export default function RecentCallList({ isMissedOnly }) {

@@ -8,6 +8,7 @@ import ListHint from '../../../components/ListHint';
 import NavigationRow from '../../../components/NavigationRow';
 import RecordProfile from '../../../components/RecordProfile';
 import UserText from '../../../components/UserText';
+import { useCallContact } from '../../../hooks/useCallContact';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { createCompanyContactsQuery } from '../../../store/contacts/contactQueries';
@@ -17,6 +18,7 @@ const PREVIEW_COUNT = 3;
 
 export default function CompanySummary({ company: { id, name, domain, notes } }) {
   const { t } = useTranslation();
+  const callContact = useCallContact();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
   const {
@@ -57,6 +59,7 @@ export default function CompanySummary({ company: { id, name, domain, notes } })
             <ContactRow
               key={contact.id}
               contact={contact}
+              onCall={callContact}
               onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
             />
           ))}

@@ -1,15 +1,19 @@
 import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import CallButton from '../../../components/CallButton';
 import FieldCard from '../../../components/FieldCard';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
+import { useCallContact } from '../../../hooks/useCallContact';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { CHANNEL_APPEARANCES } from '../../../theme/colors';
 
 /** A contact's phones and emails, and the channels on which they have written. */
-export default function ContactAddresses({ contact: { phones, emails, handles } }) {
+export default function ContactAddresses({ contact: { id, name, phones, emails, handles } }) {
   const { t } = useTranslation();
+  const callContact = useCallContact();
   const copyText = useCopyText();
   const channelTypes = [...new Set(handles.map(({ channel }) => channel))];
 
@@ -36,7 +40,12 @@ export default function ContactAddresses({ contact: { phones, emails, handles } 
           icon="call-outline"
           title={formatPhoneNumber(phone)}
           subtitle={t('contacts.phone')}
-          trailing={renderCopyButton(phone)}
+          trailing={
+            <View style={styles.actions}>
+              <CallButton name={formatPhoneNumber(phone)} onPress={() => callContact({ id, name, phones: [phone] })} />
+              {renderCopyButton(phone)}
+            </View>
+          }
         />
       ))}
       {emails.map((email) => (
@@ -58,3 +67,7 @@ export default function ContactAddresses({ contact: { phones, emails, handles } 
     </FieldCard>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});

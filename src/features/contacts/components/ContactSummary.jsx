@@ -6,15 +6,18 @@ import RecordProfile from '../../../components/RecordProfile';
 import StatusPill from '../../../components/StatusPill';
 import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
+import { useCallContact } from '../../../hooks/useCallContact';
 import { SPACING } from '../../../theme/metrics';
 import ContactAddresses from './ContactAddresses';
 
 export default function ContactSummary({ contact }) {
   const { t } = useTranslation();
+  const callContact = useCallContact();
   const navigation = useNavigation();
   const { id: contactId, name, companyId, companyName, tags } = contact;
 
   const quickActions = [
+    contact.phones.length > 0 && { label: t('calls.call'), icon: 'call-outline', onPress: () => callContact(contact) },
     {
       label: t('contacts.message'),
       icon: 'chatbubble-outline',

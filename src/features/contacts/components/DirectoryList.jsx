@@ -6,12 +6,14 @@ import CompanyRow from '../../../components/CompanyRow';
 import ContactRow from '../../../components/ContactRow';
 import FloatingButton from '../../../components/FloatingButton';
 import QueryList from '../../../components/QueryList';
+import { useCallContact } from '../../../hooks/useCallContact';
 import { useRecordSearch } from '../../../hooks/useRecordSearch';
 import { useRefreshOnReturn } from '../../../hooks/useRefreshOnReturn';
 
 /** The people or the companies of the Contacts tab, with the button that creates one. */
 export default function DirectoryList({ collectionName, searchText }) {
   const { t } = useTranslation();
+  const callContact = useCallContact();
   const navigation = useNavigation();
   const search = useRecordSearch(collectionName, searchText);
   const isSearching = search.terms.length > 0;
@@ -24,7 +26,7 @@ export default function DirectoryList({ collectionName, searchText }) {
 
   function renderRow({ item }) {
     return isContacts ? (
-      <ContactRow contact={item} terms={search.terms} onPress={openContact} />
+      <ContactRow contact={item} terms={search.terms} onCall={callContact} onPress={openContact} />
     ) : (
       <CompanyRow company={item} terms={search.terms} onPress={openCompany} />
     );

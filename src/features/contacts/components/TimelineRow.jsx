@@ -6,7 +6,7 @@ import IconTile from '../../../components/IconTile';
 import RecordRow from '../../../components/RecordRow';
 import { useUserNameLookup } from '../../../hooks/useUserNameLookup';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { selectDocument } from '../../../store/documents/documentSelectors';
+import { selectCollection, selectDocument } from '../../../store/documents/documentSelectors';
 import { describeTimelineEntry } from '../timelineKinds';
 
 /** Calls `onPress(entry, route)` with the route of the entry's own screen. */
@@ -14,11 +14,16 @@ export default function TimelineRow({ entry, isContactNameVisible, now, onPress 
   const { t } = useTranslation();
   const { formatListTime } = useFormatters();
   const getUserName = useUserNameLookup();
+  const outcomeCodesById = useSelector((state) => selectCollection(state, 'outcomeCodes'));
   const { record } = entry;
   const contactName = useSelector(
     (state) => record.contactName ?? selectDocument(state, 'contacts', record.contactId)?.name,
   );
-  const { icon, tone, title, titleLineCount, details, route } = describeTimelineEntry(entry, { t, getUserName });
+  const { icon, tone, title, titleLineCount, details, route } = describeTimelineEntry(entry, {
+    t,
+    getUserName,
+    outcomeCodesById,
+  });
 
   return (
     <RecordRow

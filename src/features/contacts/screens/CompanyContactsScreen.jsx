@@ -5,11 +5,13 @@ import ContactRow from '../../../components/ContactRow';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
+import { useCallContact } from '../../../hooks/useCallContact';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { createCompanyContactsQuery } from '../../../store/contacts/contactQueries';
 
 export default function CompanyContactsScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const callContact = useCallContact();
   const { company } = route.params;
   const query = useLiveQuery(createCompanyContactsQuery(company.id));
   const openContact = useCallback(({ id }) => navigation.navigate('Contact', { contactId: id }), [navigation]);
@@ -24,7 +26,7 @@ export default function CompanyContactsScreen({ navigation, route }) {
           title: t('directory.contacts.emptyTitle'),
           message: t('companies.noContacts'),
         }}
-        renderItem={({ item }) => <ContactRow contact={item} onPress={openContact} />}
+        renderItem={({ item }) => <ContactRow contact={item} onCall={callContact} onPress={openContact} />}
       />
     </Screen>
   );

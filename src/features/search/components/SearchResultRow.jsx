@@ -10,6 +10,7 @@ import IconTile from '../../../components/IconTile';
 import RecordRow from '../../../components/RecordRow';
 import { describeMessage, getConversationTitle } from '../../../components/thread/messageLabels';
 import TicketStatusPill from '../../../components/TicketStatusPill';
+import { useCallContact } from '../../../hooks/useCallContact';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { getMatchTime } from '../../../store/search/workspaceResults';
 
@@ -51,12 +52,20 @@ function ConversationResult({ conversation, terms, now, onPress }) {
 }
 
 export default function SearchResultRow({ group, record, terms, now }) {
+  const callContact = useCallContact();
   const { navigate } = useNavigation();
   const { id, matchedMessage } = record;
 
   switch (group) {
     case 'contacts':
-      return <ContactRow contact={record} terms={terms} onPress={() => navigate('Contact', { contactId: id })} />;
+      return (
+        <ContactRow
+          contact={record}
+          terms={terms}
+          onCall={callContact}
+          onPress={() => navigate('Contact', { contactId: id })}
+        />
+      );
     case 'companies':
       return <CompanyRow company={record} terms={terms} onPress={() => navigate('Company', { companyId: id })} />;
     case 'tickets':

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 
-import { startCall } from '../store/calls/callThunks';
-import { useAsyncAction } from './useAsyncAction';
+import { startCall } from '../../../store/calls/callThunks';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 
 /** Returns a function that calls `{ number, contactId?, contactName? }` on the user's extension, or says why not. */
 export function useStartCall() {
