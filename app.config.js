@@ -52,6 +52,15 @@ module.exports = {
     ],
     'expo-font',
     'expo-sqlite',
+    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Dostika uses the camera to take photos that you send in conversations.',
+        photosPermission: 'Dostika uses the photos and videos that you choose to send in conversations.',
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' }],
     // Its `supportsRTL` option would reset the direction to the device's at every start, overriding the user's language.
     'expo-localization',

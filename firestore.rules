@@ -87,6 +87,10 @@ service cloud.firestore {
         allow read: if isMember();
       }
 
+      match /templates/{templateId} {
+        allow read: if isMember();
+      }
+
       match /contacts/{contactId} {
         allow read: if isMember();
       }

@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@firebase',
   '@gorhom',
+  '@likashefqet',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

@@ -1,7 +1,8 @@
 import { createFunctions } from './src/createFunctions.js';
 import { loadConfiguration, RUNTIME_OPTIONS } from './src/productionConfiguration.js';
 
-export const { runOperation, receiveMetaWebhook, receivePbxEvent, processJob, runScheduledJobs } = createFunctions({
-  runtimeOptions: RUNTIME_OPTIONS,
-  loadConfiguration,
-});
+export const { serveAttachments, runOperation, receiveMetaWebhook, receivePbxEvent, processJob, runScheduledJobs } =
+  createFunctions({
+    runtimeOptions: RUNTIME_OPTIONS,
+    loadConfiguration,
+  });

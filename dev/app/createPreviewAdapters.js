@@ -1,6 +1,8 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { createMediaPicker } from '../../src/adapters/createMediaPicker';
 import { createPortableAdapters } from '../../src/adapters/createPortableAdapters';
+import { createFakeAttachmentFiles } from '../fakes/createFakeAttachmentFiles';
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeLayoutDirection } from '../fakes/createFakeLayoutDirection';
 import { createFakeSystemNotifications } from '../fakes/createFakeSystemNotifications';
@@ -19,7 +21,12 @@ function createBrowserConnectivity() {
 export function createPreviewAdapters(firebaseSettings) {
   return {
     ...createPortableAdapters(firebaseSettings, browserLocalPersistence),
+    attachmentFiles: createFakeAttachmentFiles({
+      readBytes: async (uri) => (await fetch(uri)).arrayBuffer(),
+      createUri: (bytes, mime) => URL.createObjectURL(new Blob([bytes], { type: mime })),
+    }),
     connectivity: createBrowserConnectivity(),
+    mediaPicker: createMediaPicker(),
     DateTimePicker: FakeDateTimePicker,
     layoutDirection: createFakeLayoutDirection(),
     systemNotifications: createFakeSystemNotifications({ isGranted: !globalThis.DOSTIKA_DENY_NOTIFICATIONS }),

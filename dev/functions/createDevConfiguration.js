@@ -5,7 +5,7 @@ import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 /** Points the production clients at the local fake servers. */
 export function createDevConfiguration(urls) {
   return {
-    settings: DEV_SETTINGS,
+    settings: { ...DEV_SETTINGS, functionsUrl: urls.functionsUrl },
     createGateways: (dependencies) => ({
       graphApi: createGraphApiClient({ baseUrl: `${urls.metaUrl}/${GRAPH_API_VERSION}` }),
       push: createFakePushGateway(dependencies),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { SAMPLE_MEDIA } from '../seed/media/sampleMedia.js';
 import { postWebhook } from '../servers/meta/webhookDelivery.js';
 
 const CHANNEL_TYPES_BY_OBJECT = { whatsapp_business_account: 'whatsapp', page: 'facebook', instagram: 'instagram' };
@@ -31,6 +32,9 @@ function rewritePayload(payload, { channel, metaUrl }) {
     }
     if (MESSAGE_ID_KEYS.includes(key) || (key === 'id' && MESSAGE_PARENT_KEYS.includes(parentKey))) {
       return `${value}.${idSuffix}`;
+    }
+    if (key === 'id' && `sample-${parentKey}` in SAMPLE_MEDIA) {
+      return `sample-${parentKey}`;
     }
     if (key === 'timestamp') {
       return String(Math.floor(Date.now() / 1000));

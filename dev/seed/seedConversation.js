@@ -1,17 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
+import { storeFile } from '../../functions/src/attachments/attachmentStore.js';
 import { runOperationInProcess, storeWhatsappMessage } from './inProcessCalls.js';
+import { SAMPLE_MEDIA } from './media/sampleMedia.js';
 
-/** Replays a conversation's steps through the production handlers, each with the clock set to its time. */
+async function storeSampleFile(context, { mediaId, name }) {
+  const { id } = await storeFile(context, { ...SAMPLE_MEDIA[mediaId](), id: randomUUID(), name });
+  return { id };
+}
+
+/**
+ * Replays a conversation's steps through the production handlers, each with the clock set to its time.
+ * A reply can also have a sample `file`, the `quotedExternalId` of a customer's step, and the customer's `reaction`.
+ */
 export async function seedConversation(
   { services, fakeMeta, workspaceRef, channel, membersById },
   { customer, steps },
 ) {
+  const messageIdsByExternalId = new Map();
   let inbound;
 
-  for (const { minutesAgo, memberId, operationName, input, reply, fault, ...message } of steps) {
+  for (const { minutesAgo, memberId, operationName, input, reply, fault, ...step } of steps) {
     const at = Date.now() - minutesAgo * 60000;
     const pastServices = { ...services, getNow: () => at };
+    const receiveMessage = (message) =>
+      storeWhatsappMessage(pastServices, { workspaceRef, channel }, { ...customer, ...message, at });
     const runOperation = (name, fields) =>
       runOperationInProcess(pastServices, membersById[memberId], name, {
         conversationId: inbound.conversationId,
@@ -19,7 +32,8 @@ export async function seedConversation(
       });
 
     if (!memberId) {
-      inbound = await storeWhatsappMessage(pastServices, { workspaceRef, channel }, { ...customer, ...message, at });
+      inbound = await receiveMessage(step);
+      messageIdsByExternalId.set(step.id, inbound.messageId);
     } else if (reply) {
       fakeMeta.injectFault(channel.externalAccountId, {
         statuses: ['read'],
@@ -27,7 +41,16 @@ export async function seedConversation(
         ...fault,
       });
       await runOperation('markConversationRead', { lastInboundMessageId: inbound.messageId });
-      await runOperation('sendMessage', { messageId: randomUUID(), body: reply });
+      const { document } = await runOperation('sendMessage', {
+        messageId: randomUUID(),
+        body: reply,
+        attachments: step.file ? [await storeSampleFile({ ...services, workspaceRef }, step.file)] : [],
+        quotedMessageId: step.quotedExternalId && messageIdsByExternalId.get(step.quotedExternalId),
+      });
+      if (step.reaction) {
+        const reaction = { message_id: document.externalId, emoji: step.reaction };
+        await receiveMessage({ content: { type: 'reaction', reaction } });
+      }
     } else {
       await runOperation(operationName, input);
     }

@@ -5,9 +5,11 @@ import {
   DEMO_TEAMS,
   EMPTY_WORKSPACE_ADMIN,
 } from './demoAccounts.js';
+import { seedTemplates } from './demoTemplates.js';
 import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
 import { runPendingJobs } from './inProcessCalls.js';
 import { seedCalls } from './seedCalls.js';
+import { MEDIA_CONVERSATIONS } from './mediaConversations.js';
 import { seedConversation } from './seedConversation.js';
 import { seedRecords } from './seedRecords.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
@@ -30,7 +32,8 @@ async function seedShop({ services, fakeMeta, language }) {
     await createTeam(workspaceRef, { ...team, members: memberIds.map((id) => membersById[id]) });
   }
   const channel = channels.find(({ type }) => type === 'whatsapp');
-  for (const conversation of WHATSAPP_CONVERSATIONS) {
+  await seedTemplates(workspaceRef, channel);
+  for (const conversation of [...WHATSAPP_CONVERSATIONS, ...MEDIA_CONVERSATIONS]) {
     await seedConversation({ services, fakeMeta, workspaceRef, channel, membersById }, conversation);
   }
   await seedRecords({ services, workspaceRef, membersById });

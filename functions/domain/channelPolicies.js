@@ -1,13 +1,55 @@
 import moment from 'moment';
 
+import { BYTES_PER_MEGABYTE, MAX_ATTACHMENT_COUNT } from './attachments.js';
+import { MAX_NOTE_LENGTH } from './schemas.js';
+
 export const CHANNEL_TYPES = ['whatsapp', 'instagram', 'facebook', 'livechat', 'email'];
 
 export const MAX_MESSAGE_LENGTH = 65536;
 
-const DEFAULT_POLICY = { replyWindowHours: null, maxTextLength: MAX_MESSAGE_LENGTH };
-const POLICIES_BY_CHANNEL_TYPE = {
-  whatsapp: { replyWindowHours: 24, maxTextLength: 4096 },
+// `maxAttachmentCount` is per message. `maxCaptionLengths` replaces `maxTextLength` beside a file of that kind.
+// `fileRules` lists the accepted `{ mimeTypes, maxBytes? }`; null accepts any file that the attachment store does.
+const DEFAULT_POLICY = {
+  replyWindowHours: null,
+  hasTemplates: false,
+  maxTextLength: MAX_MESSAGE_LENGTH,
+  maxAttachmentCount: MAX_ATTACHMENT_COUNT,
+  maxCaptionLengths: {},
+  fileRules: null,
 };
+
+const DOCUMENT_MIME_TYPES = [
+  'application/pdf',
+  'application/msword',
+  'application/vnd.ms-excel',
+  'application/vnd.ms-powerpoint',
+  'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'text/plain',
+];
+
+const POLICIES_BY_CHANNEL_TYPE = {
+  whatsapp: {
+    replyWindowHours: 24,
+    hasTemplates: true,
+    maxTextLength: 4096,
+    maxAttachmentCount: 1,
+    maxCaptionLengths: { image: 1024, video: 1024, document: 1024, audio: 0 },
+    fileRules: [
+      { mimeTypes: ['image/jpeg', 'image/png'], maxBytes: 5 * BYTES_PER_MEGABYTE },
+      { mimeTypes: ['video/mp4', 'video/3gpp'], maxBytes: 16 * BYTES_PER_MEGABYTE },
+      {
+        mimeTypes: ['audio/aac', 'audio/amr', 'audio/mpeg', 'audio/mp4', 'audio/ogg'],
+        maxBytes: 16 * BYTES_PER_MEGABYTE,
+      },
+      { mimeTypes: DOCUMENT_MIME_TYPES },
+    ],
+  },
+};
+
+/** The limits of what only the team sees. */
+export const INTERNAL_POLICY = { ...DEFAULT_POLICY, maxTextLength: MAX_NOTE_LENGTH };
 
 export function getChannelPolicy(channelType) {
   return POLICIES_BY_CHANNEL_TYPE[channelType] ?? DEFAULT_POLICY;
@@ -28,8 +70,4 @@ export function getReplyWindowRemainingMs({ channelType, lastInboundAt }, now) {
 /** Counts code points, as the providers do: an emoji is one character. */
 export function countCharacters(text) {
   return [...text].length;
-}
-
-export function isTextTooLong(channelType, text) {
-  return countCharacters(text) > getChannelPolicy(channelType).maxTextLength;
 }

@@ -6,15 +6,18 @@ export function canManageConversation(user, conversation) {
   return conversation.assigneeId === user.id || hasMinimumRole(user.role, 'supervisor');
 }
 
-/** Returns the error reason that prevents `userId` from sending free text, or null when nothing does. */
-export function getReplyRefusalReason(conversation, userId, now) {
+/** Returns the error reason that prevents `userId` from sending a template, or null when nothing does. */
+export function getTemplateRefusalReason(conversation, userId) {
   if (conversation.assigneeId !== userId) {
     return 'not-assignee';
   }
-  if (conversation.status === 'closed') {
-    return 'conversation-closed';
-  }
-  return getReplyWindowRemainingMs(conversation, now) > 0 ? null : 'reply-window-closed';
+  return conversation.status === 'closed' ? 'conversation-closed' : null;
+}
+
+/** Returns the error reason that prevents `userId` from sending free text, or null when nothing does. */
+export function getReplyRefusalReason(conversation, userId, now) {
+  const windowReason = getReplyWindowRemainingMs(conversation, now) > 0 ? null : 'reply-window-closed';
+  return getTemplateRefusalReason(conversation, userId) ?? windowReason;
 }
 
 export function isAvailableUser({ status, availability }) {

@@ -6,6 +6,7 @@ import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { handlePbxEvent } from './calls/handlePbxEvent.js';
+import { handleAttachmentRequest } from './attachments/handleAttachmentRequest.js';
 import { createServices } from './createServices.js';
 import { handleMetaWebhook } from './inbound/handleMetaWebhook.js';
 import { runJob } from './jobs/runJob.js';
@@ -14,15 +15,21 @@ import { dispatchOperation } from './operations/dispatchOperation.js';
 
 /** `loadConfiguration` returns `{ settings, createGateways }`. It runs at instance start, when secrets are readable. */
 export function createFunctions({ runtimeOptions, loadConfiguration }) {
-  // A job can hold a whole attachment in memory.
-  const jobOptions = { ...runtimeOptions, memory: '1GiB', concurrency: 8, timeoutSeconds: 120 };
+  // A send, a transfer or a job can hold a whole attachment in memory.
+  const fileOptions = { ...runtimeOptions, memory: '1GiB', concurrency: 8 };
+  const jobOptions = { ...fileOptions, timeoutSeconds: 120 };
   let services;
   onInit(() => {
     services = createServices({ firebaseApp: initializeApp(), logger, ...loadConfiguration() });
   });
 
   return {
-    runOperation: onCall(runtimeOptions, (request) => dispatchOperation(services, request)),
+    runOperation: onCall(fileOptions, (request) => dispatchOperation(services, request)),
+
+    // The timeout includes the time that a phone on a slow connection takes to send 25 MB.
+    serveAttachments: onRequest({ ...fileOptions, timeoutSeconds: 540 }, (request, response) =>
+      handleAttachmentRequest(services, request, response),
+    ),
 
     receiveMetaWebhook: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
       handleMetaWebhook(services, request, response),

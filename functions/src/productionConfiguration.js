@@ -7,12 +7,17 @@ import { createPushRelayClient } from './gateways/createPushRelayClient.js';
 const DEFAULT_SETTINGS = {
   APPLICATION_ID: 'com.dostika.app',
   GRAPH_API_URL: 'https://graph.facebook.com/v27.0',
+  META_MEDIA_ORIGINS: 'https://lookaside.fbsbx.com',
+  REGION: 'us-central1',
 };
 
 // One JSON secret, because a declared secret must exist and several of the values are optional.
 const secrets = defineJsonSecret('DOSTIKA_SECRETS');
 
-export const RUNTIME_OPTIONS = { region: defineString('REGION', { default: 'us-central1' }), secrets: [secrets] };
+export const RUNTIME_OPTIONS = {
+  region: defineString('REGION', { default: DEFAULT_SETTINGS.REGION }),
+  secrets: [secrets],
+};
 
 export function loadConfiguration() {
   const values = { ...DEFAULT_SETTINGS, ...process.env, ...secrets.value() };
@@ -20,6 +25,7 @@ export function loadConfiguration() {
   return {
     settings: {
       encryptionKey: values.ENCRYPTION_KEY,
+      functionsUrl: values.FUNCTIONS_URL ?? `https://${values.REGION}-${values.GCLOUD_PROJECT}.cloudfunctions.net`,
       metaAppSecret: values.META_APP_SECRET,
       metaVerifyToken: values.META_VERIFY_TOKEN,
     },
@@ -28,7 +34,10 @@ export function loadConfiguration() {
         ? createPushRelayClient({ url: values.PUSH_RELAY_URL, secret: values.PUSH_RELAY_SECRET })
         : null;
       return {
-        graphApi: createGraphApiClient({ baseUrl: values.GRAPH_API_URL }),
+        graphApi: createGraphApiClient({
+          baseUrl: values.GRAPH_API_URL,
+          mediaOrigins: values.META_MEDIA_ORIGINS.split(','),
+        }),
         push: createPushGateway({ ...dependencies, pushRelay, bundleId: values.APPLICATION_ID }),
         pushRelay,
       };

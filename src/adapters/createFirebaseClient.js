@@ -13,5 +13,6 @@ export function createFirebaseClient({ region, ...firebaseOptions }, { persisten
       localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
     }),
     functions: getFunctions(app, region),
+    functionsUrl: `https://${region}-${firebaseOptions.projectId}.cloudfunctions.net`,
   };
 }

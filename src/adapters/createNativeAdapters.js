@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { createAttachmentFiles } from './createAttachmentFiles';
 import { createLayoutDirection } from './createLayoutDirection';
+import { createMediaPicker } from './createMediaPicker';
 import { createPortableAdapters } from './createPortableAdapters';
 import { createSystemNotifications } from './createSystemNotifications';
 import DateTimePicker from './DateTimePicker';
@@ -10,7 +12,9 @@ export function createNativeAdapters(firebaseSettings) {
   return {
     ...createPortableAdapters(firebaseSettings, getReactNativePersistence(AsyncStorage)),
     DateTimePicker,
+    attachmentFiles: createAttachmentFiles(),
     layoutDirection: createLayoutDirection(AsyncStorage),
+    mediaPicker: createMediaPicker(),
     systemNotifications: createSystemNotifications(),
   };
 }

@@ -6,14 +6,24 @@ import { closeConversation } from '../store/conversations/conversationThunks';
 import { useAsyncAction } from './useAsyncAction';
 import { useToast } from './useToast';
 
-/** Returns the action behind CloseConversationSheet. `conversation` is the version that the user last saw. */
-export function useCloseConversation(conversation, onClosed) {
+/**
+ * Returns the action behind CloseConversationSheet. `conversation` is the version that the user last saw.
+ * `onUnseenMessage` runs when the customer has written since.
+ */
+export function useCloseConversation(conversation, onClosed, { onUnseenMessage = onClosed } = {}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
 
   return useAsyncAction(async (tag) => {
-    await dispatch(closeConversation(conversation, tag));
+    try {
+      await dispatch(closeConversation(conversation, tag));
+    } catch (error) {
+      if (error.reason === 'unseen-message') {
+        onUnseenMessage();
+      }
+      throw error;
+    }
     playSuccessHaptic();
     showToast(t('close.done'));
     onClosed();

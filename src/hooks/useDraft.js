@@ -35,9 +35,9 @@ export function useDraft(draftId) {
   }
 
   /** Empties the draft and passes its text to `sendText`. The text returns to the draft when that rejects. */
-  async function submitDraft(sendText) {
+  async function submitDraft(sendText, { canBeEmpty = false } = {}) {
     const submittedText = latestTextRef.current;
-    if (submittedText.trim() === '') {
+    if (submittedText.trim() === '' && !canBeEmpty) {
       return;
     }
     setText('');

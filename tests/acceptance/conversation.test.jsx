@@ -31,6 +31,7 @@ test("the assignee's reading clears unread", async () => {
 test('a transfer to a teammate removes the conversation from Mine', async () => {
   const { otherAgent, readConversation } = await openOwnConversation();
 
+  await pressControl('More options');
   await pressControl('Transfer conversation');
   await pressControl('Bora Agent', 'radio');
   await pressControl('Transfer to Bora Agent');
@@ -43,6 +44,7 @@ test('a refused team transfer says why and keeps the note', async () => {
   const { agent, workspaceRef } = await openOwnConversation();
   await createTeam(workspaceRef, { name: 'Night shift', members: [agent] });
 
+  await pressControl('More options');
   await pressControl('Transfer conversation');
   await pressControl('Teams', 'tab');
   await pressControl('Night shift', 'radio');

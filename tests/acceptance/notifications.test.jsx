@@ -25,6 +25,7 @@ async function openInboxWithConversation() {
 test('acceptance 4: a transfer with a note notifies the teammate, who sees the note as an internal message', async () => {
   const { phone, otherAgent, listPushes } = await openOwnConversation();
 
+  await pressControl('More options');
   await pressControl('Transfer conversation');
   await pressControl('Bora Agent', 'radio');
   await fillField(/^Note/, 'Needs delivery by Thursday');

@@ -5,6 +5,9 @@ const SHOP = 'workspaces/shop';
 /** One document of each collection that no client writes, with the callers who may read it. */
 export const SERVER_WRITTEN_DOCUMENTS = [
   { path: SHOP, readers: MEMBERS },
+  { path: `${SHOP}/attachmentContents/one`, readers: [] },
+  { path: `${SHOP}/attachmentContents/one/chunks/0`, readers: [] },
+  { path: `${SHOP}/attachments/one`, readers: [], fields: { uploadedById: 'owner' } },
   { path: `${SHOP}/channels/one`, readers: MEMBERS },
   { path: `${SHOP}/channelSecrets/one`, readers: [] },
   { path: `${SHOP}/companies/one`, readers: MEMBERS },
@@ -21,6 +24,7 @@ export const SERVER_WRITTEN_DOCUMENTS = [
   { path: `${SHOP}/pbxSecrets/current`, readers: [] },
   { path: `${SHOP}/sipPasswords/owner`, readers: [] },
   { path: `${SHOP}/teams/one`, readers: MEMBERS },
+  { path: `${SHOP}/templates/one`, readers: MEMBERS },
   { path: `${SHOP}/tickets/one`, readers: MEMBERS, fields: { assigneeId: 'owner' } },
   { path: `${SHOP}/tickets/one/activity/one`, readers: MEMBERS, fields: { authorId: 'owner' } },
   { path: 'channelAccounts/one', readers: [] },

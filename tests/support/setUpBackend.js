@@ -7,6 +7,7 @@ import { DEV_SETTINGS, getBasePort } from '../../dev/environment.js';
 import { createFakeMetaServer } from '../../dev/servers/meta/createFakeMetaServer.js';
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
 import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
+import { handleAttachmentRequest } from '../../functions/src/attachments/handleAttachmentRequest.js';
 import { handleMetaWebhook } from '../../functions/src/inbound/handleMetaWebhook.js';
 import { createTestWorkspace } from './createTestWorkspace.js';
 
@@ -19,6 +20,8 @@ function createFunctionsApp(backend) {
   return express()
     .use(express.json({ limit: '32mb', verify: keepRawBody }))
     .use('/receivePbxEvent', (request, response) => handlePbxEvent(backend.services, request, response))
+    .use(express.raw({ limit: '32mb', verify: keepRawBody }))
+    .use('/serveAttachments', (request, response) => handleAttachmentRequest(backend.services, request, response))
     .use('/receiveMetaWebhook', (request, response) => handleMetaWebhook(backend.services, request, response));
 }
 

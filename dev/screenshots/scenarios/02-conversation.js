@@ -4,6 +4,8 @@ export async function captureConversation({ t, signIn, pressControl, fillField, 
   await waitForText('Wonderful, thank you');
   await saveScreenshot('conversation');
 
+  await pressControl(t('common.moreOptions'));
+  await saveScreenshot('conversation-menu');
   await pressControl(t('transfer.title'));
   await pressControl('Kerem Aydın', 'radio');
   await fillField(t('transfer.noteLabel'), 'Needs delivery by Thursday.');

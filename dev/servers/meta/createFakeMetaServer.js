@@ -1,5 +1,6 @@
 import express from 'express';
 
+import { createMediaEndpoints } from './createMediaEndpoints.js';
 import { createWhatsappMessagesHandler } from './createWhatsappMessagesHandler.js';
 import { requireAccessToken, sendGraphError } from './graphResponses.js';
 import { deliverWebhook } from './webhookDelivery.js';
@@ -10,6 +11,7 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
   const requests = [];
   const acceptedMessages = [];
   const faultsByAccountId = new Map();
+  const { router: mediaRouter, addMedia, findMedia } = createMediaEndpoints();
 
   const dependencies = {
     defaultStatuses,
@@ -25,12 +27,15 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
     next();
   });
   app.post('/:version/:accountId/messages', requireAccessToken, createWhatsappMessagesHandler(dependencies));
+  app.use(mediaRouter);
   app.use((request, response) => {
     sendGraphError(response, { code: 100, message: `Unsupported ${request.method} request` });
   });
 
   return {
     app,
+    addMedia,
+    findMedia,
     deliverWebhook: dependencies.deliverWebhook,
     getRequests: () => requests,
     getAcceptedMessages: (accountId) => acceptedMessages.filter((message) => message.accountId === accountId),

@@ -1,27 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import * as z from 'zod/mini';
-
 import { sendGraphError } from './graphResponses.js';
+import { sendRequestSchema } from './sendRequestSchema.js';
 import { createStatusValue, createWhatsappMessageId, createWhatsappWebhook } from './whatsappPayloads.js';
 
-const MAX_TEXT_LENGTH = 4096;
 const STATUS_INTERVAL_MS = 400;
-
-const sendRequestSchema = z
-  .strictObject({
-    messaging_product: z.literal('whatsapp'),
-    recipient_type: z.enum(['individual', 'group']),
-    to: z.optional(z.string()),
-    recipient: z.optional(z.string()),
-    type: z.literal('text'),
-    text: z.strictObject({
-      body: z.string().check(z.refine((body) => body.length > 0 && [...body].length <= MAX_TEXT_LENGTH)),
-      preview_url: z.optional(z.boolean()),
-    }),
-    biz_opaque_callback_data: z.optional(z.string().check(z.maxLength(512))),
-  })
-  .check(z.refine(({ to, recipient }) => Boolean(to ?? recipient), { path: ['to'] }));
 
 /** Handles `POST /{phone_number_id}/messages`. `takeFault(accountId)` returns the next injected fault, or `{}`. */
 export function createWhatsappMessagesHandler({ deliverWebhook, takeFault, recordAcceptedMessage, defaultStatuses }) {

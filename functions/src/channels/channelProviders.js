@@ -4,6 +4,8 @@ import { whatsappProvider } from './whatsapp/whatsappProvider.js';
  * The channel interface. A provider has:
  * - `sendMessage(context, { channel, conversation, message })`, which returns `{ externalId }` or throws a
  *   ProviderError;
+ * - `downloadAttachment(context, { channelId, attachment })`, for an inbound attachment that is not stored yet. It
+ *   returns `{ bytes, size, mime? }`, with `bytes` null for a file over the size limit, or throws a ProviderError;
  * - for a Meta channel, `webhookObject` and `parseWebhookEntry(entry, now)`, which returns the channel-neutral events
  *   that `applyChannelEvents` describes and never throws.
  */

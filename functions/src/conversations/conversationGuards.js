@@ -18,5 +18,8 @@ export function assertNotClosed({ id, status }) {
 }
 
 export function createAlreadyAssignedError({ id, assigneeId }) {
-  return new OperationError('already-assigned', `Conversation ${id} has assigneeId ${assigneeId}`, { assigneeId });
+  return new OperationError('already-assigned', `Conversation ${id} has assigneeId ${assigneeId}`, {
+    assigneeId,
+    conversationId: id,
+  });
 }

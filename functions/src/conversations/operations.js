@@ -1,5 +1,9 @@
+export { addConversationNote } from './addConversationNote.js';
 export { closeConversation } from './closeConversation.js';
 export { getOpenConversationCounts } from './getOpenConversationCounts.js';
 export { markConversationRead } from './markConversationRead.js';
+export { releaseConversation } from './releaseConversation.js';
+export { reopenConversation } from './reopenConversation.js';
+export { startConversation } from './startConversation.js';
 export { takeOverConversation } from './takeOverConversation.js';
 export { transferConversation } from './transferConversation.js';

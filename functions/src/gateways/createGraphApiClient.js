@@ -1,4 +1,5 @@
 import { classifyGraphError } from './classifyGraphError.js';
+import { downloadFile } from './downloadFile.js';
 import { ProviderError, RETRYABLE_FAILURE, UNKNOWN_OUTCOME } from './ProviderError.js';
 
 const DEFAULT_TIMEOUT_MS = 20000;
@@ -15,16 +16,26 @@ async function fetchJson(url, options, description) {
   }
 }
 
-/** `baseUrl` includes the API version. Every failure is a ProviderError. */
-export function createGraphApiClient({ baseUrl, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+/**
+ * `baseUrl` includes the API version. A token goes only to its origin and to `mediaOrigins`.
+ * Every failure is a ProviderError.
+ */
+export function createGraphApiClient({ baseUrl, mediaOrigins = [], timeoutMs = DEFAULT_TIMEOUT_MS }) {
   return {
+    downloadMedia({ url, accessToken, maxBytes }) {
+      const allowedOrigins = [new URL(baseUrl).origin, ...mediaOrigins];
+      return downloadFile({ url, allowedOrigins, headers: { Authorization: `Bearer ${accessToken}` }, maxBytes });
+    },
+
+    /** `body` is a JSON value or a FormData. */
     async sendRequest({ method, pathSegments, accessToken, body }) {
       const path = pathSegments.map(encodeURIComponent).join('/');
       const description = `Graph API ${method} /${path}`;
+      const isForm = body instanceof FormData;
       const options = {
         method,
-        headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' },
-        body: JSON.stringify(body),
+        headers: { Authorization: `Bearer ${accessToken}`, ...(!isForm && { 'Content-Type': 'application/json' }) },
+        body: isForm ? body : JSON.stringify(body),
         redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),
       };

@@ -1,3 +1,4 @@
+import { normalizeMime } from '@dostika/domain/attachments';
 import {
   createConversation,
   getInboundUpdate,
@@ -35,6 +36,17 @@ async function findQuotedMessage(context, conversationId, quotedExternalId) {
   return snapshot ? summarizeMessage(decodeSnapshot(snapshot)) : null;
 }
 
+// A channel that receives the bytes with the message stores them first, and passes the `id` and `status` itself.
+function completeAttachments(messageId, attachments = []) {
+  return attachments.map((attachment, index) => ({
+    id: `${messageId}-${index}`,
+    size: null,
+    status: 'downloading',
+    ...attachment,
+    mime: normalizeMime(attachment.mime),
+  }));
+}
+
 function getThreadUpdate(conversation, message) {
   // A provider notice, such as a changed number, neither opens the reply window nor awaits an answer.
   if (message.type === 'event') {
@@ -56,6 +68,7 @@ export async function addChannelMessage(context, batch, { lookup, event }) {
   const messageRef = conversationRef.collection('messages').doc();
   const message = createMessage({
     ...event.content,
+    attachments: completeAttachments(messageRef.id, event.content.attachments),
     conversationId: conversationRef.id,
     direction,
     externalId,
@@ -75,5 +88,8 @@ export async function addChannelMessage(context, batch, { lookup, event }) {
     direction,
     hasOpenedConversation: update.status === 'unassigned',
   });
+  if (message.attachments.some(({ status }) => status === 'downloading')) {
+    addJob(batch, context, 'attachmentsAwaited', { conversationId: conversationRef.id, messageId: messageRef.id });
+  }
   return messageRef.id;
 }

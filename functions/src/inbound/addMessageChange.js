@@ -23,6 +23,9 @@ export function addMessageChange(context, batch, { lookup, targetSnapshot, event
   if (update) {
     updateIfUnchanged(batch, targetSnapshot, encodeFields(update));
     addJob(batch, context, 'messageChanged', { conversationId: message.conversationId, messageId: message.id });
+    if (change.kind === 'deletion' && message.attachments.length > 0) {
+      addJob(batch, context, 'attachmentsRemoved', { attachmentIds: message.attachments.map(({ id }) => id) });
+    }
     if (lookup.conversation.lastMessage?.id === message.id) {
       saveConversation(batch, lookup, { lastMessage: summarizeMessage({ ...message, ...update }) });
     }

@@ -1,11 +1,13 @@
+import * as attachments from '../attachments/jobs.js';
 import * as calls from '../calls/jobs.js';
 import * as contacts from '../contacts/jobs.js';
+import * as conversations from '../conversations/jobs.js';
 import * as notifications from '../notifications/jobs.js';
 import * as search from '../search/jobs.js';
 import * as tickets from '../tickets/jobs.js';
 
 // Each area's jobs.js exports its handlers under the names of the job types.
-const HANDLERS_BY_AREA = { calls, contacts, notifications, search, tickets };
+const HANDLERS_BY_AREA = { attachments, calls, contacts, conversations, notifications, search, tickets };
 
 /** Returns `[areaName, handleJob(context, payload)]` for each area that handles `type`. */
 export function listJobHandlers(type) {

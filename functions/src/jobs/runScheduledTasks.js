@@ -1,7 +1,8 @@
+import { deleteExpiredContents } from '../attachments/attachmentStore.js';
 import { failExpiredSends } from '../outbound/failExpiredSends.js';
 import { runDueJobs } from './runJob.js';
 
-const SCHEDULED_TASKS = [runDueJobs, failExpiredSends];
+const SCHEDULED_TASKS = [runDueJobs, failExpiredSends, deleteExpiredContents];
 
 /** Runs once a minute. A task that fails does not stop the others. */
 export async function runScheduledTasks(services) {

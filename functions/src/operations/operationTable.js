@@ -1,3 +1,4 @@
+import * as attachmentOperations from '../attachments/operations.js';
 import * as authOperations from '../auth/operations.js';
 import * as callOperations from '../calls/operations.js';
 import * as contactOperations from '../contacts/operations.js';
@@ -9,6 +10,7 @@ import * as ticketOperations from '../tickets/operations.js';
 
 export const OPERATIONS_BY_NAME = new Map(
   Object.entries({
+    ...attachmentOperations,
     ...authOperations,
     ...callOperations,
     ...contactOperations,

@@ -1,5 +1,4 @@
-import { getChannelPolicy, isTextTooLong } from '@dostika/domain/channelPolicies';
-import { getReplyRefusalReason } from '@dostika/domain/conversationRules';
+import { getReplyRefusalReason, getTemplateRefusalReason } from '@dostika/domain/conversationRules';
 
 import { findChannelProvider } from '../channels/channelProviders.js';
 import { getDocument } from '../database/documents.js';
@@ -14,26 +13,25 @@ export function createClaimFields(attemptCount, now) {
   return { deliveryStatus: 'pending', failureReason: null, attemptCount, leaseExpiresAt: now + LEASE_MS, at: now };
 }
 
-/** Throws unless the caller may send `message` in `conversation` now. Returns the conversation's channel. */
-export async function authorizeSend({ workspaceRef, user, getNow }, conversation, message) {
-  const { id, status, assigneeId, lastInboundAt, channelId, channelType } = conversation;
-  const refusalReason = getReplyRefusalReason(conversation, user.id, getNow());
+export async function getSendingChannel({ workspaceRef }, channelId) {
+  const channel = await getDocument(getChannelRef(workspaceRef, channelId));
+  if (!channel || channel.status === 'disconnected' || !findChannelProvider(channel.type)) {
+    throw new OperationError('channel-disconnected', `Channel ${channelId} with status ${channel?.status} cannot send`);
+  }
+  return channel;
+}
+
+/** Throws unless the caller may send in `conversation` now. Returns the conversation's channel. */
+export function authorizeSend(context, conversation, { templateId }) {
+  const { id, status, assigneeId, lastInboundAt, channelId } = conversation;
+  const refusalReason = templateId
+    ? getTemplateRefusalReason(conversation, context.user.id)
+    : getReplyRefusalReason(conversation, context.user.id, context.getNow());
   if (refusalReason) {
     throw new OperationError(
       refusalReason,
       `Conversation ${id} has status ${status}, assigneeId ${assigneeId} and lastInboundAt ${lastInboundAt}`,
     );
   }
-  if (isTextTooLong(channelType, message.body)) {
-    const limit = getChannelPolicy(channelType).maxTextLength;
-    throw new OperationError('text-too-long', `body exceeds the ${channelType} limit ${limit}`, {
-      field: 'body',
-      limit,
-    });
-  }
-  const channel = await getDocument(getChannelRef(workspaceRef, channelId));
-  if (!channel || channel.status === 'disconnected' || !findChannelProvider(channel.type)) {
-    throw new OperationError('channel-disconnected', `Channel ${channelId} with status ${channel?.status} cannot send`);
-  }
-  return channel;
+  return getSendingChannel(context, channelId);
 }

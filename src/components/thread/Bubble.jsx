@@ -22,8 +22,8 @@ function createTimeSpacer(timeText, hasStatus) {
   return ` ${FIGURE_SPACE.repeat(spaceCount)}`;
 }
 
-/** Shows `children`, then `text`, then the message's time and delivery status. */
-export default function Bubble({ message, text, isFirstInGroup, onLongPress, onOpenUrl, children }) {
+/** Shows `children`, then `text`, then the message's time and delivery status, then `footer` from edge to edge. */
+export default function Bubble({ message, text, footer, isFirstInGroup, onLongPress, onOpenUrl, children }) {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
   const { formatTime } = useFormatters();
@@ -36,13 +36,15 @@ export default function Bubble({ message, text, isFirstInGroup, onLongPress, onO
   return (
     <Touchable
       role="article"
+      // A screen reader cannot reach the controls within an accessible element.
+      accessible={!message.attachments?.length}
       accessibilityActions={[{ name: 'longpress', label: t('thread.messageActions') }]}
       style={[
         styles.bubble,
         isIncoming ? styles.incoming : styles.outgoing,
         isFirstInGroup && (isIncoming ? styles.firstIncoming : styles.firstOutgoing),
         message.direction === 'internal' && [styles.internal, { borderColor: colors.warningBorder }],
-        { backgroundColor: colors[palette.background] },
+        !(isIncoming && message.type === 'sticker') && { backgroundColor: colors[palette.background] },
       ]}
       onAccessibilityAction={() => onLongPress(message)}
       onLongPress={() => onLongPress(message)}
@@ -51,6 +53,7 @@ export default function Bubble({ message, text, isFirstInGroup, onLongPress, onO
       {Boolean(text) && (
         <FormattedText
           text={text}
+          mentions={message.mentions}
           suffix={isTimeInline && createTimeSpacer(timeText, hasStatus)}
           color={palette.text}
           linkColor={palette.accent}
@@ -69,6 +72,7 @@ export default function Bubble({ message, text, isFirstInGroup, onLongPress, onO
           />
         )}
       </View>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Touchable>
   );
 }
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
   firstOutgoing: { borderTopEndRadius: 3 },
   internal: { borderWidth: 1 },
   meta: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  footer: { marginHorizontal: -9, marginBottom: -6 },
   inlineMeta: { position: 'absolute', end: 9, bottom: 5 },
 });

@@ -1,78 +1,77 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getTextDirection } from '../../i18n/textDirection';
 import { getFont } from '../../theme/fonts';
-import { MAX_FONT_SCALE, RADII, SPACING, TEXT_SIZES } from '../../theme/metrics';
+import { MAX_FONT_SCALE, TEXT_SIZES } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import AppText from '../AppText';
-import Banner from '../Banner';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import ComposerFrame from './ComposerFrame';
 
-const HEIGHT = 52;
-
-/** While there is an `errorText`, it is shown and sending is disabled. */
-export default function Composer({ text, placeholder, errorText, onChangeText, onSend }) {
+/**
+ * While there is an `errorText`, it is shown and sending is disabled. `leading` and `trailing` are buttons within the
+ * field. With `onRecord`, an empty composer shows the microphone instead of Send.
+ */
+export default function Composer({
+  inputRef,
+  text,
+  placeholder,
+  errorText,
+  header,
+  leading,
+  trailing,
+  isNote,
+  hasFiles = false,
+  onChangeText,
+  onSend,
+  onRecord,
+}) {
   const { t } = useTranslation();
   const { colors, isDark, direction } = useTheme();
-  const insets = useSafeAreaInsets();
-  const canSend = text.trim() !== '' && !errorText;
+  const isEmpty = text.trim() === '' && !hasFiles;
   const textDirection = text ? getTextDirection(text) : direction;
+  const action =
+    isEmpty && onRecord
+      ? { icon: 'mic', label: t('voiceNotes.record'), onPress: onRecord }
+      : { icon: 'send', label: t('thread.send'), isDisabled: isEmpty || Boolean(errorText), onPress: onSend };
 
   return (
-    <View style={[styles.composer, { paddingBottom: insets.bottom + SPACING.sm }]}>
-      {errorText && <Banner message={errorText} />}
-      <View style={styles.controls}>
-        <View style={[styles.field, { backgroundColor: colors.incomingBubble }]}>
-          {/* An invisible copy sizes the field, so that it also shrinks when the text is cleared from code. */}
-          <AppText aria-hidden size="title" textDirection={textDirection} style={[styles.inputText, styles.sizer]}>
-            {`${text}\u200B`}
-          </AppText>
-          <TextInput
-            multiline
-            aria-label={t('thread.messageInput')}
-            value={text}
-            placeholder={placeholder}
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[
-              StyleSheet.absoluteFill,
-              styles.inputText,
-              TEXT_SIZES.title,
-              getFont('regular', textDirection),
-              { color: colors.textPrimary, textAlign: textDirection === 'rtl' ? 'right' : 'left' },
-            ]}
-            onChangeText={onChangeText}
-          />
-        </View>
-        <Touchable
-          aria-label={t('thread.send')}
-          disabled={!canSend}
-          style={[styles.sendButton, { backgroundColor: canSend ? colors.primary : colors.incomingBubble }]}
-          onPress={() => onSend()}
-        >
-          <Icon name="send" size={21} color={canSend ? 'onPrimary' : 'textSecondary'} />
-        </Touchable>
+    <ComposerFrame header={header} errorText={errorText} isNote={isNote} action={action}>
+      {leading}
+      <View style={[styles.field, !leading && styles.startInset, !trailing && styles.endInset]}>
+        {/* An invisible copy sizes the field, so that it also shrinks when the text is cleared from code. */}
+        <AppText aria-hidden size="title" textDirection={textDirection} style={[styles.inputText, styles.sizer]}>
+          {`${text}\u200B`}
+        </AppText>
+        <TextInput
+          ref={inputRef}
+          multiline
+          aria-label={isNote ? t('internalNotes.title') : t('thread.messageInput')}
+          value={text}
+          placeholder={placeholder}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[
+            StyleSheet.absoluteFill,
+            styles.inputText,
+            TEXT_SIZES.title,
+            getFont('regular', textDirection),
+            { color: colors.textPrimary, textAlign: textDirection === 'rtl' ? 'right' : 'left' },
+          ]}
+          onChangeText={onChangeText}
+        />
       </View>
-    </View>
+      {trailing}
+    </ComposerFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingTop: 2 },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  field: { flex: 1, minHeight: HEIGHT, maxHeight: 120, borderRadius: HEIGHT / 2, overflow: 'hidden' },
-  inputText: { paddingHorizontal: 18, paddingTop: 15, paddingBottom: 15, textAlignVertical: 'top' },
+  field: { flex: 1, maxHeight: 112, overflow: 'hidden' },
+  startInset: { marginStart: 14 },
+  endInset: { marginEnd: 14 },
+  inputText: { paddingHorizontal: 0, paddingTop: 11, paddingBottom: 11, textAlignVertical: 'top' },
   sizer: { opacity: 0 },
-  sendButton: {
-    width: HEIGHT,
-    height: HEIGHT,
-    borderRadius: RADII.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -1,3 +1,4 @@
+import { splitMentions } from '@dostika/domain/mentions';
 import { StyleSheet, Text } from 'react-native';
 
 import { getTextDirection } from '../../i18n/textDirection';
@@ -16,8 +17,21 @@ function getSpanStyle(styleNames, textDirection) {
   ];
 }
 
-/** Message text with its formatting and links. `suffix` is appended unformatted. */
-export default function FormattedText({ text, suffix, color, linkColor, onOpenUrl }) {
+function parseSpans(text, mentions) {
+  const spans = parseFormattedText(text);
+  if (!mentions?.length) {
+    return spans;
+  }
+  const names = mentions.map(({ name }) => name);
+  return spans.flatMap((span) =>
+    splitMentions(span.text, names).map((part) =>
+      part.name ? { text: part.text, styles: [...span.styles, 'bold'], isMention: true } : { ...span, text: part.text },
+    ),
+  );
+}
+
+/** Message text with its formatting, links and `mentions`. `suffix` is appended unformatted. */
+export default function FormattedText({ text, mentions, suffix, color, linkColor, onOpenUrl }) {
   const { colors } = useTheme();
   const textDirection = getTextDirection(text);
 
@@ -29,7 +43,11 @@ export default function FormattedText({ text, suffix, color, linkColor, onOpenUr
     return (
       <Text
         key={index}
-        style={[getSpanStyle(span.styles, textDirection), span.url && [styles.link, { color: colors[linkColor] }]]}
+        style={[
+          getSpanStyle(span.styles, textDirection),
+          span.url && styles.link,
+          (span.url || span.isMention) && { color: colors[linkColor] },
+        ]}
         {...linkProps}
       >
         {span.text}
@@ -39,7 +57,7 @@ export default function FormattedText({ text, suffix, color, linkColor, onOpenUr
 
   return (
     <AppText size="message" color={color} textDirection={textDirection}>
-      {parseFormattedText(text).map(renderSpan)}
+      {parseSpans(text, mentions).map(renderSpan)}
       {suffix}
     </AppText>
   );

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,9 +9,9 @@ import IconButton from '../IconButton';
 import LoadState from '../LoadState';
 import StaleDataBanner from '../StaleDataBanner';
 import ThreadNotice from './ThreadNotice';
+import { useThreadScroll } from './useThreadScroll';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-const NEAR_END_DISTANCE = 200;
 
 function getRowKey({ message }) {
   return message.id;
@@ -22,43 +21,44 @@ function getRowType({ message }) {
   return `${message.direction}/${message.type}`;
 }
 
-/** `thread` is the result of useThread. `renderMessage(row)` returns a memoized element. */
-export default function MessageList({ thread, now, renderMessage }) {
+/**
+ * `thread` is the result of useThread, or of useAnchoredThread together with `onShowNewest`. `renderMessage(row)`
+ * returns a memoized element. Each new `focus`, which is `{ messageId }`, scrolls to that message.
+ */
+export default function MessageList({ thread, now, focus, renderMessage, onShowNewest }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDay } = useFormatters();
-  const listRef = useRef(null);
-  const [isNearEnd, setIsNearEnd] = useState(true);
-  const newestMessage = thread.rows.at(-1)?.message;
-  const newestUnsentId = newestMessage?.isInOutbox ? newestMessage.id : null;
-
-  useEffect(() => {
-    if (newestUnsentId) {
-      listRef.current.scrollToEnd({ animated: true });
-    }
-  }, [newestUnsentId]);
-
-  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    setIsNearEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END_DISTANCE);
-  }
+  const { listRef, isNearEnd, focusIndex, highlightedId, handleScroll, handleLoad } = useThreadScroll(
+    thread.rows,
+    focus,
+  );
+  const isAnchored = Boolean(onShowNewest);
+  const isAtNewest = isNearEnd && !isAnchored;
 
   // The keyboard and a growing composer shrink the list from below.
   function handleLayout() {
-    if (isNearEnd) {
+    if (isAtNewest && focusIndex === -1) {
       listRef.current?.scrollToEnd({ animated: false });
     }
   }
 
   function renderRow({ item: row }) {
+    const isHighlighted = row.message.id === highlightedId;
     return (
-      <View style={[styles.row, row.isFirstInGroup && styles.firstRowInGroup]}>
+      <View style={row.isFirstInGroup && styles.firstRowInGroup}>
         {row.isFirstOfDay && <ThreadNotice text={formatDay(row.message.at, now)} style={styles.day} />}
-        {renderMessage(row)}
+        <View style={styles.row}>
+          {isHighlighted && (
+            <View style={[StyleSheet.absoluteFill, styles.highlight, { backgroundColor: colors.primary }]} />
+          )}
+          {renderMessage(row)}
+        </View>
       </View>
     );
   }
 
-  if (!newestMessage) {
+  if (thread.rows.length === 0) {
     return (
       <LoadState
         query={thread}
@@ -79,17 +79,20 @@ export default function MessageList({ thread, now, renderMessage }) {
         contentContainerStyle={styles.content}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialScrollIndex={isAnchored && focusIndex !== -1 ? focusIndex : undefined}
+        maintainVisibleContentPosition={isAnchored ? undefined : SCROLL_ANCHORING}
+        onEndReached={thread.loadNewer}
+        onLoad={handleLoad}
         onScroll={handleScroll}
         onStartReached={thread.loadMore}
       />
-      {!isNearEnd && (
+      {!isAtNewest && (
         <View style={[styles.scrollButton, { backgroundColor: colors.card, boxShadow: `0 2px 8px ${colors.shadow}` }]}>
           <IconButton
             icon="chevron-down"
             color="textSecondary"
             label={t('thread.scrollToNewest')}
-            onPress={() => listRef.current.scrollToEnd({ animated: true })}
+            onPress={onShowNewest ?? (() => listRef.current.scrollToEnd({ animated: true }))}
           />
         </View>
       )}
@@ -100,8 +103,9 @@ export default function MessageList({ thread, now, renderMessage }) {
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingBottom: SPACING.sm },
-  row: { paddingHorizontal: SPACING.md, paddingTop: 2 },
-  firstRowInGroup: { paddingTop: 9 },
+  row: { paddingHorizontal: SPACING.md, paddingVertical: 1 },
+  firstRowInGroup: { paddingTop: 7 },
+  highlight: { opacity: 0.22 },
   day: { marginBottom: 9 },
   scrollButton: { position: 'absolute', end: SPACING.md, bottom: SPACING.md, borderRadius: RADII.pill },
 });

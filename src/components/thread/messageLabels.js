@@ -5,6 +5,7 @@ const ICONS_BY_MESSAGE_TYPE = {
   voice: 'mic',
   document: 'document',
   sticker: 'happy',
+  template: 'flash',
   location: 'location',
   contactCards: 'person',
   order: 'cart',

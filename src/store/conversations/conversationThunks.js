@@ -40,6 +40,19 @@ export function closeConversation(conversation, tag) {
   });
 }
 
+export function releaseConversation(conversationId) {
+  return runAfterQueuedReplies('releaseConversation', { conversationId });
+}
+
+export function reopenConversation(conversationId) {
+  return runOperation('reopenConversation', { conversationId });
+}
+
+/** `recipient` is `{ channelId, contactId?, phone? }`. Returns `{ conversationId }`. */
+export function startConversation(recipient) {
+  return runOperation('startConversation', recipient);
+}
+
 export function markConversationRead({ conversationId, lastInboundMessageId }) {
   return runOperation('markConversationRead', { conversationId, lastInboundMessageId });
 }

@@ -1,15 +1,17 @@
 import { createOutbox } from '../../services/outbox/createOutbox';
+import { reportError } from '../../services/reportError';
 import { RequestError } from '../../services/RequestError';
 import { createRecordStorage } from '../../services/storage/userStorage';
 import { assertOnline } from '../operations/runOperation';
 import { selectUserId } from '../session/sessionSlice';
+import { listEntryAttachments } from './entryUploads';
 import { outboxChanged, selectQueueEntries } from './outboxSlice';
 import { sendOutboxEntry } from './sendOutboxEntry';
 
 const QUEUE_POLL_INTERVAL_MS = 50;
 
 export function openOutbox(userId) {
-  return async (dispatch, getState, { keyValueStorage, sessionServices }) => {
+  return async (dispatch, getState, { keyValueStorage, attachmentFiles, sessionServices }) => {
     const outbox = await createOutbox({
       recordStorage: createRecordStorage(keyValueStorage, userId, 'outbox'),
       sendEntry: (entry) => dispatch(sendOutboxEntry(entry)),
@@ -21,7 +23,12 @@ export function openOutbox(userId) {
       },
     });
     sessionServices.outbox = outbox;
+    sessionServices.uploadControllers = new Map();
     dispatch(outboxChanged(outbox.getEntries()));
+
+    // A sent file stays until now, because its bubble may still be showing it.
+    const queuedAttachments = outbox.getEntries().flatMap(listEntryAttachments);
+    await attachmentFiles.removeImportedFiles({ exceptIds: queuedAttachments.map(({ id }) => id) }).catch(reportError);
   };
 }
 
@@ -32,7 +39,8 @@ export function setOutboxOnline(isOnline) {
 /**
  * Queues an idempotent operation that creates `document` in `collectionPath` and returns
  * `{ collectionPath, document }`. Screens show the given `document` until the server's replaces it. Each collection is
- * one queue. Resolves once the entry is stored on the phone.
+ * one queue. The document's `attachments`, from `importDraftFiles`, are uploaded first. Resolves once the entry is
+ * stored on the phone.
  */
 export function enqueueOperation({ operationName, input, collectionPath, document }) {
   return (dispatch, getState, { sessionServices }) =>
@@ -67,7 +75,10 @@ export function retryOutboxEntry(entryId) {
 }
 
 export function removeOutboxEntry(entryId) {
-  return (dispatch, getState, { sessionServices }) => sessionServices.outbox.removeEntry(entryId);
+  return (dispatch, getState, { sessionServices }) => {
+    sessionServices.uploadControllers.get(entryId)?.abort();
+    return sessionServices.outbox.removeEntry(entryId);
+  };
 }
 
 /** Resolves when the queue is empty. Rejects when offline, or when an entry needs the user's Retry or Discard. */

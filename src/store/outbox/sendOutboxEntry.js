@@ -4,13 +4,15 @@ import { documentsReceived, documentsRemoved } from '../documents/documentsSlice
 import { getWorkspace } from '../documents/documentThunks';
 import { runOperation } from '../operations/runOperation';
 import { verifySession } from '../session/sessionEndThunks';
+import { uploadEntryAttachments } from './entryUploads';
 
 // Each sender stores its result, which closes the gap between the entry's removal and the listener's snapshot.
 
-function sendOperation({ operationName, input }) {
+function sendOperation(entry) {
   return async (dispatch, getState) => {
     const { session } = getState();
-    const { collectionPath, document } = await dispatch(runOperation(operationName, input));
+    await dispatch(uploadEntryAttachments(entry));
+    const { collectionPath, document } = await dispatch(runOperation(entry.operationName, entry.input));
 
     const storedDocument = selectStoredCollection(getState(), collectionPath)[document.id];
     const isListenerBehind = !storedDocument || storedDocument.deliveryStatus === 'pending';

@@ -19,19 +19,21 @@ function endSession(endReason) {
       removeStoredSession(keyValueStorage),
       clearAuthentication(firebaseClient),
       documentCache.eraseCache(),
+      services.attachmentFiles.removeDownloadedFiles(),
       systemNotifications.removeAllNotifications(),
     ]);
   };
 }
 
 export function signOut() {
-  return async (dispatch, getState, { keyValueStorage, pushGateway }) => {
+  return async (dispatch, getState, { keyValueStorage, attachmentFiles, pushGateway }) => {
     // Offline, the registration stays until the phone's next sign-in claims the device.
     if (selectIsOnline(getState())) {
       await pushGateway.unregister().catch(reportUnlessRetryable);
     }
     await dispatch(endSession(null));
     await eraseUserRecords(keyValueStorage);
+    await attachmentFiles.removeImportedFiles({ exceptIds: [] });
   };
 }
 

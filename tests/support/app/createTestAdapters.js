@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeCallAdapters } from '../../../dev/fakes/calls/createFakeCallAdapters';
 import { createFakePbx } from '../../../dev/fakes/calls/createFakePbx';
+import { createFakeAttachmentFiles } from '../../../dev/fakes/createFakeAttachmentFiles';
 import { createFakeConnectivity } from '../../../dev/fakes/createFakeConnectivity';
 import { createFakeDatabase } from '../../../dev/fakes/createFakeDatabase';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
 import { createFakeLayoutDirection } from '../../../dev/fakes/createFakeLayoutDirection';
+import { createFakeMediaPicker } from '../../../dev/fakes/createFakeMediaPicker';
 import { createFakeSystemNotifications } from '../../../dev/fakes/createFakeSystemNotifications';
 import FakeDateTimePicker from '../../../dev/fakes/FakeDateTimePicker';
 
@@ -15,7 +17,12 @@ export function createTestAdapters() {
     ...createFakeCallAdapters({ openPbxConnection: createFakePbx({ postEvent: jest.fn() }).openConnection }),
     keyValueStorage: createFakeKeyValueStorage(),
     generateId: randomUUID,
+    attachmentFiles: createFakeAttachmentFiles({
+      readBytes: async (uri) => Buffer.from(uri.split(',')[1], 'base64'),
+      createUri: (bytes, mime) => `data:${mime};base64,${Buffer.from(bytes).toString('base64')}`,
+    }),
     connectivity: createFakeConnectivity(),
+    mediaPicker: createFakeMediaPicker(),
     database: createFakeDatabase(),
     DateTimePicker: FakeDateTimePicker,
     layoutDirection: createFakeLayoutDirection(),

@@ -27,14 +27,17 @@ export async function createWorkspace(workspaceFields) {
   const workspace = await createTestWorkspace(services, workspaceFields);
   const { externalAccountId } = workspace.channel;
 
+  /** Returns the body of each send request that the fake Meta server accepted. */
+  async function listDeliveredMessages() {
+    return (await callDevConsole(`/api/accepted-messages/${externalAccountId}`)).map(({ body }) => body);
+  }
+
   return {
     ...workspace,
     /** Delivers a signed webhook through the Functions emulator. */
     sendCustomerMessage: (message) => callDevConsole('/api/whatsapp-messages', { externalAccountId, ...message }),
     injectFault: (fault) => callDevConsole('/api/meta-faults', { externalAccountId, fault }),
-    async listDeliveredTexts() {
-      const messages = await callDevConsole(`/api/accepted-messages/${externalAccountId}`);
-      return messages.map(({ body }) => body.text?.body);
-    },
+    listDeliveredMessages,
+    listDeliveredTexts: async () => (await listDeliveredMessages()).map(({ text }) => text?.body),
   };
 }

@@ -46,3 +46,10 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-audio', () => require('./expoAudioMock').EXPO_AUDIO_MOCK);
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));

@@ -1,5 +1,6 @@
 import { ProviderError, UNKNOWN_OUTCOME } from '../../gateways/ProviderError.js';
 import { getChannelAccessToken } from '../getChannelAccessToken.js';
+import { createContentPayload } from './createContentPayload.js';
 
 function createRecipientFields({ isGroup, recipientAddress }) {
   if (isGroup) {
@@ -10,15 +11,16 @@ function createRecipientFields({ isGroup, recipientAddress }) {
 }
 
 export async function sendWhatsappMessage(context, { channel, conversation, message }) {
+  const accessToken = await getChannelAccessToken(context, channel.id);
+  const contentPayload = await createContentPayload(context, { channel, accessToken, message });
   const response = await context.gateways.graphApi.sendRequest({
     method: 'POST',
     pathSegments: [channel.externalAccountId, 'messages'],
-    accessToken: await getChannelAccessToken(context, channel.id),
+    accessToken,
     body: {
       messaging_product: 'whatsapp',
       ...createRecipientFields(conversation),
-      type: 'text',
-      text: { body: message.body, preview_url: true },
+      ...contentPayload,
       // Status webhooks return this value, and can arrive before this response does.
       biz_opaque_callback_data: message.id,
     },

@@ -2,26 +2,32 @@ import { canManageConversation } from '@dostika/domain/conversationRules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import ActionSheet from '../../../components/ActionSheet';
 import CloseConversationSheet from '../../../components/CloseConversationSheet';
 import IconButton from '../../../components/IconButton';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCloseConversation } from '../../../hooks/useCloseConversation';
+import { useToast } from '../../../hooks/useToast';
+import { releaseConversation } from '../../../store/conversations/conversationThunks';
 import { selectSessionUser } from '../../../store/session/sessionSlice';
 import TransferSheet from './TransferSheet';
 
 /** The header's buttons and the sheets that they open. */
 export default function ConversationActions({ conversation }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const canManage =
-    canManageConversation(useSelector(selectSessionUser), conversation) && conversation.status !== 'closed';
-  const [isTransferring, setIsTransferring] = useState(false);
+  const showToast = useToast();
+  const { id: conversationId, contactId, status } = conversation;
+  const canManage = canManageConversation(useSelector(selectSessionUser), conversation) && status !== 'closed';
+  const [openSheet, setOpenSheet] = useState(null);
   // The sheet covers the thread, so a message that arrives while it is open counts as unseen.
   const [closingConversation, setClosingConversation] = useState(null);
 
   function closeSheets() {
-    setIsTransferring(false);
+    setOpenSheet(null);
     setClosingConversation(null);
   }
 
@@ -31,13 +37,34 @@ export default function ConversationActions({ conversation }) {
       navigation.goBack();
     }
   }
-  const closeAction = useCloseConversation(closingConversation, leaveConversation);
+  const closeAction = useCloseConversation(closingConversation, leaveConversation, { onUnseenMessage: closeSheets });
+  const release = useAsyncAction(async () => {
+    await dispatch(releaseConversation(conversationId));
+    showToast(t('conversation.released'));
+    leaveConversation();
+  });
 
+  const menuActions = [
+    canManage && { label: t('transfer.title'), icon: 'arrow-redo-outline', onPress: () => setOpenSheet('transfer') },
+    canManage &&
+      status === 'assigned' && {
+        label: t('conversation.release'),
+        icon: 'file-tray-outline',
+        onPress: release.runAction,
+      },
+    contactId && {
+      label: t('conversation.viewContact'),
+      icon: 'person-outline',
+      onPress: () => navigation.navigate('Contact', { contactId }),
+    },
+    {
+      label: t('conversation.createTicket'),
+      icon: 'ticket-outline',
+      onPress: () => navigation.navigate('TicketForm', { contactId: contactId ?? undefined, conversationId }),
+    },
+  ];
   return (
     <>
-      {canManage && (
-        <IconButton icon="arrow-redo-outline" label={t('transfer.title')} onPress={() => setIsTransferring(true)} />
-      )}
       {canManage && (
         <IconButton
           icon="checkmark-circle-outline"
@@ -45,7 +72,14 @@ export default function ConversationActions({ conversation }) {
           onPress={() => setClosingConversation(conversation)}
         />
       )}
-      {isTransferring && (
+      <IconButton
+        icon="ellipsis-vertical"
+        size={20}
+        label={t('common.moreOptions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && <ActionSheet actions={menuActions} onClose={closeSheets} />}
+      {openSheet === 'transfer' && (
         <TransferSheet conversation={conversation} onTransferred={leaveConversation} onClose={closeSheets} />
       )}
       {closingConversation && <CloseConversationSheet action={closeAction} onClose={closeSheets} />}

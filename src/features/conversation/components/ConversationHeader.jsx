@@ -8,11 +8,12 @@ import AppText from '../../../components/AppText';
 import ConversationAvatar from '../../../components/ConversationAvatar';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { getConversationTitle } from '../../../components/thread/messageLabels';
+import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectUserId } from '../../../store/session/sessionSlice';
-import { SPACING } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import ConversationActions from './ConversationActions';
 
@@ -41,11 +42,17 @@ export default function ConversationHeader({ conversation, now }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const subtitle = useSubtitle(conversation, now);
+  const { contactId } = conversation;
 
   return (
     <View style={[styles.header, { borderColor: colors.border }]}>
       <ScreenHeader actions={<ConversationActions conversation={conversation} />} onBack={navigation.goBack}>
-        <View style={styles.identity}>
+        <Touchable
+          accessibilityHint={t('conversation.viewContact')}
+          disabled={!contactId}
+          style={styles.identity}
+          onPress={() => navigation.navigate('Contact', { contactId })}
+        >
           <ConversationAvatar conversation={conversation} size={40} />
           <View style={styles.text}>
             <UserText role="heading" size="title" weight="semibold" numberOfLines={1}>
@@ -55,7 +62,7 @@ export default function ConversationHeader({ conversation, now }) {
               {subtitle}
             </AppText>
           </View>
-        </View>
+        </Touchable>
       </ScreenHeader>
     </View>
   );
@@ -63,6 +70,6 @@ export default function ConversationHeader({ conversation, now }) {
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: StyleSheet.hairlineWidth },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  identity: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });

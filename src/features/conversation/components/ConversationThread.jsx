@@ -1,59 +1,89 @@
 import { getMessagesPath } from '@dostika/domain/messages';
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import ActionSheet from '../../../components/ActionSheet';
 import { playSelectionHaptic } from '../../../components/haptics';
 import DiscardEntryDialog from '../../../components/thread/DiscardEntryDialog';
 import MessageList from '../../../components/thread/MessageList';
+import { useAnchoredThread } from '../../../hooks/useAnchoredThread';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useCopyText } from '../../../hooks/useCopyText';
 import { useDiscardEntry } from '../../../hooks/useDiscardEntry';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useThread } from '../../../hooks/useThread';
-import { retryMessage } from '../../../store/messages/messageThunks';
+import { retryAttachmentDownload, retryMessage } from '../../../store/messages/messageThunks';
 import { useMarkRead } from '../hooks/useMarkRead';
+import { useThreadFocus } from '../hooks/useThreadFocus';
 import ConversationMessage from './ConversationMessage';
+import MessageMenu from './MessageMenu';
 
-export default function ConversationThread({ conversation, now }) {
-  const { t } = useTranslation();
+function AnchoredMessageList({ collectionPath, anchor, ...listProps }) {
+  return <MessageList thread={useAnchoredThread(collectionPath, anchor.at)} focus={anchor.focus} {...listProps} />;
+}
+
+export default function ConversationThread({ conversation, focusedMessageId, now, canQuoteNotes, onQuote }) {
   const dispatch = useDispatch();
-  const copyText = useCopyText();
   const openUrl = useOpenUrl();
-  const thread = useThread(getMessagesPath(conversation.id));
+  const collectionPath = getMessagesPath(conversation.id);
+  const thread = useThread(collectionPath);
+  const { latestFocus, anchor, showMessage, showNewest } = useThreadFocus(collectionPath, thread, focusedMessageId);
   const [selectedMessage, setSelectedMessage] = useState(null);
   const { requestDiscard, dialogProps } = useDiscardEntry();
-  useMarkRead(conversation, thread.status === 'ready');
+  const { runAction: retrySend } = useAsyncAction((message) => dispatch(retryMessage(message)));
+  const { runAction: retryDownload } = useAsyncAction((message) => dispatch(retryAttachmentDownload(message)));
+  useMarkRead(conversation, thread.status === 'ready' && !anchor);
 
-  const retry = useAsyncAction((message) => dispatch(retryMessage(message)));
+  const actions = useMemo(
+    () => ({
+      openUrl,
+      showMessage,
+      retrySend,
+      retryDownload,
+      requestDiscard,
+      quoteMessage: onQuote,
+      selectMessage(message) {
+        if (message.type !== 'deleted') {
+          playSelectionHaptic();
+          setSelectedMessage(message);
+        }
+      },
+    }),
+    [openUrl, showMessage, retrySend, retryDownload, requestDiscard, onQuote],
+  );
 
-  const selectMessage = useCallback((message) => {
-    if (message.body) {
-      playSelectionHaptic();
-      setSelectedMessage(message);
-    }
-  }, []);
+  function canQuote({ isInOutbox, type, direction }) {
+    return !isInOutbox && type !== 'deleted' && (direction !== 'internal' || canQuoteNotes);
+  }
 
   function renderMessage({ message, isFirstInGroup }) {
     return (
       <ConversationMessage
         message={message}
         isFirstInGroup={isFirstInGroup}
-        onSelect={selectMessage}
-        onOpenUrl={openUrl}
-        onRetry={retry.runAction}
-        onDiscard={requestDiscard}
+        canQuote={canQuote(message)}
+        actions={actions}
       />
     );
   }
 
   return (
     <>
-      <MessageList thread={thread} now={now} renderMessage={renderMessage} />
+      {anchor ? (
+        <AnchoredMessageList
+          key={anchor.focus.messageId}
+          collectionPath={collectionPath}
+          anchor={anchor}
+          now={now}
+          renderMessage={renderMessage}
+          onShowNewest={showNewest}
+        />
+      ) : (
+        <MessageList thread={thread} focus={latestFocus} now={now} renderMessage={renderMessage} />
+      )}
       {selectedMessage && (
-        <ActionSheet
-          actions={[{ label: t('thread.copy'), icon: 'copy-outline', onPress: () => copyText(selectedMessage.body) }]}
+        <MessageMenu
+          message={selectedMessage}
+          canQuote={canQuote(selectedMessage)}
+          actions={actions}
           onClose={() => setSelectedMessage(null)}
         />
       )}

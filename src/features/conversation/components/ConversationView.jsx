@@ -1,32 +1,71 @@
 import { getReplyRefusalReason } from '@dostika/domain/conversationRules';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import AttachmentProvider from '../../../components/attachments/AttachmentProvider';
 import KeyboardAvoidingArea from '../../../components/KeyboardAvoidingArea';
 import Screen from '../../../components/Screen';
 import Wallpaper from '../../../components/thread/Wallpaper';
+import { useAttachmentActions } from '../../../hooks/useAttachmentActions';
 import { useNow } from '../../../hooks/useNow';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import ConversationHeader from './ConversationHeader';
 import ConversationThread from './ConversationThread';
+import NoteComposer from './NoteComposer';
 import ReplyBlockedBar from './ReplyBlockedBar';
 import ReplyComposer from './ReplyComposer';
 
-export default function ConversationView({ conversation }) {
+export default function ConversationView({ conversation, focusedMessageId }) {
+  const navigation = useNavigation();
   const now = useNow();
+  const attachmentActions = useAttachmentActions();
   const refusalReason = getReplyRefusalReason(conversation, useSelector(selectUserId), now);
+  const [isWritingNote, setIsWritingNote] = useState(false);
+  const [quotedMessage, setQuotedMessage] = useState(null);
+  const isReplying = !isWritingNote && !refusalReason;
 
+  // A member who cannot reply quotes the message in a note.
+  const quoteMessage = useCallback(
+    (message) => {
+      setQuotedMessage(message);
+      setIsWritingNote(!isReplying);
+    },
+    [isReplying],
+  );
+
+  function closeNote() {
+    setQuotedMessage(null);
+    setIsWritingNote(false);
+  }
+
+  const composerProps = { conversation, quotedMessage, onClearQuote: () => setQuotedMessage(null) };
+  const alternativeActions = {
+    onWriteNote: () => setIsWritingNote(true),
+    onChooseTemplate: () =>
+      navigation.navigate('TemplatePicker', { channelId: conversation.channelId, conversationId: conversation.id }),
+  };
   return (
     <Screen>
       <ConversationHeader conversation={conversation} now={now} />
-      <KeyboardAvoidingArea>
-        <Wallpaper />
-        <ConversationThread conversation={conversation} now={now} />
-        {refusalReason ? (
-          <ReplyBlockedBar conversation={conversation} refusalReason={refusalReason} />
-        ) : (
-          <ReplyComposer conversation={conversation} />
-        )}
-      </KeyboardAvoidingArea>
+      <AttachmentProvider actions={attachmentActions}>
+        <KeyboardAvoidingArea>
+          <Wallpaper />
+          <ConversationThread
+            key={focusedMessageId}
+            conversation={conversation}
+            focusedMessageId={focusedMessageId}
+            now={now}
+            canQuoteNotes={!isReplying}
+            onQuote={quoteMessage}
+          />
+          {isWritingNote && <NoteComposer {...composerProps} onClose={closeNote} />}
+          {isReplying && <ReplyComposer {...composerProps} {...alternativeActions} />}
+          {!isWritingNote && refusalReason && (
+            <ReplyBlockedBar conversation={conversation} refusalReason={refusalReason} {...alternativeActions} />
+          )}
+        </KeyboardAvoidingArea>
+      </AttachmentProvider>
     </Screen>
   );
 }

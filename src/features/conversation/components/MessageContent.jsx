@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import MessageAttachments from '../../../components/attachments/MessageAttachments';
+import TemplateContent from '../../../components/templates/TemplateContent';
 import BubbleCard from '../../../components/thread/BubbleCard';
 import BubbleLabel from '../../../components/thread/BubbleLabel';
 import { describeMessageType } from '../../../components/thread/messageLabels';
@@ -15,10 +18,14 @@ function createMapUrl({ latitude, longitude }) {
 }
 
 /** Shows what is particular to a message's type. The bubble adds its text. */
-export default function MessageContent({ message, palette, onOpenUrl }) {
+export default function MessageContent({ message, palette, actions }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const { type, details, attachments } = message;
+  if (type !== 'template' && attachments.length > 0) {
+    return <MessageAttachments message={message} palette={palette} onRetryDownload={actions.retryDownload} />;
+  }
   if (type === 'text') {
     return null;
   }
@@ -36,23 +43,56 @@ export default function MessageContent({ message, palette, onOpenUrl }) {
     });
   }
 
+  function describeOrderTotal(items) {
+    const total = items.reduce((sum, { quantity, unitPrice }) => sum + quantity * unitPrice, 0);
+    const currencies = [...new Set(items.map(({ currency }) => currency))];
+    return (
+      items.length > 1 &&
+      currencies.length === 1 &&
+      t('thread.orderTotal', { price: formatNumber(total, PRICE_FORMAT), currency: currencies[0] })
+    );
+  }
+
   const cardProps = { palette, icon, title: label };
   switch (type) {
+    case 'template':
+      return (
+        <>
+          <BubbleLabel icon={icon} text={label} color={palette.meta} />
+          <TemplateContent
+            content={details.content}
+            attachments={attachments}
+            palette={palette}
+            onOpenUrl={actions.openUrl}
+          />
+        </>
+      );
     case 'location':
       return (
         <BubbleCard
           {...cardProps}
           title={details.name ?? label}
           lines={[details.address ?? `${details.latitude}, ${details.longitude}`]}
-          onPress={() => onOpenUrl(createMapUrl(details))}
+          onPress={() => actions.openUrl(createMapUrl(details))}
         />
       );
     case 'contactCards':
       return details.cards.map((card, index) => (
-        <BubbleCard key={index} {...cardProps} title={card.name ?? label} lines={[...card.phones, ...card.emails]} />
+        <BubbleCard
+          key={index}
+          {...cardProps}
+          title={card.name ?? label}
+          lines={[...card.phones, ...card.emails]}
+          onPress={() => navigation.navigate('ContactForm', { name: card.name ?? undefined, phone: card.phones[0] })}
+        />
       ));
     case 'order':
-      return <BubbleCard {...cardProps} lines={details.items.map(describeOrderItem)} />;
+      return (
+        <BubbleCard
+          {...cardProps}
+          lines={[...details.items.map(describeOrderItem), describeOrderTotal(details.items)]}
+        />
+      );
     case 'formReply':
       return (
         <BubbleCard
@@ -65,6 +105,6 @@ export default function MessageContent({ message, palette, onOpenUrl }) {
     case 'unsupported':
       return <BubbleCard {...cardProps} lines={[t('thread.unsupportedHint')]} />;
     default:
-      return <BubbleCard {...cardProps} lines={attachments.map(({ name }) => name)} />;
+      return <BubbleCard {...cardProps} />;
   }
 }

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import BubbleCard from '../../../components/thread/BubbleCard';
 import BubbleLabel from '../../../components/thread/BubbleLabel';
+import Touchable from '../../../components/Touchable';
 import { useUserName } from '../../../hooks/useUserName';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import QuotedMessage from './QuotedMessage';
@@ -22,7 +23,7 @@ function useAuthorName({ direction, sentById, senderName }) {
 }
 
 /** What a bubble shows above its content: the author, and where the message came from. */
-export default function MessageContext({ message, palette, isFirstInGroup }) {
+export default function MessageContext({ message, palette, isFirstInGroup, actions }) {
   const { t } = useTranslation();
   const authorName = useAuthorName(message);
   const { direction, isForwarded, referral, productId, quotedMessage } = message;
@@ -45,13 +46,20 @@ export default function MessageContext({ message, palette, isFirstInGroup }) {
           icon="megaphone"
           title={t('thread.fromAdvertisement')}
           lines={[referral.headline, referral.body]}
+          onPress={referral.url?.startsWith('https://') ? () => actions.openUrl(referral.url) : undefined}
         />
       )}
       {productId && (
         <BubbleCard palette={palette} icon="pricetag" title={t('thread.aboutProduct')} lines={[productId]} />
       )}
       {quotedMessage && (
-        <QuotedMessage conversationId={message.conversationId} quotedMessage={quotedMessage} palette={palette} />
+        <Touchable
+          accessibilityHint={t('thread.showQuoted')}
+          onPress={() => actions.showMessage(quotedMessage.id)}
+          onLongPress={() => actions.selectMessage(message)}
+        >
+          <QuotedMessage conversationId={message.conversationId} quotedMessage={quotedMessage} palette={palette} />
+        </Touchable>
       )}
     </>
   );

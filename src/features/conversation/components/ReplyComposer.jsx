@@ -1,35 +1,52 @@
-import { getChannelPolicy, isTextTooLong } from '@dostika/domain/channelPolicies';
+import { getChannelPolicy } from '@dostika/domain/channelPolicies';
 import { getMessagesPath } from '@dostika/domain/messages';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { playSelectionHaptic } from '../../../components/haptics';
-import Composer from '../../../components/thread/Composer';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDraft } from '../../../hooks/useDraft';
+import IconButton from '../../../components/IconButton';
+import { useMessageDraft } from '../../../hooks/useMessageDraft';
 import { sendReply } from '../../../store/messages/messageThunks';
+import ConversationComposer from './ConversationComposer';
 
-export default function ReplyComposer({ conversation }) {
+export default function ReplyComposer({ conversation, quotedMessage, onClearQuote, onChooseTemplate, onWriteNote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { id: conversationId, channelType } = conversation;
-  const { text, setText, submitDraft } = useDraft(getMessagesPath(conversationId));
-
-  const sending = useAsyncAction(async () => {
-    await submitDraft((body) => dispatch(sendReply({ conversationId, body })));
-    playSelectionHaptic();
+  const policy = getChannelPolicy(conversation.channelType);
+  const draft = useMessageDraft({
+    draftId: getMessagesPath(conversation.id),
+    policy,
+    onSend: (content) => dispatch(sendReply(conversation, { ...content, quotedMessage })).then(onClearQuote),
   });
 
-  const errorText = isTextTooLong(channelType, text)
-    ? t('errors.text-too-long', { limit: getChannelPolicy(channelType).maxTextLength })
-    : null;
+  const templateTile = { label: t('messageTypes.template'), icon: 'flash', tone: 'accent', onPress: onChooseTemplate };
+  const shortcuts = (
+    <>
+      {policy.hasTemplates && (
+        <IconButton
+          icon="flash-outline"
+          size={21}
+          color="textSecondary"
+          label={t('templatePicker.title')}
+          onPress={onChooseTemplate}
+        />
+      )}
+      <IconButton
+        icon="lock-closed-outline"
+        size={21}
+        color="textSecondary"
+        label={t('internalNotes.add')}
+        onPress={onWriteNote}
+      />
+    </>
+  );
   return (
-    <Composer
-      text={text}
+    <ConversationComposer
+      draft={draft}
       placeholder={t('conversation.replyPlaceholder')}
-      errorText={errorText}
-      onChangeText={setText}
-      onSend={sending.runAction}
+      quotedMessage={quotedMessage}
+      extraTiles={[policy.hasTemplates && templateTile]}
+      trailing={draft.text === '' && !draft.hasUnsentMedia && shortcuts}
+      onClearQuote={onClearQuote}
     />
   );
 }

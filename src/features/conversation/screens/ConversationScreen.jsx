@@ -26,5 +26,7 @@ export default function ConversationScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <ConversationView key={conversation.id} conversation={conversation} />;
+  return (
+    <ConversationView key={conversation.id} conversation={conversation} focusedMessageId={route.params.messageId} />
+  );
 }

@@ -7,6 +7,7 @@ import { useNotificationPermission } from '../../../hooks/useNotificationPermiss
 import ConversationList from '../components/ConversationList';
 import FailedEntriesBanner from '../components/FailedEntriesBanner';
 import InboxControls from '../components/InboxControls';
+import NewConversationButton from '../components/NewConversationButton';
 import NotificationBell from '../components/NotificationBell';
 
 export default function InboxScreen() {
@@ -28,6 +29,7 @@ export default function InboxScreen() {
       <NotificationsOffBanner {...notificationPermission} />
       <FailedEntriesBanner />
       <ConversationList />
+      <NewConversationButton />
     </Screen>
   );
 }

@@ -1,0 +1,94 @@
+import { SAMPLE_MEDIA } from '../../seed/media/sampleMedia.js';
+
+// The browser has no microphone, so a tone stands in for it.
+const FAKE_MICROPHONE_SCRIPT = `navigator.mediaDevices.getUserMedia = async () => {
+  const context = new AudioContext();
+  const oscillator = context.createOscillator();
+  oscillator.start();
+  return oscillator.connect(context.createMediaStreamDestination()).stream;
+}; undefined`;
+
+async function chooseSamples({ page, pressControl }, controlName, mediaIds) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(controlName)]);
+  await chooser.setFiles(
+    mediaIds.map((id) => ({ name: 'towel.png', mimeType: 'image/png', buffer: SAMPLE_MEDIA[id]().bytes })),
+  );
+}
+
+export async function captureReceivedMedia({ t, signIn, pressControl, saveScreenshot }) {
+  await signIn('deniz');
+  await pressControl('Tomás Ferreira');
+  await saveScreenshot('conversation-files');
+  await pressControl(t('common.back'));
+  await pressControl('Nora Lindqvist');
+  await pressControl(t('attachments.play'));
+  await saveScreenshot('conversation-media');
+  await pressControl(new RegExp(`^${t('messageTypes.image')}$`));
+  await saveScreenshot('conversation-viewer');
+}
+
+export async function captureComposer(driver) {
+  const { page, t, signIn, findControl, pressControl, fillField, saveScreenshot } = driver;
+  await signIn('deniz');
+  await pressControl('Camille Roux');
+  await pressControl(t('internalNotes.add'));
+  await fillField(t('internalNotes.title'), 'Is the large one back? @');
+  await saveScreenshot('conversation-note');
+  await pressControl(t('internalNotes.close'));
+
+  await page.context().grantPermissions(['microphone']);
+  await page.evaluate(FAKE_MICROPHONE_SCRIPT);
+  await pressControl(t('voiceNotes.record'));
+  await saveScreenshot('conversation-recording');
+  await pressControl(t('voiceNotes.stop'));
+  await saveScreenshot('conversation-recording-review');
+  await pressControl(t('voiceNotes.discard'));
+
+  await findControl('', 'article').click({ delay: 700 });
+  await saveScreenshot('conversation-message-menu');
+  await pressControl(new RegExp(`^${t('thread.reply')}$`));
+  await pressControl(t('attachments.attach'));
+  await saveScreenshot('conversation-attach');
+  await chooseSamples(driver, t('attachments.sources.gallery'), ['sample-image', 'sample-image-coral']);
+  await findControl(t('attachments.remove', { name: 'towel.jpg' })).waitFor();
+  await fillField(t('thread.messageInput'), 'Yes, in two colours');
+  await saveScreenshot('conversation-draft-files');
+  await page.context().setOffline(true);
+  await pressControl(t('thread.send'));
+  await saveScreenshot('conversation-upload-queued');
+}
+
+export async function captureTemplates(driver) {
+  const { page, t, signIn, pressControl, waitForText, saveScreenshot } = driver;
+  async function fillValues(values) {
+    for (const [index, value] of values.entries()) {
+      await page.getByRole('textbox').nth(index).fill(value);
+    }
+  }
+
+  await signIn('deniz');
+  await pressControl(t('startConversation.title'));
+  await fillValues(['0555 111 22 44']);
+  await saveScreenshot('start-conversation');
+  await pressControl(t('templatePicker.title'));
+  await waitForText('Order shipped');
+  await saveScreenshot('template-picker');
+
+  await pressControl('Spring collection');
+  await fillValues(['Ece', '€24', '€26']);
+  await pressControl('555 111 22 44');
+  await saveScreenshot('template-values-missing');
+  for (const mediaId of ['sample-image-coral', 'sample-image']) {
+    await chooseSamples(driver, t('templatePicker.chooseFile'), [mediaId]);
+    await saveScreenshot('template-values-carousel');
+  }
+  await pressControl('555 111 22 44');
+  await waitForText(t('events.startedByYou'));
+
+  await pressControl(t('templatePicker.title'));
+  await pressControl('Order shipped');
+  await fillValues(['58190', 'Ece', 'Monday', 'TR58190']);
+  await saveScreenshot('template-values');
+  await pressControl(t('templatePicker.sendTo', { name: '' }).trim());
+  await saveScreenshot('conversation-templates');
+}

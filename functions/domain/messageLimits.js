@@ -1,0 +1,55 @@
+import { BYTES_PER_MEGABYTE, getAttachmentKind, MAX_ATTACHMENT_BYTES } from './attachments.js';
+import { countCharacters } from './channelPolicies.js';
+
+// A violation is `{ reason, details }`, the shape of an operation's error. `policy` comes from channelPolicies.js.
+
+export function findFileViolation({ fileRules }, { name, mime, size }) {
+  const rule = fileRules ? fileRules.find(({ mimeTypes }) => mimeTypes.includes(mime)) : {};
+  if (!rule) {
+    return { reason: 'file-type-unsupported', details: { name } };
+  }
+  const maxBytes = rule.maxBytes ?? MAX_ATTACHMENT_BYTES;
+  if (size > maxBytes) {
+    return { reason: 'file-too-large', details: { name, limit: maxBytes / BYTES_PER_MEGABYTE } };
+  }
+  return size === 0 ? { reason: 'file-empty', details: { name } } : null;
+}
+
+function getMaxBodyLength(policy, [firstAttachment]) {
+  if (!firstAttachment) {
+    return policy.maxTextLength;
+  }
+  return policy.maxCaptionLengths[getAttachmentKind(firstAttachment)] ?? policy.maxTextLength;
+}
+
+/** Returns the first limit that one message exceeds, or null. */
+export function findMessageViolation(policy, { body, attachments }) {
+  if (attachments.length > policy.maxAttachmentCount) {
+    return { reason: 'too-many-files', details: { limit: policy.maxAttachmentCount } };
+  }
+  const limit = getMaxBodyLength(policy, attachments);
+  if (countCharacters(body) > limit) {
+    return { reason: 'text-too-long', details: { field: 'body', limit } };
+  }
+  return attachments.map((attachment) => findFileViolation(policy, attachment)).find(Boolean) ?? null;
+}
+
+/** Divides a draft into the messages that the channel needs. The text is the caption of the first that allows one. */
+export function splitIntoMessages(policy, { body, attachments }) {
+  const messages = [];
+  for (let index = 0; index < attachments.length; index += policy.maxAttachmentCount) {
+    messages.push({ body: '', attachments: attachments.slice(index, index + policy.maxAttachmentCount) });
+  }
+  const captionedMessage = messages.find((message) => getMaxBodyLength(policy, message.attachments) > 0);
+  if (captionedMessage) {
+    captionedMessage.body = body;
+  } else if (body) {
+    messages.push({ body, attachments: [] });
+  }
+  return messages;
+}
+
+export function findDraftViolation(policy, draft) {
+  const violations = splitIntoMessages(policy, draft).map((message) => findMessageViolation(policy, message));
+  return violations.find(Boolean) ?? null;
+}

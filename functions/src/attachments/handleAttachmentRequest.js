@@ -1,0 +1,84 @@
+import { MAX_FILE_NAME_LENGTH } from '@dostika/domain/attachments';
+import { INTERNAL_POLICY } from '@dostika/domain/channelPolicies';
+import { findFileViolation } from '@dostika/domain/messageLimits';
+import { createRequiredTextSchema, documentIdSchema } from '@dostika/domain/schemas';
+import * as z from 'zod/mini';
+
+import { authenticateMember } from '../auth/sessions.js';
+import { getWorkspaceRef } from '../database/references.js';
+import { OperationError } from '../operations/OperationError.js';
+import { storeFile } from './attachmentStore.js';
+import { isValidAttachmentSignature } from './attachmentUrls.js';
+import { createReadyAttachment, getRequiredFile } from './resolveAttachments.js';
+import { sendFileResponse } from './sendFileResponse.js';
+
+const pathSchema = z.tuple([z.literal(''), documentIdSchema, documentIdSchema]);
+const uploadQuerySchema = z.object({ name: createRequiredTextSchema(MAX_FILE_NAME_LENGTH), mime: z.string() });
+
+async function authenticateRequest(context, request) {
+  const idToken = /^Bearer (.+)$/.exec(request.get('Authorization'))?.[1] ?? '';
+  const token = await context.auth.verifyIdToken(idToken).catch((error) => {
+    throw new OperationError('not-signed-in', `The ID token was refused with code ${error.code}`);
+  });
+  const { user, workspaceRef } = await authenticateMember(context, { uid: token.uid, token });
+  if (workspaceRef.id !== context.workspaceRef.id) {
+    throw new OperationError('no-workspace', `User ${user.id} is not a member of workspace ${context.workspaceRef.id}`);
+  }
+  return user;
+}
+
+async function handleUpload(context, attachmentId, { request, response }) {
+  const user = await authenticateRequest(context, request);
+  const query = uploadQuerySchema.safeParse(request.query).data;
+  if (!query) {
+    throw new OperationError('invalid-input', `Expected mime, and name with 1 to ${MAX_FILE_NAME_LENGTH} characters`);
+  }
+  const bytes = request.rawBody ?? Buffer.alloc(0);
+  const violation = findFileViolation(INTERNAL_POLICY, { ...query, size: bytes.length });
+  if (violation) {
+    throw new OperationError(violation.reason, `The body has ${bytes.length} bytes`, violation.details);
+  }
+  const file = await storeFile(context, { ...query, id: attachmentId, bytes, uploadedById: user.id });
+  if (file.uploadedById !== user.id) {
+    throw new OperationError('invalid-input', `Attachment id ${attachmentId} is already in use`);
+  }
+  response.json(createReadyAttachment(context, file));
+}
+
+async function handleDownload(context, attachmentId, { request, response }) {
+  if (!request.query.signature) {
+    await authenticateRequest(context, request);
+  } else if (!isValidAttachmentSignature(context, attachmentId, request.query)) {
+    response.sendStatus(403);
+    return;
+  }
+  await sendFileResponse(context, await getRequiredFile(context, attachmentId), { request, response });
+}
+
+const HANDLERS_BY_METHOD = { GET: handleDownload, HEAD: handleDownload, PUT: handleUpload };
+
+/** Serves `/{workspaceId}/{attachmentId}`. An upload is a PUT of the raw bytes, with `name` and `mime` in the query. */
+export async function handleAttachmentRequest(services, request, response) {
+  const handleMethod = HANDLERS_BY_METHOD[request.method];
+  const [, workspaceId, attachmentId] = pathSchema.safeParse(request.path.split('/')).data ?? [];
+  if (!handleMethod) {
+    response.set('Allow', Object.keys(HANDLERS_BY_METHOD).join(', ')).sendStatus(405);
+    return;
+  }
+  if (!attachmentId) {
+    response.sendStatus(404);
+    return;
+  }
+
+  const context = { ...services, workspaceRef: getWorkspaceRef(services.firestore, workspaceId) };
+  try {
+    await handleMethod(context, attachmentId, { request, response });
+  } catch (error) {
+    if (error instanceof OperationError) {
+      response.status(error.httpErrorCode.status).json({ message: error.message, details: error.details });
+    } else {
+      services.logger.error(`${request.method} of attachment ${attachmentId} failed`, error);
+      response.sendStatus(500);
+    }
+  }
+}

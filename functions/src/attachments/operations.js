@@ -1,0 +1,2 @@
+export { createAttachmentLink } from './createAttachmentLink.js';
+export { retryAttachmentDownload } from './retryAttachmentDownload.js';

@@ -1,0 +1,1 @@
+export { notifyOfMentions as messageStored } from './notifyOfMentions.js';

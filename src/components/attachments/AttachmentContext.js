@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** See AttachmentProvider. */
+export const AttachmentContext = createContext(null);

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import FloatingButton from '../../../components/FloatingButton';
+
+export default function NewConversationButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <FloatingButton
+      icon="create-outline"
+      label={t('startConversation.title')}
+      onPress={() => navigation.navigate('StartConversation')}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { reportError } from '../services/reportError';
+import { selectUploadPercentage, UPLOAD_COMPLETE } from '../store/outbox/outboxSlice';
+import { removeOutboxEntry } from '../store/outbox/outboxThunks';
+
+/** Returns the props of UploadProgress while the files of a queued `message` wait or upload, and otherwise null. */
+export function useUpload({ id, isInOutbox, deliveryStatus, attachments }) {
+  const dispatch = useDispatch();
+  const percentage = useSelector((state) => selectUploadPercentage(state, id));
+  if (!isInOutbox || deliveryStatus !== 'pending' || attachments.length === 0 || percentage === UPLOAD_COMPLETE) {
+    return null;
+  }
+  return { percentage, onCancel: () => dispatch(removeOutboxEntry(id)).catch(reportError) };
+}

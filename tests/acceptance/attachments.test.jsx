@@ -1,0 +1,106 @@
+import { BYTES_PER_MEGABYTE } from '@dostika/domain/attachments';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { SAMPLE_MEDIA } from '../../dev/seed/media/sampleMedia';
+import { openOwnConversation } from '../support/app/openOwnConversation';
+import { fillField, pressControl, sendReply } from '../support/app/userActions';
+
+const PHOTO = { name: 'towel.jpg', mime: 'image/jpeg', bytes: Buffer.from('photo') };
+const INVOICE = { name: 'Fatura ş 1.pdf', mime: 'application/pdf', bytes: Buffer.from('%PDF') };
+
+async function attachFiles({ adapters }, files) {
+  const { createUri } = adapters.attachmentFiles.controls;
+  adapters.mediaPicker.controls.selectFiles(
+    files.map(({ bytes, ...file }) => ({ ...file, uri: createUri(bytes, file.mime) })),
+  );
+  await pressControl('Attach');
+  await pressControl('Document');
+  await screen.findByRole('button', { name: `Remove ${files[0].name}` });
+}
+
+test('files that were queued offline are sent in order after a restart, the first with the caption', async () => {
+  const { agent, phone, listDeliveredMessages } = await openOwnConversation();
+  await phone.setOnline(false);
+  await attachFiles(phone, [PHOTO, INVOICE]);
+  await fillField('Message', 'Here you are');
+  await pressControl('Send');
+  await waitFor(async () => expect(await phone.readOutboxEntries(agent)).toHaveLength(2));
+
+  await phone.restartApp();
+  await screen.findAllByRole('tab');
+  await phone.setOnline(true);
+
+  await waitFor(async () =>
+    expect(await listDeliveredMessages()).toMatchObject([
+      { image: { caption: 'Here you are' } },
+      { document: { filename: INVOICE.name } },
+    ]),
+  );
+});
+
+test('a cancelled upload is not sent', async () => {
+  const { phone, listDeliveredTexts } = await openOwnConversation();
+  await phone.setOnline(false);
+  await attachFiles(phone, [PHOTO]);
+  await pressControl('Send');
+
+  await pressControl('Cancel upload');
+  await phone.setOnline(true);
+  await sendReply('Never mind');
+
+  await waitFor(async () => expect(await listDeliveredTexts()).toEqual(['Never mind']));
+});
+
+test('a file over the channel limit names the limit and cannot be sent', async () => {
+  const { phone } = await openOwnConversation();
+
+  await attachFiles(phone, [{ ...PHOTO, bytes: Buffer.alloc(5 * BYTES_PER_MEGABYTE + 1) }]);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('towel.jpg is too large. The limit is 5 MB.');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a denied camera links to the system settings', async () => {
+  const { phone } = await openOwnConversation();
+  phone.adapters.mediaPicker.controls.denyCamera();
+
+  await pressControl('Attach');
+  await pressControl('Camera');
+  await pressControl('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("a customer's document is downloaded and shared", async () => {
+  const { phone, conversation, sendCustomerMessage } = await openOwnConversation();
+  const document = { id: 'sample-document', mime_type: 'application/pdf', filename: 'Order.pdf' };
+  await sendCustomerMessage({ ...conversation.customer, content: { type: 'document', document } });
+
+  await pressControl('Share');
+
+  const { listSharedFiles } = phone.adapters.attachmentFiles.controls;
+  await waitFor(async () => expect(await listSharedFiles()).toEqual([SAMPLE_MEDIA['sample-document']().bytes]));
+});
+
+test('a voice note is recorded, reviewed and sent', async () => {
+  const { listDeliveredMessages } = await openOwnConversation();
+
+  await pressControl('Record a voice message');
+  await pressControl('Stop recording');
+  await pressControl('Play');
+  await pressControl('Pause');
+  await pressControl('Send');
+
+  await waitFor(async () => expect(await listDeliveredMessages()).toMatchObject([{ type: 'audio' }]));
+});
+
+test('audio that the system cannot decode says so and offers the share sheet', async () => {
+  const { phone } = await openOwnConversation();
+  await attachFiles(phone, [{ name: 'note.ogg', mime: 'audio/ogg', bytes: Buffer.from('OggS') }]);
+
+  await pressControl('Send');
+
+  expect(await screen.findByText(/can’t play this audio/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});

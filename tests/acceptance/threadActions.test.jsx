@@ -1,0 +1,101 @@
+import { encodeFields } from '@dostika/domain/documentCodec';
+import { createMessage, getMessagesPath } from '@dostika/domain/messages';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { openOwnConversation } from '../support/app/openOwnConversation';
+import { fillField, pressControl, sendReply } from '../support/app/userActions';
+
+const QUESTION = { id: 'wamid.question', body: 'Is it in stock?' };
+
+test('a note outside the reply window notifies the mentioned teammate', async () => {
+  const { otherAgent, listPushes } = await openOwnConversation({ at: Date.now() - 25 * 3600000 });
+
+  await pressControl('Add note');
+  await fillField('Internal note', 'Please check @bo');
+  await pressControl('Bora Agent');
+  await pressControl('Send');
+
+  expect(await screen.findByRole('article', { name: 'Internal note · You' })).toHaveTextContent(/@Bora Agent/);
+  await waitFor(async () => {
+    const mentionPushes = (await listPushes()).filter(({ payload }) => payload.kind === 'mention');
+    expect(mentionPushes).toMatchObject([{ userId: otherAgent.id }]);
+  });
+});
+
+test('a reply quotes the chosen message', async () => {
+  const { listDeliveredMessages } = await openOwnConversation(QUESTION);
+
+  fireEvent(screen.getByRole('article', { name: QUESTION.body }), 'longPress');
+  await pressControl('Reply');
+  await sendReply('Yes');
+
+  await waitFor(async () =>
+    expect(await listDeliveredMessages()).toMatchObject([{ context: { message_id: QUESTION.id } }]),
+  );
+});
+
+test('a tap on a quote shows the quoted message, 200 messages earlier', async () => {
+  const at = Date.now() - 3600000;
+  const { services, workspaceRef, conversation, receiveMessage } = await openOwnConversation({ ...QUESTION, at });
+  await pressControl('Back');
+  const batch = services.firestore.batch();
+  for (let index = 1; index <= 200; index += 1) {
+    const message = createMessage({
+      conversationId: conversation.id,
+      direction: 'in',
+      body: `Item ${index}`,
+      at: at + index * 1000,
+    });
+    batch.create(workspaceRef.collection(getMessagesPath(conversation.id)).doc(), encodeFields(message));
+  }
+  await batch.commit();
+  await receiveMessage({
+    ...conversation.customer,
+    content: { type: 'text', text: { body: 'Well?' }, context: { id: QUESTION.id } },
+  });
+  await pressControl('Well?');
+
+  await pressControl(QUESTION.body);
+
+  expect(await screen.findByText(/^Item 1\s*$/)).toBeOnTheScreen();
+  expect(screen.getByRole('article', { name: QUESTION.body })).not.toHaveTextContent(/Well/);
+});
+
+test("a customer's reaction appears on its message", async () => {
+  const { conversation, receiveMessage } = await openOwnConversation(QUESTION);
+
+  await receiveMessage({
+    ...conversation.customer,
+    content: { type: 'reaction', reaction: { message_id: QUESTION.id, emoji: '👍' } },
+  });
+
+  expect(await screen.findByRole('img', { name: 'Reactions: 👍' })).toBeOnTheScreen();
+});
+
+test('Return to Unassigned gives the conversation up', async () => {
+  const { readConversation } = await openOwnConversation();
+
+  await pressControl('More options');
+  await pressControl('Return to Unassigned');
+
+  await waitFor(async () => expect(await readConversation()).toMatchObject({ status: 'unassigned' }));
+});
+
+test('Reopen brings the composer back', async () => {
+  const { agent, conversation, runOperationAs } = await openOwnConversation();
+  await runOperationAs(agent, 'closeConversation', { conversationId: conversation.id });
+
+  await pressControl('Reopen');
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('Close is refused when the customer wrote while its sheet was open', async () => {
+  const { conversation, receiveMessage } = await openOwnConversation();
+  await pressControl('Close conversation');
+  await receiveMessage({ ...conversation.customer, body: 'One more thing' });
+
+  await pressControl('Close');
+
+  expect(await screen.findByText(/The customer just wrote again/)).toBeOnTheScreen();
+});
