@@ -23,6 +23,7 @@ const PORT_NAMES = [
   'eventarc',
   'tasks',
   'meta',
+  'smtp',
   'pbx',
 ];
 
@@ -39,6 +40,7 @@ export function getUrls(basePort, host = LOOPBACK_HOST) {
     functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
     hubUrl: `http://${host}:${ports.hub}`,
     pbxUrl: `ws://${host}:${ports.pbx}`,
+    smtpUrl: `smtp://${host}:${ports.smtp}`,
     metaUrl: `http://${host}:${ports.meta}`,
   };
 }

@@ -5,6 +5,7 @@ import { CommandError } from '../scripts/commands.js';
 import { DEMO_WORKSPACE_ID } from '../seed/seedDemoData.js';
 import { createFakeMetaServer } from '../servers/meta/createFakeMetaServer.js';
 import { startFakePbxServer } from '../servers/pbx/startFakePbxServer.js';
+import { startFakeSmtpServer } from '../servers/startFakeSmtpServer.js';
 import { startHttpServer } from '../servers/startHttpServer.js';
 import { createEmulatorServices } from './createEmulatorServices.js';
 import { findBusyPort } from './ports.js';
@@ -45,7 +46,10 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   });
   addCleanup(pbxServer.stopServer);
 
-  const backend = { basePort, urls, services, fakeMeta, fakePbx: pbxServer.fakePbx };
+  const fakeSmtp = await startFakeSmtpServer({ port: ports.smtp });
+  addCleanup(fakeSmtp.stopServer);
+
+  const backend = { basePort, urls, services, fakeMeta, fakeSmtp, fakePbx: pbxServer.fakePbx };
   const demoData = shouldSeed ? await seedWithoutTriggers(backend) : { workspaceId: null, accounts: [], channels: [] };
   await warmUpFunctions(urls.functionsUrl);
   const consoleApp = createDevConsole({ ...backend, demoData });

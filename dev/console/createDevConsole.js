@@ -9,7 +9,7 @@ import { createCallRoutes } from './createCallRoutes.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
 
-export function createDevConsole({ urls, services, demoData, fakeMeta, fakePbx }) {
+export function createDevConsole({ urls, services, demoData, fakeSmtp, fakeMeta, fakePbx }) {
   const { authUrl, firestoreUrl, functionsUrl } = urls;
   const app = express();
   app.use(express.static(PUBLIC_DIRECTORY));
@@ -31,6 +31,8 @@ export function createDevConsole({ urls, services, demoData, fakeMeta, fakePbx }
   });
 
   app.get('/api/provider-requests', (request, response) => response.json(fakeMeta.getRequests()));
+
+  app.get('/api/sent-mails', (request, response) => response.json(fakeSmtp.getMails()));
 
   app.get('/api/pushes', async (request, response) => response.json(await listRecordedPushes(services.firestore)));
 

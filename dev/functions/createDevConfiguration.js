@@ -1,4 +1,5 @@
 import { createGraphApiClient } from '../../functions/src/gateways/createGraphApiClient.js';
+import { createSystemMailer } from '../../functions/src/gateways/createSystemMailer.js';
 import { DEV_SETTINGS, GRAPH_API_VERSION } from '../environment.js';
 import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 
@@ -10,6 +11,10 @@ export function createDevConfiguration(urls) {
       graphApi: createGraphApiClient({ baseUrl: `${urls.metaUrl}/${GRAPH_API_VERSION}` }),
       push: createFakePushGateway(dependencies),
       pushRelay: null,
+      systemMailer: createSystemMailer({
+        smtpUrl: `${urls.smtpUrl}?requireTLS=false`,
+        from: 'Dostika <dostika@kumsal.example>',
+      }),
     }),
   };
 }

@@ -1,9 +1,10 @@
-const ROLES_BY_RANK = ['agent', 'supervisor', 'admin'];
+/** In ascending order of access. */
+export const ROLES = ['agent', 'supervisor', 'admin'];
 
 export function hasMinimumRole(role, minimumRole) {
-  const minimumRank = ROLES_BY_RANK.indexOf(minimumRole);
+  const minimumRank = ROLES.indexOf(minimumRole);
   if (minimumRank === -1) {
     throw new RangeError(`Unknown minimumRole ${minimumRole}`);
   }
-  return ROLES_BY_RANK.indexOf(role) >= minimumRank;
+  return ROLES.indexOf(role) >= minimumRank;
 }

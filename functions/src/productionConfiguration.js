@@ -3,6 +3,7 @@ import { defineJsonSecret, defineString } from 'firebase-functions/params';
 import { createGraphApiClient } from './gateways/createGraphApiClient.js';
 import { createPushGateway } from './gateways/createPushGateway.js';
 import { createPushRelayClient } from './gateways/createPushRelayClient.js';
+import { createSystemMailer } from './gateways/createSystemMailer.js';
 
 const DEFAULT_SETTINGS = {
   APPLICATION_ID: 'com.dostika.app',
@@ -40,6 +41,7 @@ export function loadConfiguration() {
         }),
         push: createPushGateway({ ...dependencies, pushRelay, bundleId: values.APPLICATION_ID }),
         pushRelay,
+        systemMailer: values.SMTP_URL ? createSystemMailer({ smtpUrl: values.SMTP_URL, from: values.MAIL_FROM }) : null,
       };
     },
   };

@@ -8,6 +8,7 @@ import { selectUserId } from '../store/session/sessionSlice';
 import { useTheme } from '../theme/useTheme';
 import ScreenStack from './ScreenStack';
 import SignedInApp from './SignedInApp';
+import { useSignedOutLinking } from './useSignedOutLinking';
 
 function createNavigationTheme({ colors, isDark }) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -21,11 +22,17 @@ function createNavigationTheme({ colors, isDark }) {
 export default function AppShell() {
   const theme = useTheme();
   const userId = useSelector(selectUserId);
+  const signedOutLinking = useSignedOutLinking();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   return (
     // The key discards one session's routes, and their parameters, before the next session starts.
-    <NavigationContainer key={userId} theme={navigationTheme} direction={theme.direction}>
+    <NavigationContainer
+      key={userId}
+      theme={navigationTheme}
+      direction={theme.direction}
+      linking={userId ? undefined : signedOutLinking}
+    >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       {userId ? <SignedInApp /> : <ScreenStack screens={AUTH_SCREENS} />}
     </NavigationContainer>

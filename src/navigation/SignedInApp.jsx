@@ -1,3 +1,4 @@
+import { ADMINISTRATION_SCREENS } from '../features/administration';
 import { CALL_SCREENS, CallHost, CallStrip } from '../features/calls';
 import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
@@ -14,6 +15,7 @@ import SessionTasks from './SessionTasks';
 // The tabs are one route of the root stack, so detail screens cover the tab bar.
 const SCREENS = {
   MainTabs,
+  ...ADMINISTRATION_SCREENS,
   ...CALL_SCREENS,
   ...CONTACT_SCREENS,
   ...CONVERSATION_SCREENS,

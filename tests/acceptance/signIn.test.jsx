@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 import { getBasePort, getUrls, PROJECT_ID } from '../../dev/environment';
@@ -8,7 +7,7 @@ import { generateTotpCode } from '../../dev/seed/generateTotpCode';
 import { createWorkspace } from '../support/app/devBackend';
 import { dropNextRequest } from '../support/app/network';
 import { launchSignedIn, launchSignedOut } from '../support/app/phone';
-import { fillField, pressControl, signOut, submitPassword } from '../support/app/userActions';
+import { completeEnrolment, fillField, pressControl, signOut, submitPassword } from '../support/app/userActions';
 
 function findInbox() {
   return screen.findByRole('tab', { name: 'Inbox', selected: true });
@@ -24,9 +23,7 @@ test('acceptance 1: an invited user enrols with the QR code and reaches the Inbo
   await openEnrolment();
   expect(await screen.findByRole('img', { name: 'QR code for your authenticator app' })).toBeOnTheScreen();
 
-  await pressControl('Copy setup key');
-  await fillField('6-digit code', generateTotpCode(setStringAsync.mock.lastCall[0]));
-  await pressControl('I’ve saved them');
+  await completeEnrolment();
 
   expect(await findInbox()).toBeOnTheScreen();
 });

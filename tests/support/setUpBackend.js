@@ -5,6 +5,7 @@ import express from 'express';
 import { createEmulatorServices } from '../../dev/backend/createEmulatorServices.js';
 import { DEV_SETTINGS, getBasePort } from '../../dev/environment.js';
 import { createFakeMetaServer } from '../../dev/servers/meta/createFakeMetaServer.js';
+import { startFakeSmtpServer } from '../../dev/servers/startFakeSmtpServer.js';
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
 import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from '../../functions/src/attachments/handleAttachmentRequest.js';
@@ -44,11 +45,12 @@ export function setUpBackend() {
       defaultStatuses: [],
     });
     const metaServer = await startHttpServer(backend.fakeMeta.app);
-    servers.push(functionsServer, metaServer);
+    backend.fakeSmtp = await startFakeSmtpServer();
+    servers.push(functionsServer, metaServer, backend.fakeSmtp);
     backend.services = createEmulatorServices({
       basePort: getBasePort(),
       projectId: `demo-${randomUUID().slice(0, 18)}`,
-      urls: { metaUrl: metaServer.url, functionsUrl: functionsServer.url },
+      urls: { metaUrl: metaServer.url, functionsUrl: functionsServer.url, smtpUrl: backend.fakeSmtp.url },
       logger: { info: jest.fn(), warn: jest.fn(), error: jest.fn() },
     });
   });

@@ -24,6 +24,7 @@
         </thead>
         <tbody id="logins"></tbody>
       </table>
+      <p>Invitations and other outgoing emails are in <a href="/api/sent-mails">sent mail</a>.</p>
     </section>
 
     <form action="/api/whatsapp-messages" data-channel-type="whatsapp">

@@ -1,24 +1,8 @@
 import * as z from 'zod/mini';
 
-import { commitWithRetry } from '../database/commitWithRetry.js';
-import { getDocument } from '../database/documents.js';
-import { getMfaCredentialRef } from '../database/references.js';
-import { createEnrolmentUri, createMfaCredential, generateTotpSecret } from './mfaCredentials.js';
+import { getMfaResetRef } from '../database/references.js';
+import { createEnrolmentState } from './enrolment.js';
 import { findMember, hasRecentPassword, hasSessionClaims, isCurrentSession } from './sessions.js';
-
-// The secret is created once, so that it is unchanged when the user returns from the authenticator app.
-function getOrCreateTotpSecret({ firestore, secretCipher }, { user, workspaceRef }) {
-  const credentialRef = getMfaCredentialRef(workspaceRef, user.id);
-  return commitWithRetry(firestore, async (batch) => {
-    const credential = await getDocument(credentialRef);
-    if (credential) {
-      return secretCipher.decryptSecret(credential.encryptedTotpSecret);
-    }
-    const totpSecret = generateTotpSecret();
-    batch.create(credentialRef, createMfaCredential(secretCipher, totpSecret));
-    return totpSecret;
-  });
-}
 
 export const getSignInState = {
   isSignInStep: true,
@@ -34,7 +18,9 @@ export const getSignInState = {
       return { state: 'deactivated' };
     }
     if (hasSessionClaims(caller)) {
-      return { state: isCurrentSession(caller, member.user) ? 'signed-in' : 'session-revoked' };
+      return isCurrentSession(caller, member.user)
+        ? { state: 'signed-in' }
+        : { state: 'session-revoked', reason: member.user.revocationReason };
     }
     if (!hasRecentPassword(caller, getNow())) {
       return { state: 'password-required' };
@@ -42,7 +28,7 @@ export const getSignInState = {
     if (member.user.mfaEnrolled) {
       return { state: 'totp-required' };
     }
-    const totpSecret = await getOrCreateTotpSecret(context, member);
-    return { state: 'enrolment-required', enrolmentUri: createEnrolmentUri(totpSecret, member.user.email) };
+    const reset = await getMfaResetRef(member.workspaceRef, member.user.id).get();
+    return reset.exists ? { state: 'reset-code-required' } : createEnrolmentState(context, member);
   },
 };

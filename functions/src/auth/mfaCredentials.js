@@ -1,12 +1,9 @@
-import { randomInt } from 'node:crypto';
-
 import { TOTP_CODE_LENGTH } from '@dostika/domain/schemas';
 import { Secret, TOTP } from 'otpauth';
 
+import { generateReadableCode, normalizeCode } from '../security/accessCodes.js';
+
 const RECOVERY_CODE_COUNT = 8;
-const RECOVERY_GROUP_LENGTH = 5;
-// Omits the characters that are misread on paper: 0, O, 1, I and L.
-const RECOVERY_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 export function generateTotpSecret() {
   return new Secret({ size: 20 }).base32;
@@ -34,18 +31,10 @@ export function findTotpTimeStep(totpSecret, code, now) {
   return stepOffset === null ? null : totp.counter({ timestamp: now }) + stepOffset;
 }
 
-function generateRecoveryGroup() {
-  return Array.from(
-    { length: RECOVERY_GROUP_LENGTH },
-    () => RECOVERY_ALPHABET[randomInt(RECOVERY_ALPHABET.length)],
-  ).join('');
-}
-
 export function generateRecoveryCodes() {
-  return Array.from({ length: RECOVERY_CODE_COUNT }, () => `${generateRecoveryGroup()}-${generateRecoveryGroup()}`);
+  return Array.from({ length: RECOVERY_CODE_COUNT }, () => generateReadableCode(2, 5));
 }
 
-/** Ignores case, spaces and hyphens. */
 export function hashRecoveryCode(secretCipher, recoveryCode) {
-  return secretCipher.hashSecret(recoveryCode.toUpperCase().replace(/[^A-Z0-9]/g, ''));
+  return secretCipher.hashSecret(normalizeCode(recoveryCode));
 }

@@ -25,6 +25,10 @@ export function getMfaCredentialRef(workspaceRef, userId) {
   return workspaceRef.collection('mfaCredentials').doc(userId);
 }
 
+export function getMfaResetRef(workspaceRef, userId) {
+  return workspaceRef.collection('mfaResets').doc(userId);
+}
+
 export function getChannelRef(workspaceRef, channelId) {
   return workspaceRef.collection('channels').doc(channelId);
 }

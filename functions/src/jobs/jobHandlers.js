@@ -1,3 +1,4 @@
+import * as administration from '../administration/jobs.js';
 import * as attachments from '../attachments/jobs.js';
 import * as calls from '../calls/jobs.js';
 import * as contacts from '../contacts/jobs.js';
@@ -7,7 +8,16 @@ import * as search from '../search/jobs.js';
 import * as tickets from '../tickets/jobs.js';
 
 // Each area's jobs.js exports its handlers under the names of the job types.
-const HANDLERS_BY_AREA = { attachments, calls, contacts, conversations, notifications, search, tickets };
+const HANDLERS_BY_AREA = {
+  administration,
+  attachments,
+  calls,
+  contacts,
+  conversations,
+  notifications,
+  search,
+  tickets,
+};
 
 /** Returns `[areaName, handleJob(context, payload)]` for each area that handles `type`. */
 export function listJobHandlers(type) {

@@ -16,6 +16,12 @@ function parseInput(inputSchema, input) {
 }
 
 async function authorizeRequest(services, operation, caller) {
+  if (operation.isPublic) {
+    return services;
+  }
+  if (!caller) {
+    throw new OperationError('not-signed-in', 'The request has no ID token');
+  }
   if (operation.isSignInStep) {
     return { ...services, caller };
   }
@@ -29,12 +35,10 @@ async function authorizeRequest(services, operation, caller) {
 /**
  * Authenticates, validates and runs `{ operationName, input }`.
  * An operation is `{ minimumRole, inputSchema, handleRequest(input, context) }`, where `context` holds the services,
- * `user` and `workspaceRef`. One with `isSignInStep` instead of `minimumRole` gets the token as `caller`.
+ * `user` and `workspaceRef`. One with `isSignInStep` instead of `minimumRole` gets the token as `caller`, and one with
+ * `isPublic` needs no token.
  */
 export async function dispatchOperation(services, { auth: caller, data }) {
-  if (!caller) {
-    throw new OperationError('not-signed-in', 'The request has no ID token');
-  }
   const operation = OPERATIONS_BY_NAME.get(data?.operationName);
   if (!operation) {
     throw new OperationError('invalid-input', 'Invalid operationName: no such operation', { field: 'operationName' });

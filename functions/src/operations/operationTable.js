@@ -1,3 +1,4 @@
+import * as administrationOperations from '../administration/operations.js';
 import * as attachmentOperations from '../attachments/operations.js';
 import * as authOperations from '../auth/operations.js';
 import * as callOperations from '../calls/operations.js';
@@ -10,6 +11,7 @@ import * as ticketOperations from '../tickets/operations.js';
 
 export const OPERATIONS_BY_NAME = new Map(
   Object.entries({
+    ...administrationOperations,
     ...attachmentOperations,
     ...authOperations,
     ...callOperations,

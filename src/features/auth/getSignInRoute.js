@@ -3,6 +3,7 @@ import { RequestError } from '../../services/RequestError';
 const ROUTE_NAMES_BY_STATE = {
   'enrolment-required': 'Enrolment',
   'totp-required': 'Totp',
+  'reset-code-required': 'ResetCode',
   'no-workspace': 'NoWorkspace',
 };
 

@@ -42,9 +42,9 @@ export function verifySession() {
   return async (dispatch, getState, { firebaseClient }) => {
     const { session } = getState();
     try {
-      const { state } = await callOperation(firebaseClient, 'getSignInState');
+      const { state, reason } = await callOperation(firebaseClient, 'getSignInState');
       if (state !== 'signed-in' && getState().session === session) {
-        await dispatch(endSession(state === 'deactivated' ? state : 'session-revoked'));
+        await dispatch(endSession(state === 'deactivated' ? state : (reason ?? 'session-revoked')));
       }
     } catch (error) {
       // After a network failure, the next denied request verifies again.

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
 import { generateTotpCode } from '../../../dev/seed/generateTotpCode';
 
@@ -22,6 +23,12 @@ export async function signIn(member) {
   await submitPassword(member);
   await fillField('6-digit code', generateTotpCode(member.totpSecret));
   await screen.findAllByRole('tab');
+}
+
+export async function completeEnrolment() {
+  await pressControl('Copy setup key');
+  await fillField('6-digit code', generateTotpCode(setStringAsync.mock.lastCall[0]));
+  await pressControl('I’ve saved them');
 }
 
 export async function signOut() {

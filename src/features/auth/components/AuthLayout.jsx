@@ -6,6 +6,7 @@ import Logo from '../../../components/Logo';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { SPACING } from '../../../theme/metrics';
+import LanguageButton from './LanguageButton';
 
 const HORIZONTAL_PADDING = 28;
 
@@ -18,6 +19,7 @@ export default function AuthLayout({ title, message, footer, onBack, children })
         {!onBack && (
           <View style={styles.logo}>
             <Logo isLarge />
+            <LanguageButton />
           </View>
         )}
         <View style={styles.heading}>
@@ -33,6 +35,12 @@ export default function AuthLayout({ title, message, footer, onBack, children })
 }
 
 const styles = StyleSheet.create({
-  logo: { marginTop: 48, marginBottom: SPACING.xl },
+  logo: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: 48,
+    marginBottom: SPACING.xl,
+  },
   heading: { gap: SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -1,6 +1,5 @@
 import { emailSchema } from '@dostika/domain/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +8,6 @@ import * as z from 'zod/mini';
 
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import FormTextField from '../../../components/FormTextField';
-import IconButton from '../../../components/IconButton';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { translateError } from '../../../i18n/translateError';
 import { selectSessionEndReason } from '../../../store/session/sessionSlice';
@@ -19,6 +16,7 @@ import { SPACING } from '../../../theme/metrics';
 import AuthError from '../components/AuthError';
 import AuthLayout from '../components/AuthLayout';
 import EmailField from '../components/EmailField';
+import PasswordField from '../components/PasswordField';
 import { getSignInRoute } from '../getSignInRoute';
 
 const credentialsSchema = z.object({ email: emailSchema, password: z.string().check(z.minLength(1, 'required')) });
@@ -27,7 +25,6 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const endReason = useSelector(selectSessionEndReason);
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, getValues, resetField, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
@@ -47,16 +44,8 @@ export default function SignInScreen({ navigation }) {
     <>
       <AuthError action={signIn} onRetry={submitForm} />
       <Button label={t('auth.continue')} isPending={signIn.isPending} onPress={submitForm} />
+      <Button variant="text" label={t('invitation.open')} onPress={() => navigation.navigate('InvitationCode')} />
     </>
-  );
-  const visibilityButton = (
-    <IconButton
-      icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-      label={isPasswordVisible ? t('auth.hidePassword') : t('auth.showPassword')}
-      size={20}
-      color="textSecondary"
-      onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-    />
   );
 
   return (
@@ -69,18 +58,10 @@ export default function SignInScreen({ navigation }) {
         onSubmitEditing={() => setFocus('password')}
       />
       <View>
-        <FormTextField
-          isUnderlined
+        <PasswordField
           control={control}
-          name="password"
           label={t('auth.password')}
-          icon="lock-closed-outline"
-          trailing={visibilityButton}
-          secureTextEntry={!isPasswordVisible}
-          autoCapitalize="none"
           autoComplete="current-password"
-          autoCorrect={false}
-          enterKeyHint="go"
           onSubmitEditing={() => submitForm()}
         />
         <Button

@@ -8,8 +8,15 @@ import SectionTitle from '../../../components/SectionTitle';
 import { selectSessionUser } from '../../../store/session/sessionSlice';
 
 const WORKSPACE_ENTRIES = [
+  { routeName: 'People', icon: 'people-circle-outline', titleKey: 'people.title', minimumRole: 'admin' },
   { routeName: 'PhoneSystem', icon: 'server-outline', titleKey: 'phoneSystem.title', minimumRole: 'admin' },
   { routeName: 'OutcomeCodes', icon: 'pricetags-outline', titleKey: 'outcomeCodes.title', minimumRole: 'admin' },
+  {
+    routeName: 'WorkspaceSettings',
+    icon: 'business-outline',
+    titleKey: 'workspaceSettings.title',
+    minimumRole: 'admin',
+  },
 ];
 
 /** The workspace screens that the user's role may open. */

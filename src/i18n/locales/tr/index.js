@@ -1,3 +1,4 @@
+import administration from './administration.json';
 import auth from './auth.json';
 import calls from './calls.json';
 import common from './common.json';
@@ -6,4 +7,4 @@ import inbox from './inbox.json';
 import records from './records.json';
 import settings from './settings.json';
 
-export default [auth, calls, common, conversation, inbox, records, settings];
+export default [administration, auth, calls, common, conversation, inbox, records, settings];

@@ -1,0 +1,1 @@
+export { reassignOpenWork as userDeactivated } from './reassignOpenWork.js';

@@ -1,0 +1,11 @@
+export { acceptInvitation, getInvitation } from './acceptInvitation.js';
+export { changeUserRole } from './changeUserRole.js';
+export { deactivateUser, reactivateUser } from './deactivateUser.js';
+export { inviteUsers } from './inviteUsers.js';
+export { listTimeZones } from './listTimeZones.js';
+export { listInvitations, resendInvitation, revokeInvitation } from './manageInvitations.js';
+export { deleteTeam, saveTeam } from './manageTeams.js';
+export { redeemMfaResetCode, resetUserMfa } from './resetUserMfa.js';
+export { signOutUser } from './signOutUser.js';
+export { updateUser } from './updateUser.js';
+export { updateWorkspace } from './updateWorkspace.js';

@@ -1,0 +1,30 @@
+import { OperationError } from '../operations/OperationError.js';
+import { queryInvitations } from './invitations.js';
+
+/** An invitation reserves its extension. `holderRef` is the user or invitation that may already have it. */
+export async function assertExtensionFree(transaction, workspaceRef, { extension, holderRef }) {
+  if (extension === '') {
+    return;
+  }
+  const results = await Promise.all(
+    [workspaceRef.collection('users'), queryInvitations(workspaceRef)].map((query) =>
+      transaction.get(query.where('extension', '==', extension)),
+    ),
+  );
+  if (results.flatMap(({ docs }) => docs).some(({ ref }) => !ref.isEqual(holderRef))) {
+    throw new OperationError('extension-in-use', `extension ${extension} is already in use`, { field: 'extension' });
+  }
+}
+
+/** Reads the admins in the transaction, so that two of them cannot remove each other at the same moment. */
+export async function assertNotLastAdmin(transaction, workspaceRef, user) {
+  if (user.role !== 'admin' || user.status !== 'active') {
+    return;
+  }
+  const admins = await transaction.get(
+    workspaceRef.collection('users').where('role', '==', 'admin').where('status', '==', 'active').limit(2),
+  );
+  if (admins.size < 2) {
+    throw new OperationError('last-admin', `User ${user.id} is the only active admin`);
+  }
+}

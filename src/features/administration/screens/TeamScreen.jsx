@@ -1,0 +1,73 @@
+import { teamSchema } from '@dostika/domain/administrationSchemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import FormTextField from '../../../components/FormTextField';
+import IconButton from '../../../components/IconButton';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePlatformAdapters } from '../../../hooks/usePlatformAdapters';
+import { selectDocument } from '../../../store/documents/documentSelectors';
+import { runOperation } from '../../../store/operations/runOperation';
+import { selectActiveUsers } from '../../../store/workspace/workspaceSelectors';
+import AdminForm from '../components/AdminForm';
+import ChecklistField from '../components/ChecklistField';
+
+export default function TeamScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { generateId } = usePlatformAdapters();
+  const isNew = !route.params.teamId;
+  const [teamId] = useState(() => route.params.teamId ?? generateId());
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const team = useSelector((state) => selectDocument(state, 'teams', teamId));
+  const users = useSelector(selectActiveUsers);
+  const form = useForm({
+    resolver: zodResolver(teamSchema),
+    defaultValues: { name: team?.name ?? '', memberIds: team?.memberIds ?? [] },
+  });
+
+  async function saveTeam(values) {
+    await dispatch(runOperation('saveTeam', { teamId, ...values }));
+    navigation.goBack();
+  }
+  const deletion = useAsyncAction(
+    async () => {
+      form.reset();
+      await dispatch(runOperation('deleteTeam', { teamId }));
+      setIsConfirmingDelete(false);
+      navigation.goBack();
+    },
+    { isErrorInline: true },
+  );
+
+  const deleteButton = !isNew && (
+    <IconButton icon="trash-outline" label={t('team.delete')} onPress={() => setIsConfirmingDelete(true)} />
+  );
+  return (
+    <AdminForm
+      title={isNew ? t('team.newTitle') : t('team.editTitle')}
+      actions={deleteButton}
+      form={form}
+      onSubmit={saveTeam}
+    >
+      <FormTextField control={form.control} name="name" label={t('team.name')} />
+      <ChecklistField control={form.control} name="memberIds" label={t('team.members')} records={users} />
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          icon="trash-outline"
+          title={t('team.deleteTitle')}
+          message={t('team.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isPending={deletion.isPending}
+          errorText={deletion.errorText}
+          onConfirm={deletion.runAction}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </AdminForm>
+  );
+}
