@@ -1,8 +1,9 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import * as z from 'zod/mini';
 
+import { MAX_EXTENSION_LENGTH } from './dialStrings.js';
 import { ROLES } from './roles.js';
-import { createRequiredTextSchema, documentIdSchema, emailSchema } from './schemas.js';
+import { createRequiredTextSchema, createTextSchema, documentIdSchema, emailSchema } from './schemas.js';
 
 export const LANGUAGES = ['tr', 'en', 'de', 'fr', 'ru', 'es', 'ar', 'uz'];
 export const MAX_INVITED_ADDRESSES = 50;
@@ -29,7 +30,7 @@ export const passwordSchema = z
   .check(z.minLength(MIN_PASSWORD_LENGTH, 'password-too-short'), z.maxLength(MAX_PASSWORD_LENGTH, 'too-long'));
 
 /** An empty extension means that the user has none. */
-export const extensionSchema = z.string().check(z.trim(), z.regex(/^(\d{2,8})?$/, 'invalid-extension'));
+export const extensionSchema = createTextSchema(MAX_EXTENSION_LENGTH).check(z.regex(/^\d*$/, 'invalid-extension'));
 
 export const invitationsSchema = z
   .strictObject({

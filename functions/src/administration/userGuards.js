@@ -11,8 +11,12 @@ export async function assertExtensionFree(transaction, workspaceRef, { extension
       transaction.get(query.where('extension', '==', extension)),
     ),
   );
-  if (results.flatMap(({ docs }) => docs).some(({ ref }) => !ref.isEqual(holderRef))) {
-    throw new OperationError('extension-in-use', `extension ${extension} is already in use`, { field: 'extension' });
+  const otherHolder = results.flatMap(({ docs }) => docs).find(({ ref }) => !ref.isEqual(holderRef));
+  if (otherHolder) {
+    throw new OperationError('extension-in-use', `extension ${extension} belongs to ${otherHolder.ref.path}`, {
+      field: 'extension',
+      userName: otherHolder.get('name') ?? otherHolder.get('email'),
+    });
   }
 }
 

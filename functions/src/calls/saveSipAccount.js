@@ -2,10 +2,9 @@ import { sipAccountSchema } from '@dostika/domain/callSchemas';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { assertExtensionFree } from '../administration/userGuards.js';
 import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
-import { OperationError } from '../operations/OperationError.js';
-import { createExtensionQuery } from './callerLookup.js';
 import { addCredentialRefresh, getRequiredPbx } from './pbxSettings.js';
 import { getSipPasswordRef } from './references.js';
 
@@ -19,12 +18,7 @@ export const saveSipAccount = {
 
     await firestore.runTransaction(async (transaction) => {
       await getRequiredDocument(transaction, userRef);
-      const [owner] = (await transaction.get(createExtensionQuery(workspaceRef, extension))).docs;
-      if (owner && owner.id !== userId) {
-        throw new OperationError('extension-in-use', `Extension ${extension} belongs to user ${owner.id}`, {
-          userName: owner.get('name'),
-        });
-      }
+      await assertExtensionFree(transaction, workspaceRef, { extension, holderRef: userRef });
       transaction.update(userRef, encodeWithUpdatedAt({ extension }));
       transaction.set(getSipPasswordRef(workspaceRef, userId), {
         encryptedPassword: secretCipher.encryptSecret(password),

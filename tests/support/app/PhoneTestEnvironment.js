@@ -1,11 +1,12 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
+const FAILURES_BEFORE_BAIL = 3;
 const NODE_GLOBAL_NAMES = ['fetch', 'Headers', 'Request', 'Response', 'AbortController', 'AbortSignal'];
 
 module.exports = class PhoneTestEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
-    this.remainingFailureCount = config.globalConfig.bail || Infinity;
+    this.remainingFailureCount = config.globalConfig.bail ? FAILURES_BEFORE_BAIL : Infinity;
     // jest-expo replaces fetch with a stub; setUpRuntime restores these.
     this.global.nodeGlobals = Object.fromEntries(NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]));
 
