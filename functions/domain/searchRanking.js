@@ -29,14 +29,22 @@ function getRecordWords(collectionName, record) {
   if (!wordsByRecord.has(record)) {
     const { title, details, phones = [] } = FIELD_GETTERS[collectionName](record);
     const titleWords = listSearchWords(title);
-    const words = [...titleWords, ...phones.flatMap(listPhoneSearchForms), ...listSearchWords(details.join(' · '))];
-    wordsByRecord.set(record, { words, titleText: ` ${titleWords.join(' ')} `, fullText: ` ${words.join(' ')} ` });
+    const searchWords = [
+      ...titleWords,
+      ...phones.flatMap(listPhoneSearchForms),
+      ...listSearchWords(details.join(' · ')),
+    ];
+    wordsByRecord.set(record, {
+      searchWords,
+      titleText: ` ${titleWords.join(' ')} `,
+      fullText: ` ${searchWords.join(' ')} `,
+    });
   }
   return wordsByRecord.get(record);
 }
 
 export function listRecordWords(collectionName, record) {
-  return getRecordWords(collectionName, record).words;
+  return getRecordWords(collectionName, record).searchWords;
 }
 
 /** Returns the records in which each of `terms` starts a word. */

@@ -64,7 +64,7 @@ test('ranks a whole word of the name, then a prefix of it, then a detail', () =>
 });
 
 test('an entry has at most 2,000 tokens', () => {
-  const words = Array.from({ length: 5000 }, (_, index) => `word${index}`);
+  const searchWords = Array.from({ length: 5000 }, (_, index) => `word${index}`);
 
-  expect(listIndexTokens(words)).toHaveLength(2000);
+  expect(listIndexTokens(searchWords)).toHaveLength(2000);
 });

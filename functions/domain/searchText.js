@@ -10,6 +10,7 @@ export const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+(?:['’‘`´][\p{L}\p{N}\p{M}]+
 /** Digits in several groups, as in a phone number. */
 export const GROUPED_DIGITS_PATTERN = /\b\d+(?:[\s().-]{1,3}\d+)+\b/g;
 
+const NORMALIZED_WORD_PATTERN = /^[a-z\d]*$/;
 const APOSTROPHE_PATTERN = /['’‘`´ʻʼ]/g;
 // Latin and Cyrillic diacritics, Arabic vowel signs and the tatweel.
 const IGNORED_MARK_PATTERN = /[\u0300-\u036F\u064B-\u065F\u0670]|\u0640/g;
@@ -44,6 +45,10 @@ function joinDigitGroups(groupedDigits) {
 
 /** Removes case, diacritics, apostrophes and letter variants, so that "isik" equals "Işık". */
 export function normalizeSearchText(text) {
+  // Most words need no change, and the first search normalizes every cached word.
+  if (NORMALIZED_WORD_PATTERN.test(text)) {
+    return text;
+  }
   return convertDigits(text)
     .replace(APOSTROPHE_PATTERN, '')
     .normalize('NFKD')
@@ -67,9 +72,9 @@ export function listWordForms(word) {
 
 /** Returns the distinct normalized words that find `text`, in the order of their first occurrence. */
 export function listSearchWords(text) {
-  const words = [...new Set(text.match(WORD_PATTERN))].flatMap(listWordForms);
+  const wordForms = [...new Set(text.match(WORD_PATTERN))].flatMap(listWordForms);
   const numbers = (convertDigits(text).match(GROUPED_DIGITS_PATTERN) ?? []).map(joinDigitGroups);
-  return [...new Set([...words, ...numbers])];
+  return [...new Set([...wordForms, ...numbers])];
 }
 
 /** Returns the terms of a query. Each must start a word of a match. A phone number in any notation is one term. */

@@ -13,11 +13,15 @@ import SearchSheet from './SearchSheet';
 const MAX_VISIBLE_COUNT = 30;
 
 function listOptions(language, selectedCountry) {
-  const options = PHONE_COUNTRIES.map((country) => {
-    const name = getCountryName(country, language);
-    const callingCode = getCallingCode(country);
-    return { country, name, callingCode, searchText: normalizeSearchText(`${name} ${callingCode} ${country}`) };
-  }).sort((first, second) => (first.searchText > second.searchText ? 1 : -1));
+  // A number of a territory without a name can still be typed with its calling code.
+  const namedCountries = PHONE_COUNTRIES.filter((country) => getCountryName(country, language) !== country);
+  const options = namedCountries
+    .map((country) => {
+      const name = getCountryName(country, language);
+      const callingCode = getCallingCode(country);
+      return { country, name, callingCode, searchText: normalizeSearchText(`${name} ${callingCode} ${country}`) };
+    })
+    .sort((first, second) => (first.searchText > second.searchText ? 1 : -1));
   const isSelected = ({ country }) => country === selectedCountry;
   return [...options.filter(isSelected), ...options.filter((option) => !isSelected(option))];
 }
