@@ -58,7 +58,7 @@ test('a missed call stays marked until it is returned', async () => {
 test("the call screen shows the caller's company and open ticket", async () => {
   const { agent, contactId, runOperationAs, answerCall } = await launchSoftphone();
   const { companyId } = await runOperationAs(agent, 'createCompany', { name: 'Marmara Tekstil' });
-  await runOperationAs(agent, 'updateContact', { contactId, companyId });
+  await runOperationAs(agent, 'updateContact', { contactId, changes: { companyId } });
   await runOperationAs(agent, 'createTicket', { contactId, subject: 'Wrong billing address' });
 
   await answerCall();

@@ -26,10 +26,11 @@ export function requestMicrophone() {
   };
 }
 
-export function loadCallerDetails({ id, number, contactId }) {
+export function loadCallerDetails({ id, number, contactId, contactName }) {
   return async (dispatch) => {
     const details = await dispatch(runOperation('getCallerDetails', { number, contactId }));
-    dispatch(callUpdated({ ...details, id }));
+    // A shared contact card has a name that the server does not know.
+    dispatch(callUpdated({ ...details, id, contactName: details.contactName || contactName }));
   };
 }
 

@@ -15,6 +15,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
+import ContactCallButton from './ContactCallButton';
 import ConversationActions from './ConversationActions';
 
 function useSubtitle(conversation, now) {
@@ -46,7 +47,15 @@ export default function ConversationHeader({ conversation, now }) {
 
   return (
     <View style={[styles.header, { borderColor: colors.border }]}>
-      <ScreenHeader actions={<ConversationActions conversation={conversation} />} onBack={navigation.goBack}>
+      <ScreenHeader
+        actions={
+          <>
+            <ContactCallButton contactId={contactId} />
+            <ConversationActions conversation={conversation} />
+          </>
+        }
+        onBack={navigation.goBack}
+      >
         <Touchable
           accessibilityHint={t('conversation.viewContact')}
           disabled={!contactId}

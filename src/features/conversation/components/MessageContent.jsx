@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -8,6 +7,7 @@ import BubbleCard from '../../../components/thread/BubbleCard';
 import BubbleLabel from '../../../components/thread/BubbleLabel';
 import { describeMessageType } from '../../../components/thread/messageLabels';
 import { useFormatters } from '../../../i18n/useFormatters';
+import SharedContactCard from './SharedContactCard';
 
 const LABEL_ONLY_TYPES = ['buttonReply', 'reaction', 'deleted'];
 const PRICE_FORMAT = { minimumFractionDigits: 2, maximumFractionDigits: 3 };
@@ -20,7 +20,6 @@ function createMapUrl({ latitude, longitude }) {
 /** Shows what is particular to a message's type. The bubble adds its text. */
 export default function MessageContent({ message, palette, actions }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatNumber } = useFormatters();
   const { type, details, attachments } = message;
   if (type !== 'template' && attachments.length > 0) {
@@ -77,15 +76,7 @@ export default function MessageContent({ message, palette, actions }) {
         />
       );
     case 'contactCards':
-      return details.cards.map((card, index) => (
-        <BubbleCard
-          key={index}
-          {...cardProps}
-          title={card.name ?? label}
-          lines={[...card.phones, ...card.emails]}
-          onPress={() => navigation.navigate('ContactForm', { name: card.name ?? undefined, phone: card.phones[0] })}
-        />
-      ));
+      return details.cards.map((card, index) => <SharedContactCard key={index} {...cardProps} card={card} />);
     case 'order':
       return (
         <BubbleCard
