@@ -1,10 +1,11 @@
 import { BYTES_PER_MEGABYTE } from '@dostika/domain/attachments';
 import { screen, waitFor } from '@testing-library/react-native';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Linking } from 'react-native';
 
 import { SAMPLE_MEDIA } from '../../dev/seed/media/sampleMedia';
 import { openOwnConversation } from '../support/app/openOwnConversation';
-import { fillField, pressControl, sendReply } from '../support/app/userActions';
+import { fillField, pressControl, sendReply, signOut } from '../support/app/userActions';
 
 const PHOTO = { name: 'towel.jpg', mime: 'image/jpeg', bytes: Buffer.from('photo') };
 const INVOICE = { name: 'Fatura ş 1.pdf', mime: 'application/pdf', bytes: Buffer.from('%PDF') };
@@ -103,4 +104,25 @@ test('audio that the system cannot decode says so and offers the share sheet', a
 
   expect(await screen.findByText(/can’t play this audio/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
+test('a denied microphone is explained', async () => {
+  await openOwnConversation();
+  requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+  await pressControl('Record a voice message');
+
+  expect(await screen.findByText('Microphone access is off')).toBeOnTheScreen();
+});
+
+test("signing out erases the phone's copies of files", async () => {
+  const { phone } = await openOwnConversation();
+  await attachFiles(phone, [INVOICE]);
+  await pressControl('Send');
+  await screen.findByRole('img', { name: 'Read' });
+  await pressControl('Back');
+
+  await signOut();
+
+  await waitFor(() => expect(phone.adapters.attachmentFiles.controls.countFiles()).toBe(0));
 });

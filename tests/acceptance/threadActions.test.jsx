@@ -2,7 +2,9 @@ import { encodeFields } from '@dostika/domain/documentCodec';
 import { createMessage, getMessagesPath } from '@dostika/domain/messages';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createWorkspace } from '../support/app/devBackend';
 import { openOwnConversation } from '../support/app/openOwnConversation';
+import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, sendReply } from '../support/app/userActions';
 
 const QUESTION = { id: 'wamid.question', body: 'Is it in stock?' };
@@ -36,8 +38,8 @@ test('a reply quotes the chosen message', async () => {
 
 test('a tap on a quote shows the quoted message, 200 messages earlier', async () => {
   const at = Date.now() - 3600000;
-  const { services, workspaceRef, conversation, receiveMessage } = await openOwnConversation({ ...QUESTION, at });
-  await pressControl('Back');
+  const { agent, services, workspaceRef, createConversation, receiveMessage } = await createWorkspace();
+  const conversation = await createConversation({ ...QUESTION, assignee: agent, at });
   const batch = services.firestore.batch();
   for (let index = 1; index <= 200; index += 1) {
     const message = createMessage({
@@ -53,6 +55,7 @@ test('a tap on a quote shows the quoted message, 200 messages earlier', async ()
     ...conversation.customer,
     content: { type: 'text', text: { body: 'Well?' }, context: { id: QUESTION.id } },
   });
+  await launchSignedIn(agent);
   await pressControl('Well?');
 
   await pressControl(QUESTION.body);

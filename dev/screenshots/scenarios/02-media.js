@@ -15,12 +15,15 @@ async function chooseSamples({ page, pressControl }, controlName, mediaIds) {
   );
 }
 
-export async function captureReceivedMedia({ t, signIn, pressControl, saveScreenshot }) {
+export async function captureReceivedMedia({ page, t, signIn, pressControl, saveScreenshot }) {
+  const waitForImage = () => page.locator('img[src^="blob:"]').last().waitFor();
   await signIn('deniz');
   await pressControl('Tomás Ferreira');
+  await waitForImage();
   await saveScreenshot('conversation-files');
   await pressControl(t('common.back'));
   await pressControl('Nora Lindqvist');
+  await waitForImage();
   await pressControl(t('attachments.play'));
   await saveScreenshot('conversation-media');
   await pressControl(new RegExp(`^${t('messageTypes.image')}$`));

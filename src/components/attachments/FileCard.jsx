@@ -20,7 +20,7 @@ export default function FileCard({ attachment, palette, note, action, isBusy = f
   const { formatNumber } = useFormatters();
   const { name, mime, size } = attachment;
   const extension = /\.(\w{1,5})$/.exec(name ?? '')?.[1].toUpperCase();
-  const summary = [extension, size && formatFileSize({ t, formatNumber }, size)].filter(Boolean).join(' · ');
+  const summary = [size && formatFileSize({ t, formatNumber }, size), extension].filter(Boolean).join(' · ');
   const Body = onPress ? Touchable : View;
 
   return (

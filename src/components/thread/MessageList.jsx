@@ -29,7 +29,7 @@ export default function MessageList({ thread, now, focus, renderMessage, onShowN
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDay } = useFormatters();
-  const { listRef, isNearEnd, focusIndex, highlightedId, handleScroll, handleLoad } = useThreadScroll(
+  const { listRef, isNearEnd, focusIndex, highlightedId, scrollToEnd, handleScroll, handleLoad } = useThreadScroll(
     thread.rows,
     focus,
   );
@@ -39,7 +39,7 @@ export default function MessageList({ thread, now, focus, renderMessage, onShowN
   // The keyboard and a growing composer shrink the list from below.
   function handleLayout() {
     if (isAtNewest && focusIndex === -1) {
-      listRef.current?.scrollToEnd({ animated: false });
+      scrollToEnd({ animated: false });
     }
   }
 
@@ -92,7 +92,7 @@ export default function MessageList({ thread, now, focus, renderMessage, onShowN
             icon="chevron-down"
             color="textSecondary"
             label={t('thread.scrollToNewest')}
-            onPress={onShowNewest ?? (() => listRef.current.scrollToEnd({ animated: true }))}
+            onPress={onShowNewest ?? (() => scrollToEnd({ animated: true }))}
           />
         </View>
       )}

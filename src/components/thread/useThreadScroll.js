@@ -3,6 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 const NEAR_END_DISTANCE = 200;
 const HIGHLIGHT_MS = 2500;
 
+// FlashList's own scrollToEnd continues in a timer, which throws when the list has unmounted meanwhile.
+function scrollListToEnd(listRef, options) {
+  listRef.current?.getNativeScrollRef()?.scrollToEnd(options);
+}
+
 /**
  * Scrolls a list of thread `rows` to the user's own new message, and to `focus.messageId` once for each `focus` object.
  * `highlightedId` names that message for a moment.
@@ -22,7 +27,7 @@ export function useThreadScroll(rows, focus) {
 
   useEffect(() => {
     if (newestUnsentId) {
-      listRef.current?.scrollToEnd({ animated: true });
+      scrollListToEnd(listRef, { animated: true });
     }
   }, [newestUnsentId]);
 
@@ -44,6 +49,7 @@ export function useThreadScroll(rows, focus) {
     isNearEnd,
     focusIndex,
     highlightedId: activeFocus?.messageId,
+    scrollToEnd: (options) => scrollListToEnd(listRef, options),
     handleScroll,
     handleLoad: () => setIsListLoaded(true),
   };

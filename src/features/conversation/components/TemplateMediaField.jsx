@@ -1,55 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import Touchable from '../../../components/Touchable';
-import UserText from '../../../components/UserText';
+import SelectField from '../../../components/SelectField';
 import { useFilePicker } from '../../../hooks/useFilePicker';
-import { RADII, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/useTheme';
 
 /** Chooses the draft `file` of a media header, whose `kind` is `image`, `video` or `document`. */
-export default function TemplateMediaField({ label, errorText, kind, file, onChange }) {
+export default function TemplateMediaField({ kind, file, onChange, ...fieldProps }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { pickFiles, isPicking } = useFilePicker({ selectionLimit: 1, onPick: ([pickedFile]) => onChange(pickedFile) });
-  const text = file?.name ?? t('templatePicker.chooseFile');
 
   return (
-    <View style={styles.field}>
-      <AppText size="label" weight="medium" color="textSecondary">
-        {label}
-      </AppText>
-      <Touchable
-        aria-label={t('common.labelledValue', { label, value: text })}
-        style={[styles.button, { borderColor: errorText ? colors.danger : colors.inputBorder }]}
-        onPress={() => pickFiles(kind === 'document' ? 'documents' : 'gallery')}
-      >
-        <Icon name={file ? 'swap-horizontal' : 'add-circle-outline'} size={22} color="accentText" />
-        <UserText size="title" color={file ? 'textPrimary' : 'accentText'} numberOfLines={1}>
-          {text}
-        </UserText>
-        {isPicking && <ActivityIndicator color={colors.primary} />}
-      </Touchable>
-      {errorText && (
-        <AppText role="alert" size="caption" color="danger">
-          {errorText}
-        </AppText>
-      )}
-    </View>
+    <SelectField
+      {...fieldProps}
+      icon="attach"
+      valueText={isPicking ? undefined : file?.name}
+      placeholder={isPicking ? t('common.loading') : t('templatePicker.chooseFile')}
+      onPress={() => pickFiles(kind === 'document' ? 'documents' : 'gallery')}
+      onClear={() => onChange(null)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  button: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
-    borderWidth: 1,
-    borderRadius: RADII.input,
-  },
-});
