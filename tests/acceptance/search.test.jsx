@@ -1,3 +1,5 @@
+import { encodeFields } from '@dostika/domain/documentCodec';
+import { createMessage, getMessagesPath } from '@dostika/domain/messages';
 import { act, screen } from '@testing-library/react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
@@ -17,8 +19,21 @@ async function openSearch() {
   await pressControl('Search');
 }
 
-test("a match in a colleague's conversation opens at that message", async () => {
-  await openSearch();
+test("a match in a colleague's conversation opens at that message, behind 60 newer ones", async () => {
+  const { agent, otherAgent, workspaceRef, createConversation, runPendingJobs } = await createWorkspace();
+  const { id: conversationId, lastMessageAt } = await createConversation({
+    assignee: otherAgent,
+    body: 'The zipper is broken',
+  });
+  await Promise.all(
+    Array.from({ length: 60 }, (_, index) => {
+      const message = createMessage({ conversationId, direction: 'in', body: 'Newer', at: lastMessageAt + index + 1 });
+      return workspaceRef.collection(getMessagesPath(conversationId)).add(encodeFields(message));
+    }),
+  );
+  await runPendingJobs();
+  await launchSignedIn(agent);
+  await pressControl('Search');
 
   await fillField('Search everything', 'brok zip');
   await pressControl('Elif Şahin');

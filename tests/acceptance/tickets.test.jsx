@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
+import { openOwnConversation } from '../support/app/openOwnConversation';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, sendReply } from '../support/app/userActions';
 
@@ -94,6 +95,20 @@ test('the empty list creates a ticket with a contact and a due date', async () =
 
   expect(await listDocuments('tickets')).toMatchObject([
     { subject: 'Late delivery', contactId, assigneeId: agent.id, dueAt: Date.parse('2030-01-15T14:00Z') },
+  ]);
+});
+
+test('a ticket created from a conversation links that conversation and its contact', async () => {
+  const { conversation, listDocuments } = await openOwnConversation();
+
+  await pressControl('More options');
+  await pressControl('Create ticket');
+  await fillField('Subject', 'Late delivery');
+  await pressControl('Save');
+  await screen.findByRole('heading', { name: '#1001' });
+
+  expect(await listDocuments('tickets')).toMatchObject([
+    { conversationId: conversation.id, contactId: conversation.contactId },
   ]);
 });
 

@@ -71,7 +71,7 @@ export default function SearchResultRow({ group, record, terms, now }) {
     case 'tickets':
       return <TicketResult ticket={record} terms={terms} onPress={() => navigate('Ticket', { ticketId: id })} />;
     case 'conversations': {
-      const params = { conversationId: id, messageId: matchedMessage?.id, messageAt: matchedMessage?.at };
+      const params = { conversationId: id, messageId: matchedMessage?.id };
       return (
         <ConversationResult
           conversation={record}
