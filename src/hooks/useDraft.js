@@ -12,10 +12,10 @@ const SAVE_DELAY_MS = 400;
  * Composer text that is saved after a pause in typing, on leaving the screen and on leaving the app.
  * Give the calling component a `key` when `draftId` can change.
  */
-export function useDraft(draftId) {
+export function useDraft(draftId, defaultText = '') {
   const store = useStore();
   const isInForeground = useSelector(selectIsInForeground);
-  const [text, setTextState] = useState(() => selectDraft(store.getState(), draftId));
+  const [text, setTextState] = useState(() => selectDraft(store.getState(), draftId) || defaultText);
   const latestTextRef = useRef(text);
 
   const saveLatestText = useCallback(() => {

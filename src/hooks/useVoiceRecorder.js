@@ -6,6 +6,7 @@ import { convertDecibelsToLevel, createWaveform } from '../components/attachment
 import { reportError } from '../services/reportError';
 import { RequestError } from '../services/RequestError';
 import { createDraftFile } from '../store/attachments/attachmentThunks';
+import { selectIsInCall } from '../store/calls/callsSlice';
 import { selectIsInForeground } from '../store/device/deviceSlice';
 import { useAsyncAction } from './useAsyncAction';
 
@@ -32,12 +33,17 @@ function setRecordingAllowed(allowsRecording) {
 export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
   const dispatch = useDispatch();
   const isInForeground = useSelector(selectIsInForeground);
+  // Recording changes the audio session, which a call owns.
+  const isInCall = useSelector(selectIsInCall);
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const levelsRef = useRef([]);
   const [recording, setRecording] = useState(null);
   const isRecording = recording !== null;
 
   const { runAction: startRecording } = useAsyncAction(async () => {
+    if (isInCall) {
+      throw new RequestError('call-in-progress');
+    }
     if (!(await requestRecordingPermissionsAsync()).granted) {
       onPermissionDenied('microphone');
       return;
@@ -74,7 +80,7 @@ export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
           recentLevels: [...current.recentLevels.slice(1), level],
         },
     );
-    if (durationMillis >= MAX_DURATION_MS || !isInForeground) {
+    if (durationMillis >= MAX_DURATION_MS || !isInForeground || isInCall) {
       stopRecording();
     }
   });

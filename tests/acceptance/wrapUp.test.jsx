@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { launchSoftphone } from '../support/app/launchSoftphone';
 import { fillField, pressControl } from '../support/app/userActions';
@@ -23,6 +24,7 @@ test('acceptance 7: the wrap-up stays open, and saving is blocked until a code i
   const { waitForCall } = await openWrapUp();
 
   await pressControl('Dismiss');
+  DeviceEventEmitter.emit('hardwareBackPress');
   await pressControl('Save');
   expect(await screen.findByText('Pick an outcome to save this call.')).toBeOnTheScreen();
   await waitForCall('wrapUpPending');

@@ -12,7 +12,7 @@ export default function AttachmentProvider({ actions, children }) {
   const isFocused = useIsFocused();
   const [viewedAttachment, viewAttachment] = useState(null);
   const [audioId, setActiveAudioId] = useState(null);
-  const activeAudioId = isFocused && !viewedAttachment ? audioId : null;
+  const activeAudioId = isFocused && !viewedAttachment && !actions.isInCall ? audioId : null;
   const value = useMemo(
     () => ({ ...actions, viewAttachment, activeAudioId, setActiveAudioId }),
     [actions, activeAudioId],

@@ -16,13 +16,13 @@ export default function VideoAttachment({ attachment, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const { viewAttachment } = useContext(AttachmentContext);
+  const { requestPlayback, viewAttachment } = useContext(AttachmentContext);
 
   return (
     <Touchable
       aria-label={t('attachments.playVideo')}
       style={[styles.tile, { backgroundColor: colors.toast }, style]}
-      onPress={() => viewAttachment(attachment)}
+      onPress={() => requestPlayback(() => viewAttachment(attachment))}
     >
       <Icon name="play-circle" size={44} color="onColor" />
       <AppText size="caption" weight="medium" color="onColor">

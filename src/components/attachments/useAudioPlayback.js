@@ -15,7 +15,7 @@ function logPlaybackError(error) {
 
 /** Plays the local file `uri` of `attachment`. `progress` is a fraction, and times are in seconds. */
 export function useAudioPlayback(attachment, uri) {
-  const { activeAudioId, setActiveAudioId } = useContext(AttachmentContext);
+  const { activeAudioId, setActiveAudioId, requestPlayback } = useContext(AttachmentContext);
   const player = useAudioPlayer(uri, PLAYER_OPTIONS);
   const status = useAudioPlayerStatus(player);
   const [rate, setRate] = useState(PLAYBACK_RATES[0]);
@@ -61,7 +61,7 @@ export function useAudioPlayback(attachment, uri) {
     displayedTime: isPlaying || currentTime > 0 ? currentTime : duration,
     rate,
     cycleRate,
-    togglePlayback: () => (isPlaying ? player.pause() : startPlayback().catch(logPlaybackError)),
+    togglePlayback: () => (isPlaying ? player.pause() : requestPlayback(() => startPlayback().catch(logPlaybackError))),
     seekToFraction: (fraction) => player.seekTo(fraction * duration).catch(logPlaybackError),
   };
 }

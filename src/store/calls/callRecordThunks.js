@@ -2,7 +2,6 @@ import { getCallTitle } from '@dostika/domain/calls';
 
 import { createRecordStorage } from '../../services/storage/userStorage';
 import { getQuerySelector } from '../documents/documentSelectors';
-import { saveDraft } from '../drafts/draftThunks';
 import { selectQueueEntries } from '../outbox/outboxSlice';
 import { enqueueOwnerWrite, removeOutboxEntry } from '../outbox/outboxThunks';
 import { selectUserId } from '../session/sessionSlice';
@@ -85,20 +84,6 @@ export function startWrapUp(call, endReason) {
     const callDocument = createCallDocument(getState(), call, 'wrapUpPending');
     dispatch(wrapUpOpened({ call: callDocument, endReason }));
     return dispatch(recordPendingWrapUp(callDocument));
-  };
-}
-
-export function getNoteDraftId(callId) {
-  return `call-${callId}`;
-}
-
-/** The rules refuse a wrap-up whose code was deactivated while the phone was offline. Its note returns to the sheet. */
-export function resumeWrapUp(call) {
-  return async (dispatch) => {
-    if (call.outboxEntry?.fields.note) {
-      await dispatch(saveDraft(getNoteDraftId(call.id), call.outboxEntry.fields.note));
-    }
-    dispatch(wrapUpOpened({ call }));
   };
 }
 

@@ -5,8 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import FieldCard from '../../../components/FieldCard';
 import ListRow from '../../../components/ListRow';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { resumeWrapUp } from '../../../store/calls/callRecordThunks';
+import { wrapUpOpened } from '../../../store/calls/callsSlice';
 import { selectDocument } from '../../../store/documents/documentSelectors';
 import { selectUserId } from '../../../store/session/sessionSlice';
 
@@ -17,10 +16,9 @@ export default function CallOutcomeCard({ call }) {
   const navigation = useNavigation();
   const isOwner = useSelector(selectUserId) === call.userId;
   const outcomeLabel = useSelector((state) => selectDocument(state, 'outcomeCodes', call.outcomeCodeId)?.label);
-  const resume = useAsyncAction(() => dispatch(resumeWrapUp(call)));
 
   const actionsByStatus = {
-    wrapUpPending: { label: t('wrapUp.finish'), onPress: resume.runAction },
+    wrapUpPending: { label: t('wrapUp.finish'), onPress: () => dispatch(wrapUpOpened({ call })) },
     ended: { label: t('common.edit'), onPress: () => navigation.navigate('CallOutcome', { callId: call.id }) },
   };
   if (!(call.status in actionsByStatus)) {

@@ -4,11 +4,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import { formatCallDuration, getCallerName, joinLabels } from '../../../components/callLabels';
 import TopStrip from '../../../components/TopStrip';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { createRecentCallsQuery } from '../../../store/calls/callQueries';
-import { resumeWrapUp } from '../../../store/calls/callRecordThunks';
-import { selectCurrentCall, selectWrapUp } from '../../../store/calls/callsSlice';
+import { selectCurrentCall, selectWrapUp, wrapUpOpened } from '../../../store/calls/callsSlice';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import MinimizedCall from './MinimizedCall';
 
@@ -24,7 +22,6 @@ export default function CallStrip({ children }) {
   const call = useSelector(selectCurrentCall);
   const wrapUp = useSelector(selectWrapUp);
   const [pendingCall] = useLiveQuery(createRecentCallsQuery(useSelector(selectUserId), 'wrapUpPending')).documents;
-  const resume = useAsyncAction(() => dispatch(resumeWrapUp(pendingCall)));
 
   const callContent = call?.isMinimized && <MinimizedCall call={call} />;
   const wrapUpContent = pendingCall && !wrapUp && (
@@ -33,7 +30,7 @@ export default function CallStrip({ children }) {
       icon="clipboard-outline"
       title={t('wrapUp.pending')}
       message={joinLabels([isolateText(getCallerName(t, pendingCall)), formatCallDuration(t, pendingCall.durationSec)])}
-      action={{ label: t('wrapUp.finish'), onPress: resume.runAction }}
+      action={{ label: t('wrapUp.finish'), onPress: () => dispatch(wrapUpOpened({ call: pendingCall })) }}
     />
   );
   return (

@@ -13,7 +13,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
-import { getNoteDraftId, saveCallOutcome } from '../../../store/calls/callRecordThunks';
+import { saveCallOutcome } from '../../../store/calls/callRecordThunks';
 import { SPACING } from '../../../theme/metrics';
 import CallerAvatar from './CallerAvatar';
 import OutcomeFields from './OutcomeFields';
@@ -25,7 +25,8 @@ function WrapUpForm({ call, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const codes = useLiveQuery(OUTCOME_CODES_QUERY).documents.filter(({ active }) => active);
-  const note = useDraft(getNoteDraftId(call.id));
+  // The rules refuse a wrap-up whose code was deactivated while the phone was offline. Its note returns here.
+  const note = useDraft(`call-${call.id}`, call.outboxEntry?.fields.note);
   const [outcomeCodeId, setOutcomeCodeId] = useState(null);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const hasOutcome = codes.some(({ id }) => id === outcomeCodeId);
