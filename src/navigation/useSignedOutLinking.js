@@ -6,6 +6,8 @@ function createLinking() {
   return {
     prefixes: ['dostika://'],
     config: { initialRouteName: 'SignIn', screens: { InvitationCode: 'invitation/:code' } },
+    // Route parameters hold secrets, so no route is ever turned into a URL.
+    getPathFromState: () => '/',
     // The navigator is created again after sign-out, when the link that launched the app is long used.
     getInitialURL() {
       const launchUrl = isLaunchUrlHandled ? null : Linking.getInitialURL();
