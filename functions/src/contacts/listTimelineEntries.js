@@ -21,16 +21,21 @@ function hasOneSubject({ contactId, companyId }) {
   return Boolean(contactId) !== Boolean(companyId);
 }
 
-async function listContactIdChunks(workspaceRef, companyId) {
+async function listCompanyContactIds(workspaceRef, companyId) {
   const contacts = await workspaceRef
     .collection('contacts')
     .where('companyId', '==', companyId)
     .select()
     .limit(MAX_COMPANY_CONTACT_COUNT)
     .get();
-  const ids = contacts.docs.map(({ id }) => id);
-  return Array.from({ length: Math.ceil(ids.length / MAX_IN_FILTER_LENGTH) }, (_, index) =>
-    ids.slice(index * MAX_IN_FILTER_LENGTH, (index + 1) * MAX_IN_FILTER_LENGTH),
+  return contacts.docs.map(({ id }) => id);
+}
+
+// With two `in` filters, Firestore's limit applies to the product of their lengths.
+function splitContactIds(contactIds, { statuses }) {
+  const chunkSize = Math.floor(MAX_IN_FILTER_LENGTH / (statuses?.length ?? 1));
+  return Array.from({ length: Math.ceil(contactIds.length / chunkSize) }, (_, index) =>
+    contactIds.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
 
@@ -64,9 +69,9 @@ export const listTimelineEntries = {
     .check(z.refine(hasOneSubject, { path: ['contactId'], error: 'expected exactly one of contactId and companyId' })),
 
   async handleRequest({ contactId, companyId, kind: selectedKind, cursor }, { workspaceRef }) {
-    const contactIdChunks = companyId ? await listContactIdChunks(workspaceRef, companyId) : [[contactId]];
+    const allContactIds = companyId ? await listCompanyContactIds(workspaceRef, companyId) : [contactId];
     const requests = (selectedKind ? [selectedKind] : TIMELINE_KINDS).flatMap((kind) =>
-      contactIdChunks.map((contactIds) => ({ kind, contactIds, cursor })),
+      splitContactIds(allContactIds, TIMELINE_SOURCES[kind]).map((contactIds) => ({ kind, contactIds, cursor })),
     );
     const entryLists = await pMap(requests, (request) => readEntries(workspaceRef, request), {
       concurrency: QUERY_CONCURRENCY,
