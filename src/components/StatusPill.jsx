@@ -6,12 +6,12 @@ import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export default function StatusPill({ label, icon, tone = 'neutral' }) {
+export default function StatusPill({ label, icon, tone = 'neutral', maxWidth = 160 }) {
   const { colors } = useTheme();
   const { foreground, container } = TONES[tone];
 
   return (
-    <View style={[styles.pill, { backgroundColor: colors[container] }]}>
+    <View style={[styles.pill, { maxWidth, backgroundColor: colors[container] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
       <AppText size="caption" weight="medium" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
@@ -23,7 +23,6 @@ export default function StatusPill({ label, icon, tone = 'neutral' }) {
 const styles = StyleSheet.create({
   pill: {
     minHeight: 22,
-    maxWidth: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

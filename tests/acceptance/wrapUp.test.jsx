@@ -82,10 +82,12 @@ test('an open wrap-up does not block answering', async () => {
 });
 
 test("a call opens from the contact's timeline, and its outcome can be changed", async () => {
-  const { listDocuments } = await openWrapUp();
+  const { phone, listDocuments } = await openWrapUp();
   await pressControl('Resolved', 'radio');
   await pressControl('Save');
   await screen.findByText(/s · Resolved$/);
+  // Under Jest a sheet has no layout, so it never finishes closing.
+  await phone.restartApp();
   await pressControl('Contacts', 'tab');
   await pressControl(/^Elif Şahin/);
   await pressControl(/Incoming call/);

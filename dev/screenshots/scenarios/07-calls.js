@@ -2,6 +2,11 @@ function matchWhole(text) {
   return new RegExp(`^${text}$`);
 }
 
+// The preview server has no page at the path that navigation leaves in the address bar.
+function restartApp(page) {
+  return page.goto(new URL(page.url()).origin);
+}
+
 async function enterDigits({ findControl }, digits) {
   for (const digit of digits) {
     await findControl(matchWhole(digit)).click();
@@ -14,9 +19,10 @@ async function openCalls({ t, signIn, pressControl, waitForText }) {
   await waitForText(new RegExp(`· ${t('calls.registration.registered')}$`));
 }
 
-async function saveWrapUp({ t, pressControl }, outcomeLabel) {
+async function saveWrapUp({ page, t, pressControl }, outcomeLabel) {
   await pressControl(outcomeLabel, 'radio');
   await pressControl(t('common.save'));
+  await page.getByText(t('wrapUp.title')).waitFor({ state: 'detached' });
 }
 
 export async function captureCallHistory(driver) {
@@ -61,7 +67,7 @@ export async function captureIncomingCall(driver) {
   await pressControl(t('calls.minimize'));
   await saveScreenshot('call-minimized');
 
-  await page.reload();
+  await restartApp(page);
   await waitForText(t('wrapUp.pending'));
   await pressControl(t('calls.title'), 'tab');
   await saveScreenshot('wrap-up-pending');
@@ -84,7 +90,7 @@ export async function capturePhoneSystem({ page, t, signIn, pressControl, waitFo
   await pressControl('Kerem Aydın');
   await saveScreenshot('phone-system-extension');
 
-  await page.reload();
+  await restartApp(page);
   await pressControl(t('more.title'), 'tab');
   await pressControl(t('outcomeCodes.title'));
   await saveScreenshot('outcome-codes');

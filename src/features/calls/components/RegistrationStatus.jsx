@@ -57,6 +57,7 @@ export default function RegistrationStatus() {
       <View style={styles.pill}>
         <StatusPill
           {...PILLS_BY_STATUS[pillName]}
+          maxWidth="100%"
           label={joinLabels([extension && t('calls.extension', { extension }), t(`calls.registration.${pillName}`)])}
         />
       </View>
