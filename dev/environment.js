@@ -5,6 +5,7 @@ export const REGION = 'us-central1';
 export const DEFAULT_BASE_PORT = 4600;
 export const LOOPBACK_HOST = '127.0.0.1';
 export const GRAPH_API_VERSION = 'v27.0';
+export const FAKE_AI_KEY = 'development-ai-key';
 
 export const DEV_SETTINGS = {
   encryptionKey: 'development-encryption-key-0123456789',
@@ -25,6 +26,7 @@ const PORT_NAMES = [
   'meta',
   'smtp',
   'pbx',
+  'ai',
 ];
 
 export function getPorts(basePort) {
@@ -39,6 +41,7 @@ export function getUrls(basePort, host = LOOPBACK_HOST) {
     firestoreUrl: `http://${host}:${ports.firestore}`,
     functionsUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}`,
     hubUrl: `http://${host}:${ports.hub}`,
+    aiUrl: `http://${host}:${ports.ai}`,
     pbxUrl: `ws://${host}:${ports.pbx}`,
     smtpUrl: `smtp://${host}:${ports.smtp}`,
     metaUrl: `http://${host}:${ports.meta}`,

@@ -3,6 +3,7 @@ import { createDevConsole } from '../console/createDevConsole.js';
 import { DEV_SETTINGS, getPorts, getUrls, LOOPBACK_HOST } from '../environment.js';
 import { CommandError } from '../scripts/commands.js';
 import { DEMO_WORKSPACE_ID } from '../seed/seedDemoData.js';
+import { createFakeAiServer } from '../servers/createFakeAiServer.js';
 import { createFakeMetaServer } from '../servers/meta/createFakeMetaServer.js';
 import { startFakePbxServer } from '../servers/pbx/startFakePbxServer.js';
 import { startFakeSmtpServer } from '../servers/startFakeSmtpServer.js';
@@ -49,7 +50,11 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   const fakeSmtp = await startFakeSmtpServer({ port: ports.smtp });
   addCleanup(fakeSmtp.stopServer);
 
-  const backend = { basePort, urls, services, fakeMeta, fakeSmtp, fakePbx: pbxServer.fakePbx };
+  const fakeAi = createFakeAiServer();
+  const aiServer = await startHttpServer(fakeAi.app, { port: ports.ai });
+  addCleanup(aiServer.stopServer);
+
+  const backend = { basePort, urls, services, fakeAi, fakeMeta, fakeSmtp, fakePbx: pbxServer.fakePbx };
   const demoData = shouldSeed ? await seedWithoutTriggers(backend) : { workspaceId: null, accounts: [], channels: [] };
   await warmUpFunctions(urls.functionsUrl);
   const consoleApp = createDevConsole({ ...backend, demoData });

@@ -1,13 +1,17 @@
+import { createAiGateway } from '../../functions/src/gateways/createAiGateway.js';
 import { createGraphApiClient } from '../../functions/src/gateways/createGraphApiClient.js';
 import { createSystemMailer } from '../../functions/src/gateways/createSystemMailer.js';
-import { DEV_SETTINGS, GRAPH_API_VERSION } from '../environment.js';
+import { DEV_SETTINGS, FAKE_AI_KEY, GRAPH_API_VERSION } from '../environment.js';
 import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
+import { createDevMailGateway } from '../fakes/mail/createDevMailGateway.js';
 
 /** Points the production clients at the local fake servers. */
 export function createDevConfiguration(urls) {
   return {
     settings: { ...DEV_SETTINGS, functionsUrl: urls.functionsUrl },
     createGateways: (dependencies) => ({
+      ai: createAiGateway({ baseUrl: `${urls.aiUrl}/v1`, model: 'fake-model', apiKey: FAKE_AI_KEY }),
+      mail: createDevMailGateway(urls.smtpUrl),
       graphApi: createGraphApiClient({ baseUrl: `${urls.metaUrl}/${GRAPH_API_VERSION}` }),
       push: createFakePushGateway(dependencies),
       pushRelay: null,

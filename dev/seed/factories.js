@@ -1,6 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { DEFAULT_CHANNEL_SETTINGS } from '@dostika/domain/channelSettings';
+
 import { createMfaCredential, generateTotpSecret, hashRecoveryCode } from '../../functions/src/auth/mfaCredentials.js';
+import { createMailSecret } from '../../functions/src/channels/email/mailSecrets.js';
 import { encodeWithUpdatedAt } from '../../functions/src/database/documents.js';
 import {
   getChannelAccountRef,
@@ -11,6 +14,7 @@ import {
   getUserRef,
   getWorkspaceRef,
 } from '../../functions/src/database/references.js';
+import { createFakeMailAccount } from '../fakes/mail/fakeMailAccounts.js';
 import { FAKE_ACCESS_TOKEN } from '../servers/meta/graphResponses.js';
 
 // The seed, tests and benchmarks create their data with these.
@@ -86,20 +90,14 @@ export async function createTeam(workspaceRef, { id = randomUUID(), name, member
 export async function createChannel({ firestore, secretCipher }, workspaceRef, { id = randomUUID(), ...fields } = {}) {
   const type = fields.type ?? 'whatsapp';
   const channel = {
+    ...DEFAULT_CHANNEL_SETTINGS,
     type,
-    externalAccountId: createNumericId(),
+    externalAccountId: type === 'email' ? `${createNumericId()}@shop.example` : createNumericId(),
     businessAccountId: type === 'whatsapp' ? createNumericId() : null,
     displayName: 'Test channel',
     status: 'connected',
     errorReason: null,
-    workingHours: [],
-    closedDates: [],
     timeZone: 'Europe/Istanbul',
-    greeting: '',
-    awayMessage: '',
-    aiEnabled: false,
-    aiInstructions: '',
-    commentFilter: { keywords: [], action: 'flag' },
     voiceCalling: false,
     groupPermissions: 'all',
     ...fields,
@@ -107,9 +105,12 @@ export async function createChannel({ firestore, secretCipher }, workspaceRef, {
 
   const batch = firestore.batch();
   batch.create(getChannelRef(workspaceRef, id), encodeWithUpdatedAt(channel));
-  batch.create(getChannelSecretRef(workspaceRef, id), {
-    encryptedAccessToken: secretCipher.encryptSecret(FAKE_ACCESS_TOKEN),
-  });
+  batch.create(
+    getChannelSecretRef(workspaceRef, id),
+    type === 'email'
+      ? createMailSecret(secretCipher, createFakeMailAccount(channel.externalAccountId))
+      : { encryptedAccessToken: secretCipher.encryptSecret(FAKE_ACCESS_TOKEN) },
+  );
   batch.create(getChannelAccountRef(firestore, type, channel.externalAccountId), {
     workspaceId: workspaceRef.id,
     channelId: id,

@@ -1,9 +1,11 @@
 import { defineJsonSecret, defineString } from 'firebase-functions/params';
 
+import { createAiGateway } from './gateways/createAiGateway.js';
 import { createGraphApiClient } from './gateways/createGraphApiClient.js';
 import { createPushGateway } from './gateways/createPushGateway.js';
 import { createPushRelayClient } from './gateways/createPushRelayClient.js';
 import { createSystemMailer } from './gateways/createSystemMailer.js';
+import { createMailGateway } from './gateways/mail/createMailGateway.js';
 
 const DEFAULT_SETTINGS = {
   APPLICATION_ID: 'com.dostika.app',
@@ -35,6 +37,10 @@ export function loadConfiguration() {
         ? createPushRelayClient({ url: values.PUSH_RELAY_URL, secret: values.PUSH_RELAY_SECRET })
         : null;
       return {
+        ai: values.AI_BASE_URL
+          ? createAiGateway({ baseUrl: values.AI_BASE_URL, model: values.AI_MODEL, apiKey: values.AI_API_KEY })
+          : null,
+        mail: createMailGateway(),
         graphApi: createGraphApiClient({
           baseUrl: values.GRAPH_API_URL,
           mediaOrigins: values.META_MEDIA_ORIGINS.split(','),

@@ -4,6 +4,7 @@ import express from 'express';
 
 import { createEmulatorServices } from '../../dev/backend/createEmulatorServices.js';
 import { DEV_SETTINGS, getBasePort } from '../../dev/environment.js';
+import { createFakeAiServer } from '../../dev/servers/createFakeAiServer.js';
 import { createFakeMetaServer } from '../../dev/servers/meta/createFakeMetaServer.js';
 import { startFakeSmtpServer } from '../../dev/servers/startFakeSmtpServer.js';
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
@@ -46,11 +47,18 @@ export function setUpBackend() {
     });
     const metaServer = await startHttpServer(backend.fakeMeta.app);
     backend.fakeSmtp = await startFakeSmtpServer();
-    servers.push(functionsServer, metaServer, backend.fakeSmtp);
+    backend.fakeAi = createFakeAiServer();
+    const aiServer = await startHttpServer(backend.fakeAi.app);
+    servers.push(functionsServer, metaServer, aiServer, backend.fakeSmtp);
     backend.services = createEmulatorServices({
       basePort: getBasePort(),
       projectId: `demo-${randomUUID().slice(0, 18)}`,
-      urls: { metaUrl: metaServer.url, functionsUrl: functionsServer.url, smtpUrl: backend.fakeSmtp.url },
+      urls: {
+        aiUrl: aiServer.url,
+        metaUrl: metaServer.url,
+        functionsUrl: functionsServer.url,
+        smtpUrl: backend.fakeSmtp.url,
+      },
       logger: { info: jest.fn(), warn: jest.fn(), error: jest.fn() },
     });
   });

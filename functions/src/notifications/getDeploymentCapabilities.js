@@ -6,6 +6,6 @@ export const getDeploymentCapabilities = {
   inputSchema: z.strictObject({}),
 
   handleRequest(input, { gateways }) {
-    return { hasPushRelay: Boolean(gateways.pushRelay) };
+    return { hasAi: Boolean(gateways.ai), hasPushRelay: Boolean(gateways.pushRelay) };
   },
 };
