@@ -54,7 +54,16 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   const aiServer = await startHttpServer(fakeAi.app, { port: ports.ai });
   addCleanup(aiServer.stopServer);
 
-  const backend = { basePort, urls, services, fakeAi, fakeMeta, fakeSmtp, fakePbx: pbxServer.fakePbx };
+  const backend = {
+    basePort,
+    urls,
+    services,
+    schedule: { isPaused: false },
+    fakeAi,
+    fakeMeta,
+    fakeSmtp,
+    fakePbx: pbxServer.fakePbx,
+  };
   const demoData = shouldSeed ? await seedWithoutTriggers(backend) : { workspaceId: null, accounts: [], channels: [] };
   await warmUpFunctions(urls.functionsUrl);
   const consoleApp = createDevConsole({ ...backend, demoData });
@@ -62,7 +71,11 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
   addCleanup(consoleServer.stopServer);
 
   // The emulator never fires scheduled functions.
-  const scheduleTimer = setInterval(() => runScheduledTasks(services), SCHEDULE_INTERVAL_MS);
+  const scheduleTimer = setInterval(() => {
+    if (!backend.schedule.isPaused) {
+      runScheduledTasks(services);
+    }
+  }, SCHEDULE_INTERVAL_MS);
   addCleanup(() => clearInterval(scheduleTimer));
 
   return { ...backend, demoData };
