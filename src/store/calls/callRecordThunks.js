@@ -31,7 +31,10 @@ function createCallDocument(state, call, status) {
   };
 }
 
-function enqueueCallWrite(call, fields) {
+// Until the stored call has loaded, screens see only the fields of a pending write, so each has all that they need.
+function enqueueCallWrite(call, changes) {
+  const { direction, userId, number, startedAt, durationSec, status, outcomeCodeId, note } = call;
+  const fields = { direction, userId, number, startedAt, durationSec, status, outcomeCodeId, note, ...changes };
   const summary = fields.note || getCallTitle(call);
   return enqueueOwnerWrite({ collectionPath: 'calls', id: call.id, fields, summary });
 }
