@@ -22,6 +22,7 @@ async function startSoftphone() {
   pbx = createFakePbx({ postEvent: jest.fn() });
   const adapters = {
     ...createFakeCallAdapters({ openPbxConnection: pbx.openConnection, voipToken: 'voip-token' }),
+    attachmentFiles: { removeImportedFiles: jest.fn().mockResolvedValue() },
     database: createFakeDatabase(),
     keyValueStorage: createFakeKeyValueStorage(),
     generateId: () => crypto.randomUUID(),
