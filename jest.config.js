@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'firebase/',
   'immer',
   'jest-expo',
+  'marked',
   'p-map',
   'react-native',
   'react-redux',
@@ -37,7 +38,7 @@ const nodeProject = {
   // `npm run test:interop` runs these with Node's own test runner.
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/interop/'],
   transform: { '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
-  transformIgnorePatterns: ['/node_modules/(?!p-map)'],
+  transformIgnorePatterns: ['/node_modules/(?!marked|p-map)'],
 };
 
 function createPhoneProject(displayName, { watchPlugins, ...preset }) {
