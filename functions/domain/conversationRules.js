@@ -20,6 +20,12 @@ export function getReplyRefusalReason(conversation, userId, now) {
   return getTemplateRefusalReason(conversation, userId) ?? windowReason;
 }
 
+/** Returns the error reason when the channel's `groupPermissions` keep `user` from writing to a group, or null. */
+export function getGroupRefusalReason(conversation, channel, user) {
+  const isRestricted = conversation.isGroup && channel?.groupPermissions === 'admins';
+  return isRestricted && user.role !== 'admin' ? 'group-admins-only' : null;
+}
+
 export function isAvailableUser({ status, availability }) {
   return status === 'active' && availability === 'available';
 }

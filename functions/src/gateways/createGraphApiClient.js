@@ -21,34 +21,47 @@ async function fetchJson(url, options, description) {
  * Every failure is a ProviderError.
  */
 export function createGraphApiClient({ baseUrl, mediaOrigins = [], timeoutMs = DEFAULT_TIMEOUT_MS }) {
+  async function requestJson(pathAndQuery, requestOptions) {
+    // A query can hold a secret, so errors name only the path.
+    const description = `Graph API ${requestOptions.method} /${pathAndQuery.split('?')[0]}`;
+    const options = { ...requestOptions, redirect: 'error', signal: AbortSignal.timeout(timeoutMs) };
+
+    const { response, responseBody } = await fetchJson(`${baseUrl}/${pathAndQuery}`, options, description);
+    const graphError = responseBody?.error;
+    if (graphError || !response.ok) {
+      throw new ProviderError({
+        ...(graphError ? classifyGraphError(graphError) : UNKNOWN_OUTCOME),
+        message: `${description} returned status ${response.status} with error code ${graphError?.code}`,
+        explanation: graphError?.error_user_msg ?? graphError?.error_data?.details ?? graphError?.message,
+      });
+    }
+    return responseBody;
+  }
+
   return {
     downloadMedia({ url, accessToken, maxBytes }) {
       const allowedOrigins = [new URL(baseUrl).origin, ...mediaOrigins];
       return downloadFile({ url, allowedOrigins, headers: { Authorization: `Bearer ${accessToken}` }, maxBytes });
     },
 
-    /** `body` is a JSON value or a FormData. */
-    async sendRequest({ method, pathSegments, accessToken, body }) {
+    /** `query` holds the URL's parameters. `body` is a JSON value or a FormData. */
+    sendRequest({ method, pathSegments, query, accessToken, body }) {
       const path = pathSegments.map(encodeURIComponent).join('/');
-      const description = `Graph API ${method} /${path}`;
       const isForm = body instanceof FormData;
-      const options = {
+      return requestJson(query ? `${path}?${new URLSearchParams(query)}` : path, {
         method,
-        headers: { Authorization: `Bearer ${accessToken}`, ...(!isForm && { 'Content-Type': 'application/json' }) },
+        headers: {
+          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...(!isForm && { 'Content-Type': 'application/json' }),
+        },
         body: isForm ? body : JSON.stringify(body),
-        redirect: 'error',
-        signal: AbortSignal.timeout(timeoutMs),
-      };
+      });
+    },
 
-      const { response, responseBody } = await fetchJson(`${baseUrl}/${path}`, options, description);
-      const graphError = responseBody?.error;
-      if (graphError || !response.ok) {
-        throw new ProviderError({
-          ...(graphError ? classifyGraphError(graphError) : UNKNOWN_OUTCOME),
-          message: `${description} returned status ${response.status} with error code ${graphError?.code}`,
-        });
-      }
-      return responseBody;
+    /** Sends a whole file to a Resumable Upload session. `sessionId` ends in a signed query, so it is not encoded. */
+    uploadBytes({ sessionId, accessToken, bytes }) {
+      const headers = { Authorization: `OAuth ${accessToken}`, file_offset: '0' };
+      return requestJson(sessionId, { method: 'POST', headers, body: bytes });
     },
   };
 }

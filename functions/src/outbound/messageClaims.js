@@ -1,4 +1,8 @@
-import { getReplyRefusalReason, getTemplateRefusalReason } from '@dostika/domain/conversationRules';
+import {
+  getGroupRefusalReason,
+  getReplyRefusalReason,
+  getTemplateRefusalReason,
+} from '@dostika/domain/conversationRules';
 
 import { findChannelProvider } from '../channels/channelProviders.js';
 import { getDocument } from '../database/documents.js';
@@ -22,7 +26,7 @@ export async function getSendingChannel({ workspaceRef }, channelId) {
 }
 
 /** Throws unless the caller may send in `conversation` now. Returns the conversation's channel. */
-export function authorizeSend(context, conversation, { templateId }) {
+export async function authorizeSend(context, conversation, { templateId }) {
   const { id, status, assigneeId, lastInboundAt, channelId } = conversation;
   const refusalReason = templateId
     ? getTemplateRefusalReason(conversation, context.user.id)
@@ -33,5 +37,13 @@ export function authorizeSend(context, conversation, { templateId }) {
       `Conversation ${id} has status ${status}, assigneeId ${assigneeId} and lastInboundAt ${lastInboundAt}`,
     );
   }
-  return getSendingChannel(context, channelId);
+  const channel = await getSendingChannel(context, channelId);
+  const groupRefusalReason = getGroupRefusalReason(conversation, channel, context.user);
+  if (groupRefusalReason) {
+    throw new OperationError(
+      groupRefusalReason,
+      `Channel ${channelId} has groupPermissions ${channel.groupPermissions}`,
+    );
+  }
+  return channel;
 }

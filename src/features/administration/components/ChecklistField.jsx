@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 import Avatar from '../../../components/Avatar';
 import ChoiceRow from '../../../components/ChoiceRow';
 import ListHint from '../../../components/ListHint';
+import RowGroup from '../../../components/RowGroup';
 import SearchField from '../../../components/SearchField';
 import { SPACING } from '../../../theme/metrics';
-import RowGroup from './RowGroup';
 
 const SEARCH_THRESHOLD = 8;
 const MAX_VISIBLE_COUNT = 50;

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import ChoiceRow from '../../../components/ChoiceRow';
-import RowGroup from './RowGroup';
+import RowGroup from '../../../components/RowGroup';
 
 export default function RoleField({ control, label }) {
   const { t } = useTranslation();

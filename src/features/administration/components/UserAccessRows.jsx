@@ -4,13 +4,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
 import { runOperation } from '../../../store/operations/runOperation';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import DeactivateSheet from './DeactivateSheet';
 import ResetCodeSheet from './ResetCodeSheet';
-import RowGroup from './RowGroup';
 
 export default function UserAccessRows({ user }) {
   const { t } = useTranslation();

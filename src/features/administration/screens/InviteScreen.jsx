@@ -9,6 +9,7 @@ import FormLayout from '../../../components/FormLayout';
 import FormTextField from '../../../components/FormTextField';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { runOperation } from '../../../store/operations/runOperation';
@@ -17,7 +18,6 @@ import AdminForm from '../components/AdminForm';
 import ChecklistField from '../components/ChecklistField';
 import LanguageField from '../components/LanguageField';
 import RoleField from '../components/RoleField';
-import RowGroup from '../components/RowGroup';
 
 const MAX_ADDRESS_TEXT_LENGTH = 5000;
 

@@ -7,8 +7,8 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import FormTextField from '../../../components/FormTextField';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useOperationForm } from '../../../hooks/useOperationForm';
 import { runOperation } from '../../../store/operations/runOperation';
-import { useOperationForm } from '../hooks/useOperationForm';
 import SheetBody from './SheetBody';
 
 const formSchema = z.object({ label: outcomeLabelSchema });

@@ -6,10 +6,10 @@ import { useDispatch } from 'react-redux';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
+import SettingField from '../../../components/SettingField';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useOperationForm } from '../../../hooks/useOperationForm';
 import { runOperation } from '../../../store/operations/runOperation';
-import { useOperationForm } from '../hooks/useOperationForm';
-import SettingField from './SettingField';
 import SheetBody from './SheetBody';
 
 export default function SipAccountForm({ user, hasPassword, onSaved }) {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import RecordForm from '../../../components/RecordForm';
 import RecordLoadScreen from '../../../components/RecordLoadScreen';
+import SettingField from '../../../components/SettingField';
+import { useOperationForm } from '../../../hooks/useOperationForm';
 import { runOperation } from '../../../store/operations/runOperation';
-import SettingField from '../components/SettingField';
-import { useOperationForm } from '../hooks/useOperationForm';
 import { usePhoneSystem } from '../hooks/usePhoneSystem';
 
 function PbxConnectionForm({ settings, onSaved }) {

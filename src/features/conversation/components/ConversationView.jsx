@@ -1,4 +1,4 @@
-import { getReplyRefusalReason } from '@dostika/domain/conversationRules';
+import { getGroupRefusalReason, getReplyRefusalReason } from '@dostika/domain/conversationRules';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -9,7 +9,8 @@ import Screen from '../../../components/Screen';
 import Wallpaper from '../../../components/thread/Wallpaper';
 import { useAttachmentActions } from '../../../hooks/useAttachmentActions';
 import { useNow } from '../../../hooks/useNow';
-import { selectUserId } from '../../../store/session/sessionSlice';
+import { selectDocument } from '../../../store/documents/documentSelectors';
+import { selectSessionUser } from '../../../store/session/sessionSlice';
 import ConversationHeader from './ConversationHeader';
 import ConversationThread from './ConversationThread';
 import NoteComposer from './NoteComposer';
@@ -20,7 +21,10 @@ export default function ConversationView({ conversation, focusedMessageId }) {
   const navigation = useNavigation();
   const now = useNow();
   const attachmentActions = useAttachmentActions();
-  const refusalReason = getReplyRefusalReason(conversation, useSelector(selectUserId), now);
+  const user = useSelector(selectSessionUser);
+  const channel = useSelector((state) => selectDocument(state, 'channels', conversation.channelId));
+  const refusalReason =
+    getGroupRefusalReason(conversation, channel, user) ?? getReplyRefusalReason(conversation, user.id, now);
   const [isWritingNote, setIsWritingNote] = useState(false);
   const [quotedMessage, setQuotedMessage] = useState(null);
   const isReplying = !isWritingNote && !refusalReason;

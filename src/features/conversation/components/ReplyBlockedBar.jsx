@@ -33,6 +33,9 @@ function useBlockedState({ conversation, refusalReason, onChooseTemplate }) {
     const action = { label: t('conversation.reopen'), isPending: reopening.isPending, onPress: reopening.runAction };
     return { icon: 'checkmark-circle-outline', message: t('conversation.closedHint'), action };
   }
+  if (refusalReason === 'group-admins-only') {
+    return { icon: 'lock-closed-outline', message: t('errors.group-admins-only') };
+  }
   if (status === 'unassigned') {
     const action = { label: t('conversation.takeOver'), isPending: takeOver.isPending, onPress: takeOver.runAction };
     return { icon: 'hand-right-outline', message: t('conversation.unassignedHint'), action };

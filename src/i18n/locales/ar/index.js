@@ -1,10 +1,12 @@
 import administration from './administration.json';
 import auth from './auth.json';
 import calls from './calls.json';
+import channelSetup from './channelSetup.json';
 import common from './common.json';
 import conversation from './conversation.json';
 import inbox from './inbox.json';
 import records from './records.json';
 import settings from './settings.json';
+import templates from './templates.json';
 
-export default [administration, auth, calls, common, conversation, inbox, records, settings];
+export default [administration, auth, calls, channelSetup, common, conversation, inbox, records, settings, templates];

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
-import { playSuccessHaptic } from '../../../components/haptics';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { playSuccessHaptic } from '../components/haptics';
+import { useAsyncAction } from './useAsyncAction';
 
 /** A form that dispatches `createRequest(values)`, and shows its failure as `saving.errorText`. */
 export function useOperationForm({ schema, defaultValues, createRequest, onSaved }) {
@@ -11,9 +11,9 @@ export function useOperationForm({ schema, defaultValues, createRequest, onSaved
   const { control, formState, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues });
   const saving = useAsyncAction(
     async (values) => {
-      await dispatch(createRequest(values));
+      const result = await dispatch(createRequest(values));
       playSuccessHaptic();
-      onSaved();
+      onSaved(result);
     },
     { isErrorInline: true },
   );

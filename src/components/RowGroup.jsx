@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import { SPACING } from '../../../theme/metrics';
+import AppText from './AppText';
+import { SPACING } from '../theme/metrics';
 
 /** Labelled full-width rows within a form, whose side padding they cancel. */
 export default function RowGroup({ label, children }) {

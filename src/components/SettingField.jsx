@@ -1,4 +1,4 @@
-import FormTextField from '../../../components/FormTextField';
+import FormTextField from './FormTextField';
 
 /** A field for an address or a credential, which the keyboard must not alter or fill with the user's own login. */
 export default function SettingField(props) {
