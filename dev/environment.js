@@ -9,8 +9,10 @@ export const FAKE_AI_KEY = 'development-ai-key';
 
 export const DEV_SETTINGS = {
   encryptionKey: 'development-encryption-key-0123456789',
+  metaAppId: '900100200300',
   metaAppSecret: 'development-meta-app-secret',
   metaVerifyToken: 'development-meta-verify-token',
+  whatsappConfigId: '900400500600',
 };
 
 const PORT_NAMES = [

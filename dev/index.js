@@ -2,11 +2,13 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import { createNativeAdapters } from '../src/adapters/createNativeAdapters';
 import App from '../src/App';
 import { connectToEmulators, DEV_FIREBASE_SETTINGS } from './app/connectToEmulators';
+import { createDevOAuthBrowser } from './app/createDevOAuthBrowser';
 import { createPreviewAdapters } from './app/createPreviewAdapters';
 import { openPbxSocket } from './app/openPbxSocket';
 import PreviewFrame from './app/PreviewFrame';
@@ -20,6 +22,7 @@ const host = isPreview ? globalThis.location.hostname : Constants.expoConfig.hos
 
 const platformAdapters = {
   ...(isPreview ? createPreviewAdapters : createNativeAdapters)(DEV_FIREBASE_SETTINGS),
+  oauthBrowser: createDevOAuthBrowser(host),
   // Neither Expo Go nor a browser has the native call libraries.
   ...createFakeCallAdapters({
     openPbxConnection: (handlers) => openPbxSocket(getUrls(basePort, host).pbxUrl, handlers),
@@ -32,4 +35,8 @@ function DevApp() {
   return isPreview ? <PreviewFrame layoutDirection={platformAdapters.layoutDirection}>{app}</PreviewFrame> : app;
 }
 
-registerRootComponent(DevApp);
+// In the preview, an OAuth popup returns to this page only to hand its result to the window that opened it.
+const isOAuthPopup = Boolean(globalThis.opener) && maybeCompleteAuthSession().type === 'success';
+if (!isOAuthPopup) {
+  registerRootComponent(DevApp);
+}

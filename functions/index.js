@@ -1,8 +1,15 @@
 import { createFunctions } from './src/createFunctions.js';
 import { loadConfiguration, RUNTIME_OPTIONS } from './src/productionConfiguration.js';
 
-export const { serveAttachments, runOperation, receiveMetaWebhook, receivePbxEvent, processJob, runScheduledJobs } =
-  createFunctions({
-    runtimeOptions: RUNTIME_OPTIONS,
-    loadConfiguration,
-  });
+export const {
+  completeChannelOAuth,
+  serveAttachments,
+  runOperation,
+  receiveMetaWebhook,
+  receivePbxEvent,
+  processJob,
+  runScheduledJobs,
+} = createFunctions({
+  runtimeOptions: RUNTIME_OPTIONS,
+  loadConfiguration,
+});

@@ -36,7 +36,7 @@ export async function startDevBackend({ basePort, host = LOOPBACK_HOST, shouldSe
     appSecret: DEV_SETTINGS.metaAppSecret,
     webhookUrl: `${urls.functionsUrl}/receiveMetaWebhook`,
   });
-  const metaServer = await startHttpServer(fakeMeta.app, { port: ports.meta });
+  const metaServer = await startHttpServer(fakeMeta.app, { port: ports.meta, host });
   addCleanup(metaServer.stopServer);
 
   const pbxServer = await startFakePbxServer({

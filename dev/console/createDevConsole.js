@@ -50,6 +50,11 @@ export function createDevConsole({ urls, services, demoData, fakeSmtp, fakeMeta,
     response.json({});
   });
 
+  app.post('/api/template-reviews', async (request, response) => {
+    const reviewedCount = await fakeMeta.reviewTemplates({ event: 'APPROVED', ...request.body });
+    response.status(reviewedCount > 0 ? 200 : 404).json({ reviewedCount });
+  });
+
   app.post('/api/meta-faults', (request, response) => {
     fakeMeta.injectFault(request.body.externalAccountId, request.body.fault);
     response.json({});

@@ -2,7 +2,8 @@ import { createFunctions } from '../../functions/src/createFunctions.js';
 import { getBasePort, getUrls, REGION } from '../environment.js';
 import { createDevConfiguration } from './createDevConfiguration.js';
 
-export const { serveAttachments, runOperation, receiveMetaWebhook, receivePbxEvent, processJob } = createFunctions({
-  runtimeOptions: { region: REGION },
-  loadConfiguration: () => createDevConfiguration(getUrls(getBasePort())),
-});
+export const { completeChannelOAuth, serveAttachments, runOperation, receiveMetaWebhook, receivePbxEvent, processJob } =
+  createFunctions({
+    runtimeOptions: { region: REGION },
+    loadConfiguration: () => createDevConfiguration(getUrls(getBasePort())),
+  });

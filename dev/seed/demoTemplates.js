@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTemplateLanguage } from '../../functions/domain/templates.js';
 import { encodeWithUpdatedAt } from '../../functions/src/database/documents.js';
+import { createTemplateDefinition } from '../../functions/src/templates/createTemplateDefinition.js';
 
 const TRACKING_URL = 'https://kumsal.example/track/{{1}}';
 const SHIPPING_SAMPLES = { header_1: '58190', body_1: 'Ece', body_2: 'Monday', button0_1: 'TR58190' };
@@ -90,6 +91,14 @@ export const DEMO_TEMPLATES = {
         buttons: [{ type: 'copyCode', text: 'Copy offer code' }],
         samples: { button0_code: 'WELCOME10' },
       },
+      {
+        code: 'tr',
+        status: 'rejected',
+        rejectReason: 'INVALID_FORMAT',
+        reviewNote: 'Separate parameters with descriptive text.',
+        body: 'Hoş geldiniz {{1}} {{2}}! İlk siparişinizde %10 indirim sizi bekliyor.',
+        samples: { body_1: 'Ece', body_2: 'Kaya' },
+      },
     ],
   },
   verificationCode: {
@@ -120,7 +129,17 @@ export async function createTemplate(workspaceRef, channel, { id = randomUUID(),
   return { ...template, id };
 }
 
-export function seedTemplates(workspaceRef, channel) {
+/** Also gives the templates to the fake Meta server, because a synchronization removes those that it lacks. */
+export function seedTemplates(workspaceRef, channel, fakeMeta) {
+  for (const { name, category, languages } of Object.values(DEMO_TEMPLATES)) {
+    for (const { status = 'approved', rejectReason, ...fields } of languages) {
+      fakeMeta.addTemplate(channel.businessAccountId, {
+        ...createTemplateDefinition(name, createTemplateLanguage({ category, ...fields })),
+        status: status.toUpperCase(),
+        rejected_reason: rejectReason,
+      });
+    }
+  }
   return Promise.all(
     Object.values(DEMO_TEMPLATES).map((template) =>
       createTemplate(workspaceRef, channel, { ...template, id: template.name }),

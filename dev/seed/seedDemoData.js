@@ -32,7 +32,7 @@ async function seedShop({ services, fakeMeta, language }) {
     await createTeam(workspaceRef, { ...team, members: memberIds.map((id) => membersById[id]) });
   }
   const channel = channels.find(({ type }) => type === 'whatsapp');
-  await seedTemplates(workspaceRef, channel);
+  await seedTemplates(workspaceRef, channel, fakeMeta);
   for (const conversation of [...WHATSAPP_CONVERSATIONS, ...MEDIA_CONVERSATIONS]) {
     await seedConversation({ services, fakeMeta, workspaceRef, channel, membersById }, conversation);
   }

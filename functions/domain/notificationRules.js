@@ -7,10 +7,14 @@ const MINIMUM_ROLES_BY_KIND = {
   mention: 'agent',
   missedCall: 'agent',
   ticket: 'agent',
+  channelError: 'admin',
+  templateReview: 'admin',
 };
 
 // Every other kind concerns the recipient's own work.
 const QUEUE_KINDS = ['newConversation'];
+// An admin who does not work the queue is always Offline, and still needs these.
+const SETUP_KINDS = ['channelError', 'templateReview'];
 
 export function listNotificationKinds(role) {
   return Object.keys(MINIMUM_ROLES_BY_KIND).filter((kind) => hasMinimumRole(role, MINIMUM_ROLES_BY_KIND[kind]));
@@ -23,6 +27,9 @@ export function getNotificationPreferences(user) {
 export function shouldNotifyUser(user, { kind, actorId }) {
   if (user.id === actorId || user.status !== 'active' || getNotificationPreferences(user).mutedKinds.includes(kind)) {
     return false;
+  }
+  if (SETUP_KINDS.includes(kind)) {
+    return true;
   }
   return QUEUE_KINDS.includes(kind) ? user.availability === 'available' : user.availability !== 'offline';
 }

@@ -1,14 +1,14 @@
 import { countCharacters } from './channelPolicies.js';
-import { MEDIA_HEADER_TYPES, VARIABLE_PATTERN } from './templates.js';
+import { listVariableNames, MEDIA_HEADER_TYPES, VARIABLE_PATTERN } from './templates.js';
 
 // `language` is an entry of a template's `languages`. `values` maps each field's key to its text or attachment id.
 
 export const MAX_TEMPLATE_BODY_LENGTH = 1024;
 export const MAX_TEMPLATE_VALUE_LENGTH = 2000;
 
-const MAX_HEADER_LENGTH = 60;
-const MAX_CARD_BODY_LENGTH = 160;
-const CODE_PATTERN = /^[A-Za-z0-9]{1,15}$/;
+export const MAX_HEADER_LENGTH = 60;
+export const MAX_CARD_BODY_LENGTH = 160;
+export const CODE_PATTERN = /^[A-Za-z0-9]{1,15}$/;
 
 // The header, the body and each button number their variables independently.
 function getFieldKey({ cardIndex, part, buttonIndex }, name) {
@@ -20,8 +20,7 @@ function createField(location, name, kind) {
 }
 
 function listVariableFields(text, location, kind = 'text') {
-  const names = [...(text ?? '').matchAll(VARIABLE_PATTERN)].map(([, name]) => name);
-  return [...new Set(names)].map((name) => createField(location, name, kind));
+  return listVariableNames(text ?? '').map((name) => createField(location, name, kind));
 }
 
 function listSectionFields({ header, body, buttons }, cardIndex) {

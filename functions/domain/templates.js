@@ -14,7 +14,8 @@ const BUTTON_TYPES = ['quickReply', 'url', 'phone', 'copyCode', 'otp'];
  * - `header` is null, `{ type: 'text', text }` or `{ type }` with one of MEDIA_HEADER_TYPES.
  * - A button is `{ type, text }`, with `url` or `phone` for those types.
  * - A card is `{ header, body, buttons }`.
- * - `samples` maps the keys of `listTemplateFields` to sample values.
+ * - `samples` maps the keys of `listTemplateFields` to sample values. That of a media header is an id in `sampleFiles`.
+ * - `draft` holds the editor's unsubmitted work, and `changedAt` the time of the last submission or review.
  */
 export function createTemplateLanguage(fields) {
   return {
@@ -26,6 +27,11 @@ export function createTemplateLanguage(fields) {
     buttons: [],
     cards: [],
     samples: {},
+    sampleFiles: [],
+    draft: null,
+    authorId: null,
+    reviewNote: '',
+    changedAt: 0,
     ...fields,
   };
 }
@@ -34,8 +40,14 @@ export function isNamedVariable(name) {
   return !/^\d+$/.test(name);
 }
 
-function hasKnownParts({ header, buttons }) {
-  return (!header || HEADER_TYPES.includes(header.type)) && buttons.every(({ type }) => BUTTON_TYPES.includes(type));
+/** Returns each variable's name once, in the order of first use. */
+export function listVariableNames(text) {
+  return [...new Set([...text.matchAll(VARIABLE_PATTERN)].map(([, name]) => name))];
+}
+
+export function hasKnownParts({ header, buttons, hasUnknownComponent }) {
+  const hasKnownHeader = !header || HEADER_TYPES.includes(header.type);
+  return hasKnownHeader && !hasUnknownComponent && buttons.every(({ type }) => BUTTON_TYPES.includes(type));
 }
 
 /** Returns the approved languages, except those with a part that Dostika cannot fill, such as a catalogue button. */

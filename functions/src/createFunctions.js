@@ -7,6 +7,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { handlePbxEvent } from './calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from './attachments/handleAttachmentRequest.js';
+import { handleOAuthCallback } from './channelSetup/handleOAuthCallback.js';
 import { createServices } from './createServices.js';
 import { handleMetaWebhook } from './inbound/handleMetaWebhook.js';
 import { runJob } from './jobs/runJob.js';
@@ -33,6 +34,10 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
 
     receiveMetaWebhook: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
       handleMetaWebhook(services, request, response),
+    ),
+
+    completeChannelOAuth: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
+      handleOAuthCallback(services, request, response),
     ),
 
     receivePbxEvent: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>

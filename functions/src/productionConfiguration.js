@@ -1,3 +1,4 @@
+import { OAUTH_RETURN_URL } from '@dostika/domain/channelSetup';
 import { defineJsonSecret, defineString } from 'firebase-functions/params';
 
 import { createAiGateway } from './gateways/createAiGateway.js';
@@ -10,6 +11,7 @@ import { createMailGateway } from './gateways/mail/createMailGateway.js';
 const DEFAULT_SETTINGS = {
   APPLICATION_ID: 'com.dostika.app',
   GRAPH_API_URL: 'https://graph.facebook.com/v27.0',
+  META_DIALOG_URL: 'https://www.facebook.com/v27.0/dialog/oauth',
   META_MEDIA_ORIGINS: 'https://lookaside.fbsbx.com',
   REGION: 'us-central1',
 };
@@ -29,8 +31,12 @@ export function loadConfiguration() {
     settings: {
       encryptionKey: values.ENCRYPTION_KEY,
       functionsUrl: values.FUNCTIONS_URL ?? `https://${values.REGION}-${values.GCLOUD_PROJECT}.cloudfunctions.net`,
+      isAppReturnUrl: (url) => url === OAUTH_RETURN_URL,
+      metaAppId: values.META_APP_ID,
       metaAppSecret: values.META_APP_SECRET,
+      metaDialogUrl: values.META_DIALOG_URL,
       metaVerifyToken: values.META_VERIFY_TOKEN,
+      whatsappConfigId: values.WHATSAPP_CONFIG_ID,
     },
     createGateways(dependencies) {
       const pushRelay = values.PUSH_RELAY_URL

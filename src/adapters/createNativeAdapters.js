@@ -4,6 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { createAttachmentFiles } from './createAttachmentFiles';
 import { createLayoutDirection } from './createLayoutDirection';
 import { createMediaPicker } from './createMediaPicker';
+import { createOAuthBrowser } from './createOAuthBrowser';
 import { createPortableAdapters } from './createPortableAdapters';
 import { createSystemNotifications } from './createSystemNotifications';
 import DateTimePicker from './DateTimePicker';
@@ -15,6 +16,7 @@ export function createNativeAdapters(firebaseSettings) {
     attachmentFiles: createAttachmentFiles(),
     layoutDirection: createLayoutDirection(AsyncStorage),
     mediaPicker: createMediaPicker(),
+    oauthBrowser: createOAuthBrowser(),
     systemNotifications: createSystemNotifications(),
   };
 }

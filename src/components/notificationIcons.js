@@ -5,4 +5,6 @@ export const NOTIFICATION_ICONS = {
   mention: 'at-outline',
   missedCall: 'call-outline',
   ticket: 'ticket-outline',
+  channelError: 'warning-outline',
+  templateReview: 'reader-outline',
 };

@@ -32,5 +32,7 @@ export const SERVER_WRITTEN_DOCUMENTS = [
   { path: 'invitations/one', readers: [] },
   { path: 'jobs/one', readers: [] },
   { path: 'memberships/owner', readers: [] },
+  { path: 'oauthGrants/one', readers: [], fields: { userId: 'admin' } },
+  { path: 'oauthStates/one', readers: [], fields: { userId: 'admin' } },
   { path: 'unprocessedEvents/one', readers: [] },
 ];

@@ -10,6 +10,7 @@ import { startFakeSmtpServer } from '../../dev/servers/startFakeSmtpServer.js';
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
 import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from '../../functions/src/attachments/handleAttachmentRequest.js';
+import { handleOAuthCallback } from '../../functions/src/channelSetup/handleOAuthCallback.js';
 import { handleMetaWebhook } from '../../functions/src/inbound/handleMetaWebhook.js';
 import { createTestWorkspace } from './createTestWorkspace.js';
 
@@ -23,6 +24,7 @@ function createFunctionsApp(backend) {
     .use(express.json({ limit: '32mb', verify: keepRawBody }))
     .use('/receivePbxEvent', (request, response) => handlePbxEvent(backend.services, request, response))
     .use(express.raw({ limit: '32mb', verify: keepRawBody }))
+    .use('/completeChannelOAuth', (request, response) => handleOAuthCallback(backend.services, request, response))
     .use('/serveAttachments', (request, response) => handleAttachmentRequest(backend.services, request, response))
     .use('/receiveMetaWebhook', (request, response) => handleMetaWebhook(backend.services, request, response));
 }

@@ -55,6 +55,29 @@
       <button>Inject fault</button> <output></output>
     </form>
 
+    <form action="/api/template-reviews">
+      <h2>Review a template</h2>
+      <label>Name, or empty for every pending template <input name="name" placeholder="order_shipped" /></label>
+      <label
+        >Decision
+        <select name="event">
+          <option>APPROVED</option>
+          <option>REJECTED</option>
+          <option>PAUSED</option>
+          <option>DISABLED</option>
+        </select></label
+      >
+      <label
+        >Reason of a rejection
+        <select name="reason">
+          <option>INVALID_FORMAT</option>
+          <option>INCORRECT_CATEGORY</option>
+          <option>ABUSIVE_CONTENT</option>
+        </select></label
+      >
+      <button>Review</button> <output></output>
+    </form>
+
     <form action="/api/calls">
       <h2>Ring an extension</h2>
       <label

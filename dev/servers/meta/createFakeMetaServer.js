@@ -1,6 +1,7 @@
 import express from 'express';
 
 import { createMediaEndpoints } from './createMediaEndpoints.js';
+import { createSetupEndpoints } from './createSetupEndpoints.js';
 import { createWhatsappMessagesHandler } from './createWhatsappMessagesHandler.js';
 import { requireAccessToken, sendGraphError } from './graphResponses.js';
 import { deliverWebhook } from './webhookDelivery.js';
@@ -20,12 +21,15 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
     recordAcceptedMessage: (message) => acceptedMessages.push(message),
   };
 
+  const { router: setupRouter, ...setupControls } = createSetupEndpoints({ ...dependencies, appSecret });
+
   const app = express();
   app.use(express.json({ limit: '1mb' }));
   app.use((request, response, next) => {
     requests.push({ method: request.method, path: request.path, body: request.body ?? null });
     next();
   });
+  app.use(setupRouter);
   app.post('/:version/:accountId/messages', requireAccessToken, createWhatsappMessagesHandler(dependencies));
   app.use(mediaRouter);
   app.use((request, response) => {
@@ -33,6 +37,7 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
   });
 
   return {
+    ...setupControls,
     app,
     addMedia,
     findMedia,

@@ -5,7 +5,7 @@ export function sendGraphError(response, { code, httpStatus = 400, message = `Er
 }
 
 export function requireAccessToken(request, response, next) {
-  if (request.get('Authorization') === `Bearer ${FAKE_ACCESS_TOKEN}`) {
+  if (request.get('Authorization')?.startsWith(`Bearer ${FAKE_ACCESS_TOKEN}`)) {
     next();
   } else {
     sendGraphError(response, { code: 190, httpStatus: 401, message: 'Invalid OAuth access token' });

@@ -2,6 +2,7 @@ import pMap from 'p-map';
 
 import { getDocument } from '../database/documents.js';
 import { getChannelAccountRef, getWorkspaceRef } from '../database/references.js';
+import { applyTemplateUpdate } from '../templates/applyTemplateUpdate.js';
 import { applyAccountStatus } from './applyAccountStatus.js';
 import { applyCustomerUpdate } from './applyCustomerUpdate.js';
 import { applyDeliveryStatus } from './applyDeliveryStatus.js';
@@ -13,6 +14,7 @@ const QUEUE_CONCURRENCY = 20;
 const GLOBAL_HANDLERS = {
   unparsed: storeUnprocessedEvent,
   accountStatus: applyAccountStatus,
+  templateUpdate: applyTemplateUpdate,
 };
 
 // These receive the services with the `workspaceRef` and `channelId` of the event's account.
@@ -59,6 +61,7 @@ function groupIntoQueues(events) {
  * - `deliveryStatus`: `{ externalId, correlationId, deliveryStatus, failureReason }`
  * - `customerUpdate`: `{ customer, conversationFields }`
  * - `accountStatus`: `{ businessAccountId, channelStatus }`
+ * - `templateUpdate`: `{ businessAccountId, externalId, name, at, review }`
  * - `unparsed`: `{ payload, description }`
  */
 export async function applyChannelEvents(services, events) {

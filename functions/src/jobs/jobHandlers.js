@@ -1,10 +1,12 @@
 import * as administration from '../administration/jobs.js';
 import * as attachments from '../attachments/jobs.js';
 import * as calls from '../calls/jobs.js';
+import * as channelSetup from '../channelSetup/jobs.js';
 import * as contacts from '../contacts/jobs.js';
 import * as conversations from '../conversations/jobs.js';
 import * as notifications from '../notifications/jobs.js';
 import * as search from '../search/jobs.js';
+import * as templates from '../templates/jobs.js';
 import * as tickets from '../tickets/jobs.js';
 
 // Each area's jobs.js exports its handlers under the names of the job types.
@@ -12,10 +14,12 @@ const HANDLERS_BY_AREA = {
   administration,
   attachments,
   calls,
+  channelSetup,
   contacts,
   conversations,
   notifications,
   search,
+  templates,
   tickets,
 };
 

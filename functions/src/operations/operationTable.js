@@ -2,11 +2,13 @@ import * as administrationOperations from '../administration/operations.js';
 import * as attachmentOperations from '../attachments/operations.js';
 import * as authOperations from '../auth/operations.js';
 import * as callOperations from '../calls/operations.js';
+import * as channelSetupOperations from '../channelSetup/operations.js';
 import * as contactOperations from '../contacts/operations.js';
 import * as conversationOperations from '../conversations/operations.js';
 import * as notificationOperations from '../notifications/operations.js';
 import * as outboundOperations from '../outbound/operations.js';
 import * as searchOperations from '../search/operations.js';
+import * as templateOperations from '../templates/operations.js';
 import * as ticketOperations from '../tickets/operations.js';
 
 export const OPERATIONS_BY_NAME = new Map(
@@ -15,11 +17,13 @@ export const OPERATIONS_BY_NAME = new Map(
     ...attachmentOperations,
     ...authOperations,
     ...callOperations,
+    ...channelSetupOperations,
     ...contactOperations,
     ...conversationOperations,
     ...notificationOperations,
     ...outboundOperations,
     ...searchOperations,
+    ...templateOperations,
     ...ticketOperations,
   }),
 );

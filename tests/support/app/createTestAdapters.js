@@ -8,6 +8,7 @@ import { createFakeDatabase } from '../../../dev/fakes/createFakeDatabase';
 import { createFakeKeyValueStorage } from '../../../dev/fakes/createFakeKeyValueStorage';
 import { createFakeLayoutDirection } from '../../../dev/fakes/createFakeLayoutDirection';
 import { createFakeMediaPicker } from '../../../dev/fakes/createFakeMediaPicker';
+import { createFakeOAuthBrowser } from '../../../dev/fakes/createFakeOAuthBrowser';
 import { createFakeSystemNotifications } from '../../../dev/fakes/createFakeSystemNotifications';
 import FakeDateTimePicker from '../../../dev/fakes/FakeDateTimePicker';
 
@@ -23,6 +24,7 @@ export function createTestAdapters() {
     }),
     connectivity: createFakeConnectivity(),
     mediaPicker: createFakeMediaPicker(),
+    oauthBrowser: createFakeOAuthBrowser(),
     database: createFakeDatabase(),
     DateTimePicker: FakeDateTimePicker,
     layoutDirection: createFakeLayoutDirection(),

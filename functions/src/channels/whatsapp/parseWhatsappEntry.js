@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { classifyGraphError } from '../../gateways/classifyGraphError.js';
+import { parseTemplateChange, TEMPLATE_WEBHOOK_FIELDS } from '../../templates/parseTemplateChange.js';
 import { externalIdSchema, optionalIdSchema, parseEach, parseIsolated } from '../webhookParsing.js';
 import { createWhatsappCustomer } from './createWhatsappCustomer.js';
 import { parseWhatsappMessage } from './parseWhatsappMessage.js';
@@ -89,6 +90,9 @@ function parsePhoneNumberEvents({ field, value }, now) {
 function parseChange(entry, change, now) {
   if (change.field === 'account_update') {
     return parseAccountUpdate(entry, change.value);
+  }
+  if (TEMPLATE_WEBHOOK_FIELDS.includes(change.field)) {
+    return [parseTemplateChange(entry, change, now)];
   }
   return parsePhoneNumberEvents(change, now).map((event) => ({
     ...event,

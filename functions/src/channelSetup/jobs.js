@@ -1,0 +1,1 @@
+export { notifyOfChannelFailure as channelFailed } from './notifyOfChannelFailure.js';

@@ -1,0 +1,32 @@
+import { channelSettingsSchema } from '@dostika/domain/channelSetup';
+import { documentIdSchema } from '@dostika/domain/schemas';
+import * as z from 'zod/mini';
+
+import { encodeWithUpdatedAt } from '../database/documents.js';
+import { getChannelRef } from '../database/references.js';
+import { OperationError } from '../operations/OperationError.js';
+import { callWithChannelToken, getChannelOfType, getRequiredChannel } from './providerRequests.js';
+import { sendCallingSettings } from './sendCallingSettings.js';
+
+async function changeVoiceCalling(context, channelId, isEnabled) {
+  const channel = await getChannelOfType(context, channelId, 'whatsapp');
+  await callWithChannelToken(context, channel, (accessToken) =>
+    sendCallingSettings(context, { channel, accessToken, isEnabled }),
+  );
+}
+
+export const updateChannelSettings = {
+  minimumRole: 'admin',
+  inputSchema: z.strictObject({ channelId: documentIdSchema, settings: channelSettingsSchema }),
+
+  async handleRequest({ channelId, settings }, context) {
+    const channel = await getRequiredChannel(context, channelId);
+    if (settings.aiEnabled && !context.gateways.ai) {
+      throw new OperationError('no-ai-endpoint', 'aiEnabled is true, but the deployment has no AI endpoint');
+    }
+    if ('voiceCalling' in settings && settings.voiceCalling !== channel.voiceCalling) {
+      await changeVoiceCalling(context, channelId, settings.voiceCalling);
+    }
+    await getChannelRef(context.workspaceRef, channelId).update(encodeWithUpdatedAt(settings));
+  },
+};
