@@ -46,8 +46,8 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
     ...preset,
     ...sharedOptions,
     displayName,
-    testEnvironment: '<rootDir>/tests/support/app/PhoneTestEnvironment.js',
-    resolver: '<rootDir>/tests/support/app/resolveModule.js',
+    testEnvironment: '<rootDir>/tests/support/app/PhoneTestEnvironment.cjs',
+    resolver: '<rootDir>/tests/support/app/resolveModule.cjs',
     testMatch: ['**/*.test.jsx'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

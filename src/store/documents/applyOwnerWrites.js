@@ -13,7 +13,7 @@ export function applyOwnerWrites(documentsById, outboxEntries, collectionPath) {
       result[id] = { ...documentsById[id], outboxEntry: entry };
     } else if (entry.fields === null) {
       delete result[id];
-    } else {
+    } else if (entry.isCreation || id in result) {
       result[id] = { ...result[id], ...entry.fields, id, outboxEntry: entry };
     }
   }

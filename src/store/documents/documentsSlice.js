@@ -1,37 +1,49 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import isDeepEqual from 'fast-deep-equal';
 
+// Immer visits every document of a changed collection, unless the state that it receives is frozen.
+function replaceCollections(state, collections) {
+  return Object.freeze({ ...state, collections });
+}
+
 /** Holds every Firestore document that the app has loaded, by collection path and id. */
 export const documentsSlice = createSlice({
   name: 'documents',
   initialState: { collections: {}, listenerCountsByPath: {} },
   reducers: {
-    documentsReceived(state, { payload: { collectionPath, documents } }) {
+    documentsReceived(draft, { payload: { collectionPath, documents } }) {
+      const state = original(draft);
+      const storedDocuments = state.collections[collectionPath];
       // Several listeners can report one change. An equal document keeps its identity, so nothing renders again.
-      const storedDocuments = original(state).collections[collectionPath];
-      for (const document of documents) {
-        if (!isDeepEqual(storedDocuments?.[document.id], document)) {
-          state.collections[collectionPath] ??= {};
-          state.collections[collectionPath][document.id] = document;
-        }
+      const changedDocuments = documents.filter((document) => !isDeepEqual(storedDocuments?.[document.id], document));
+      if (changedDocuments.length === 0) {
+        return draft;
       }
-    },
-    documentsRemoved(state, { payload: { collectionPath, ids } }) {
-      const storedDocuments = original(state).collections[collectionPath] ?? {};
-      ids.forEach((id) => delete state.collections[collectionPath]?.[id]);
-      // Eviction removes a whole thread at once.
-      if (ids.length > 1 && Object.keys(storedDocuments).every((id) => ids.includes(id))) {
-        delete state.collections[collectionPath];
+      const documentsById = { ...storedDocuments };
+      for (const document of changedDocuments) {
+        documentsById[document.id] = document;
       }
+      return replaceCollections(state, { ...state.collections, [collectionPath]: documentsById });
     },
-    cacheLoaded(state, { payload: cachedCollections }) {
+    documentsRemoved(draft, { payload: { collectionPath, ids } }) {
+      const state = original(draft);
+      const { [collectionPath]: storedDocuments, ...otherCollections } = state.collections;
+      const documentsById = { ...storedDocuments };
+      ids.forEach((id) => delete documentsById[id]);
+      const isEmpty = Object.keys(documentsById).length === 0;
+      return replaceCollections(
+        state,
+        isEmpty ? otherCollections : { ...otherCollections, [collectionPath]: documentsById },
+      );
+    },
+    cacheLoaded(draft, { payload: cachedCollections }) {
+      const state = original(draft);
+      const collections = { ...state.collections };
       // A listener may already have delivered newer versions.
       for (const [collectionPath, documentsById] of Object.entries(cachedCollections)) {
-        state.collections[collectionPath] = Object.freeze({
-          ...documentsById,
-          ...original(state).collections[collectionPath],
-        });
+        collections[collectionPath] = { ...documentsById, ...collections[collectionPath] };
       }
+      return replaceCollections(state, collections);
     },
     documentListenerAdded(state, { payload: documentPath }) {
       state.listenerCountsByPath[documentPath] = (state.listenerCountsByPath[documentPath] ?? 0) + 1;

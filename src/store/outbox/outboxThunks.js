@@ -2,6 +2,7 @@ import { createOutbox } from '../../services/outbox/createOutbox';
 import { reportError } from '../../services/reportError';
 import { RequestError } from '../../services/RequestError';
 import { createRecordStorage } from '../../services/storage/userStorage';
+import { selectDocument } from '../documents/documentSelectors';
 import { assertOnline } from '../operations/runOperation';
 import { selectUserId } from '../session/sessionSlice';
 import { listEntryAttachments } from './entryUploads';
@@ -65,6 +66,8 @@ export function enqueueOwnerWrite({ collectionPath, id, fields, summary }) {
       id: generateId(),
       queueKey: `${collectionPath}/${id}`,
       documentKey: { collectionPath, id },
+      // The fields of an update are not a whole document, and are shown only on top of the loaded one.
+      isCreation: !selectDocument(getState(), collectionPath, id),
       fields,
       summary,
     });

@@ -22,7 +22,7 @@ function sendOperation(entry) {
   };
 }
 
-function sendOwnerWrite({ documentKey, fields }) {
+function sendOwnerWrite({ documentKey, fields, isCreation }) {
   return async (dispatch, getState, { firebaseClient }) => {
     const { collectionPath, id } = documentKey;
     try {
@@ -34,17 +34,14 @@ function sendOwnerWrite({ documentKey, fields }) {
       throw error;
     }
 
-    const document = {
-      updatedAt: Date.now(),
-      ...selectStoredCollection(getState(), collectionPath)[id],
-      ...fields,
-      id,
-    };
-    dispatch(
-      fields
-        ? documentsReceived({ collectionPath, documents: [document] })
-        : documentsRemoved({ collectionPath, ids: [id] }),
-    );
+    const storedDocument = selectStoredCollection(getState(), collectionPath)[id];
+    if (fields === null) {
+      dispatch(documentsRemoved({ collectionPath, ids: [id] }));
+    } else if (storedDocument || isCreation) {
+      dispatch(
+        documentsReceived({ collectionPath, documents: [{ updatedAt: Date.now(), ...storedDocument, ...fields, id }] }),
+      );
+    }
   };
 }
 

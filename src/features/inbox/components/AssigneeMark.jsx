@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Avatar from '../../../components/Avatar';
 import StatusPill from '../../../components/StatusPill';
@@ -10,7 +10,7 @@ export default function AssigneeMark({ assigneeId, isNameVisible }) {
   const name = useUserName(assigneeId);
 
   return (
-    <View role="img" aria-label={t('inbox.assignedTo', { name })}>
+    <View role="img" aria-label={t('inbox.assignedTo', { name })} style={styles.mark}>
       {isNameVisible ? (
         <StatusPill icon="person" label={name} tone="info" />
       ) : (
@@ -19,3 +19,7 @@ export default function AssigneeMark({ assigneeId, isNameVisible }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { maxWidth: '50%' },
+});

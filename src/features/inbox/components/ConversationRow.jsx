@@ -71,7 +71,11 @@ function ConversationRow({ conversation, tab, now, onOpen, onTakeOver, onClose }
               <MessagePreview conversation={conversation} />
             </View>
             {status === 'closed' && (
-              <StatusPill icon="checkmark" label={conversation.closeTag ?? t('conversation.closed')} />
+              <StatusPill
+                icon="checkmark"
+                label={conversation.closeTag ?? t('conversation.closed')}
+                style={styles.closeTag}
+              />
             )}
             {slaStartedAt !== null && <SlaPill slaStartedAt={slaStartedAt} now={now} />}
             {unread > 0 && (
@@ -100,5 +104,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 3 },
   line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
+  closeTag: { maxWidth: '50%' },
   preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
