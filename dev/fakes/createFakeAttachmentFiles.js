@@ -29,6 +29,8 @@ export function createFakeAttachmentFiles({ readBytes, createUri }) {
       return downloadedUrisById.get(id);
     },
 
+    writeBase64File: async ({ mime }, base64) => `data:${mime};base64,${base64}`,
+
     async shareFile(uri) {
       sharedUris.push(uri);
     },

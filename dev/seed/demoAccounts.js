@@ -23,6 +23,7 @@ export const DEMO_CHANNELS = [
     id: 'whatsapp',
     type: 'whatsapp',
     displayName: 'Kumsal Store',
+    accountLabel: '+90 212 555 01 00',
     externalAccountId: '100200300400',
     businessAccountId: '500600700800',
   },

@@ -53,6 +53,14 @@ export function createAttachmentFiles() {
       return file.uri;
     },
 
+    /** Stores a file that the app drew, and returns its URI. */
+    async writeBase64File(attachment, base64) {
+      const file = prepareFile(getCacheDirectory(), attachment);
+      file.create({ overwrite: true });
+      file.write(base64, { encoding: 'base64' });
+      return file.uri;
+    },
+
     shareFile: (uri, { mime }) => shareAsync(uri, { mimeType: mime }),
 
     async removeImportedFiles({ exceptIds }) {

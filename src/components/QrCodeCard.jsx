@@ -4,7 +4,8 @@ import QRCode from 'react-native-qrcode-svg';
 import { RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 
-export default function QrCodeCard({ value, label }) {
+/** `svgRef` gives access to the image, which includes the margin that a scanner needs. */
+export default function QrCodeCard({ value, label, svgRef }) {
   const { colors } = useTheme();
 
   return (
@@ -14,11 +15,18 @@ export default function QrCodeCard({ value, label }) {
       aria-label={label}
       style={[styles.card, { backgroundColor: colors.qrBackground, borderColor: colors.border }]}
     >
-      <QRCode value={value} size={180} color={colors.qrForeground} backgroundColor={colors.qrBackground} />
+      <QRCode
+        value={value}
+        size={212}
+        quietZone={SPACING.xl}
+        getRef={svgRef}
+        color={colors.qrForeground}
+        backgroundColor={colors.qrBackground}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', padding: SPACING.lg, borderWidth: 1, borderRadius: RADII.lg },
+  card: { alignSelf: 'center', borderWidth: 1, borderRadius: RADII.lg, overflow: 'hidden' },
 });

@@ -1,10 +1,12 @@
 import { ADMINISTRATION_SCREENS } from '../features/administration';
 import { CALL_SCREENS, CallHost, CallStrip } from '../features/calls';
+import { CHANNEL_SCREENS } from '../features/channels';
 import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
 import { NOTIFICATION_SCREENS, NotificationHost } from '../features/notifications';
 import { SEARCH_SCREENS } from '../features/search';
 import { SETTINGS_SCREENS } from '../features/settings';
+import { TEMPLATE_SCREENS } from '../features/templates';
 import { TICKET_SCREENS } from '../features/tickets';
 import CacheTasks from './CacheTasks';
 import MainTabs from './MainTabs';
@@ -17,11 +19,13 @@ const SCREENS = {
   MainTabs,
   ...ADMINISTRATION_SCREENS,
   ...CALL_SCREENS,
+  ...CHANNEL_SCREENS,
   ...CONTACT_SCREENS,
   ...CONVERSATION_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
+  ...TEMPLATE_SCREENS,
   ...TICKET_SCREENS,
 };
 

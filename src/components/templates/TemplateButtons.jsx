@@ -4,14 +4,7 @@ import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import Icon from '../Icon';
 import UserText from '../UserText';
-
-const ICONS_BY_BUTTON_TYPE = {
-  quickReply: 'arrow-undo-outline',
-  url: 'open-outline',
-  phone: 'call-outline',
-  copyCode: 'copy-outline',
-  otp: 'copy-outline',
-};
+import { ICONS_BY_BUTTON_TYPE } from './templateIcons';
 
 /** The buttons that the customer can press. They do nothing for the agent. */
 export default function TemplateButtons({ buttons, palette }) {

@@ -1,25 +1,4 @@
-// Each language is named in itself, as in the language setting. Hermes has no Intl.DisplayNames.
-const NATIVE_LANGUAGE_NAMES = {
-  ar: 'العربية',
-  az: 'Azərbaycanca',
-  de: 'Deutsch',
-  en: 'English',
-  es: 'Español',
-  fa: 'فارسی',
-  fr: 'Français',
-  hi: 'हिन्दी',
-  id: 'Bahasa Indonesia',
-  it: 'Italiano',
-  kk: 'Қазақша',
-  nl: 'Nederlands',
-  pl: 'Polski',
-  pt: 'Português',
-  ru: 'Русский',
-  tr: 'Türkçe',
-  uk: 'Українська',
-  uz: 'Oʻzbekcha',
-  zh: '中文',
-};
+import { NATIVE_LANGUAGE_NAMES } from './templateLanguages';
 
 /** Converts `en_US` to "English (US)". */
 export function getTemplateLanguageName(code) {

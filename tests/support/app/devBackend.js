@@ -2,7 +2,7 @@ import { createEmulatorServices } from '../../../dev/backend/createEmulatorServi
 import { getBasePort, getUrls } from '../../../dev/environment';
 import { createTestWorkspace } from '../createTestWorkspace';
 
-const services = createEmulatorServices({ basePort: getBasePort() });
+export const services = createEmulatorServices({ basePort: getBasePort() });
 // React Native defines `window`, which the client would take for a browser.
 services.firestore.settings({ fallback: false });
 

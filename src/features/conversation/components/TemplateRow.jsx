@@ -6,17 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
 import StatusPill from '../../../components/StatusPill';
+import { APPEARANCES_BY_CATEGORY } from '../../../components/templates/templateIcons';
 import { getTemplateLanguageName, getTemplateTitle } from '../../../components/templates/templateLabels';
 import { removeFormatting } from '../../../components/thread/parseFormattedText';
 import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { SPACING } from '../../../theme/metrics';
-
-const APPEARANCES_BY_CATEGORY = {
-  marketing: { icon: 'megaphone-outline', tone: 'info' },
-  utility: { icon: 'cube-outline', tone: 'accent' },
-  authentication: { icon: 'key-outline', tone: 'neutral' },
-};
 
 /** `languages` are the template's sendable languages, the preferred one first. */
 export default function TemplateRow({ template, languages, target, onPress }) {

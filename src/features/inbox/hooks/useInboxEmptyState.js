@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,6 +10,7 @@ import { selectChannelTypes } from '../../../store/workspace/workspaceSelectors'
 export function useInboxEmptyState() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { tab, channelType, status } = useSelector(selectInboxView);
   const isAdmin = useSelector((state) => selectHasRole(state, 'admin'));
   const hasChannels = useSelector((state) => selectChannelTypes(state).length > 0);
@@ -27,7 +29,8 @@ export function useInboxEmptyState() {
 
   const emptyState = { icon: 'chatbubbles-outline', title: t('inbox.emptyTitle') };
   if (isAdmin && !hasChannels) {
-    return { ...emptyState, message: t('inbox.connectChannelHint') };
+    const action = { label: t('channelSetup.connect'), onPress: () => navigation.navigate('ConnectChannel') };
+    return { ...emptyState, message: t('inbox.connectChannelHint'), action };
   }
   if (tab === 'mine') {
     const action = {

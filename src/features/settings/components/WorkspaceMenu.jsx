@@ -8,6 +8,8 @@ import SectionTitle from '../../../components/SectionTitle';
 import { selectSessionUser } from '../../../store/session/sessionSlice';
 
 const WORKSPACE_ENTRIES = [
+  { routeName: 'Channels', icon: 'git-network-outline', titleKey: 'channelSetup.title', minimumRole: 'admin' },
+  { routeName: 'Templates', icon: 'reader-outline', titleKey: 'templates.title', minimumRole: 'admin' },
   { routeName: 'People', icon: 'people-circle-outline', titleKey: 'people.title', minimumRole: 'admin' },
   { routeName: 'PhoneSystem', icon: 'server-outline', titleKey: 'phoneSystem.title', minimumRole: 'admin' },
   { routeName: 'OutcomeCodes', icon: 'pricetags-outline', titleKey: 'outcomeCodes.title', minimumRole: 'admin' },
