@@ -91,6 +91,10 @@ service cloud.firestore {
         allow read: if isMember();
       }
 
+      match /comments/{commentId} {
+        allow read: if isMember();
+      }
+
       match /contacts/{contactId} {
         allow read: if isMember();
       }

@@ -14,7 +14,13 @@ import { seedWithoutTriggers } from './seedWithoutTriggers.js';
 import { startEmulators } from './startEmulators.js';
 
 const SCHEDULE_INTERVAL_MS = 15000;
-const HTTP_FUNCTION_NAMES = ['runOperation', 'receiveMetaWebhook', 'receivePbxEvent', 'serveAttachments'];
+const HTTP_FUNCTION_NAMES = [
+  'runOperation',
+  'receiveMetaWebhook',
+  'receivePbxEvent',
+  'serveAttachments',
+  'serveLiveChat',
+];
 
 // Any request starts a function's process; OPTIONS has no effect and logs nothing.
 function warmUpFunctions(functionsUrl) {

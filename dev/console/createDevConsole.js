@@ -6,13 +6,15 @@ import { DEV_SETTINGS, PROJECT_ID } from '../environment.js';
 import { listRecordedPushes } from '../fakes/createFakePushGateway.js';
 import { generateTotpCode } from '../seed/generateTotpCode.js';
 import { createCallRoutes } from './createCallRoutes.js';
+import { createChannelRoutes } from './createChannelRoutes.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('public', import.meta.url));
 
-export function createDevConsole({ urls, services, demoData, fakeSmtp, fakeMeta, fakePbx }) {
+export function createDevConsole({ urls, services, demoData, fakeAi, fakeSmtp, fakeMeta, fakePbx }) {
   const { authUrl, firestoreUrl, functionsUrl } = urls;
   const app = express();
   app.use(express.static(PUBLIC_DIRECTORY));
+  app.use(createChannelRoutes({ urls, services, demoData, fakeMeta, fakeAi }));
   app.use(express.json());
   app.use(createCallRoutes(fakePbx));
 

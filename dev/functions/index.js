@@ -2,8 +2,15 @@ import { createFunctions } from '../../functions/src/createFunctions.js';
 import { getBasePort, getUrls, REGION } from '../environment.js';
 import { createDevConfiguration } from './createDevConfiguration.js';
 
-export const { completeChannelOAuth, serveAttachments, runOperation, receiveMetaWebhook, receivePbxEvent, processJob } =
-  createFunctions({
-    runtimeOptions: { region: REGION },
-    loadConfiguration: () => createDevConfiguration(getUrls(getBasePort())),
-  });
+export const {
+  completeChannelOAuth,
+  serveAttachments,
+  serveLiveChat,
+  runOperation,
+  receiveMetaWebhook,
+  receivePbxEvent,
+  processJob,
+} = createFunctions({
+  runtimeOptions: { region: REGION },
+  loadConfiguration: () => createDevConfiguration(getUrls(getBasePort())),
+});

@@ -1,4 +1,4 @@
-const WATCHED_COLLECTIONS = ['messages', 'channels', 'unprocessedEvents'];
+const WATCHED_COLLECTIONS = ['messages', 'comments', 'channels', 'unprocessedEvents'];
 const EXCERPT_LENGTH = 60;
 
 /** Returns the watched documents by path. */
@@ -8,8 +8,11 @@ export async function readDocumentVersions(firestore) {
 }
 
 function describeDocument(snapshot) {
-  const { type, body, status, description } = snapshot.data();
-  return `${type ?? ''} ${JSON.stringify((body ?? status ?? description ?? '').slice(0, EXCERPT_LENGTH))}`;
+  const { type, body, status, description, email, attachments = [] } = snapshot.data();
+  const texts = [email?.subject, body ?? description, ...attachments.map(({ name, mime }) => name ?? mime)];
+  return [type ?? status, ...texts.filter(Boolean).map((text) => JSON.stringify(text.slice(0, EXCERPT_LENGTH)))].join(
+    ' ',
+  );
 }
 
 export function describeChanges(previousVersions, versions) {

@@ -5,8 +5,9 @@ import { SAMPLE_MEDIA } from '../seed/media/sampleMedia.js';
 import { postWebhook } from '../servers/meta/webhookDelivery.js';
 
 const CHANNEL_TYPES_BY_OBJECT = { whatsapp_business_account: 'whatsapp', page: 'facebook', instagram: 'instagram' };
-const MESSAGE_ID_KEYS = ['message_id', 'original_message_id'];
-const MESSAGE_PARENT_KEYS = ['messages', 'message_echoes', 'statuses', 'context'];
+const MESSAGE_ID_KEYS = ['message_id', 'original_message_id', 'mid', 'mids', 'comment_id'];
+const MESSAGE_PARENT_KEYS = ['messages', 'message_echoes', 'statuses', 'context', 'value'];
+const URL_KEY_PATTERN = /url$|^(photo|video)$/;
 
 function mapLeaves(value, rewriteLeaf, key, parentKey) {
   if (Array.isArray(value)) {
@@ -36,10 +37,13 @@ function rewritePayload(payload, { channel, metaUrl }) {
     if (key === 'id' && `sample-${parentKey}` in SAMPLE_MEDIA) {
       return `sample-${parentKey}`;
     }
-    if (key === 'timestamp') {
+    if (key === 'watermark' || (key === 'timestamp' && channel.type !== 'whatsapp')) {
+      return Date.now();
+    }
+    if (['timestamp', 'time', 'created_time'].includes(key)) {
       return String(Math.floor(Date.now() / 1000));
     }
-    return typeof value === 'string' && key.endsWith('url') ? value.replace(/^https?:\/\/[^/]+/, metaUrl) : value;
+    return typeof value === 'string' && URL_KEY_PATTERN.test(key) ? `${metaUrl}/cdn/sample-image/sample.png` : value;
   });
 }
 

@@ -6,10 +6,11 @@ import { findBusyPort, findFreeBasePort } from '../backend/ports.js';
 import { startDevBackend } from '../backend/startDevBackend.js';
 import { getBasePort, getUrls } from '../environment.js';
 import { describeChanges, readDocumentVersions } from '../replay/documentChanges.js';
+import { replayEmailFile } from '../replay/replayEmailFile.js';
 import { replayWebhookFile } from '../replay/replayWebhookFile.js';
 import { CommandError, runCommand } from './commands.js';
 
-const REPLAYERS_BY_EXTENSION = { '.json': replayWebhookFile };
+const REPLAYERS_BY_EXTENSION = { '.eml': replayEmailFile, '.json': replayWebhookFile };
 
 function listReplayFiles(directory) {
   if (!existsSync(directory)) {

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { storeFile } from '../../functions/src/attachments/attachmentStore.js';
-import { runOperationInProcess, storeWhatsappMessage } from './inProcessCalls.js';
+import { sendAutoReply } from '../../functions/src/autoReplies/sendAutoReply.js';
+import { runOperationInProcess } from './inProcessCalls.js';
 import { SAMPLE_MEDIA } from './media/sampleMedia.js';
+import { receiveCustomerMessage } from './receiveCustomerMessage.js';
+
+const META_CHANNEL_TYPES = ['whatsapp', 'facebook', 'instagram'];
 
 async function storeSampleFile(context, { mediaId, name }) {
   const { id } = await storeFile(context, { ...SAMPLE_MEDIA[mediaId](), id: randomUUID(), name });
@@ -10,7 +14,7 @@ async function storeSampleFile(context, { mediaId, name }) {
 }
 
 /**
- * Replays a conversation's steps through the production handlers, each with the clock set to its time.
+ * Replays a conversation's steps through the production handlers, each at its own time, and returns its id.
  * A reply can also have a sample `file`, the `quotedExternalId` of a customer's step, and the customer's `reaction`.
  */
 export async function seedConversation(
@@ -24,7 +28,7 @@ export async function seedConversation(
     const at = Date.now() - minutesAgo * 60000;
     const pastServices = { ...services, getNow: () => at };
     const receiveMessage = (message) =>
-      storeWhatsappMessage(pastServices, { workspaceRef, channel }, { ...customer, ...message, at });
+      receiveCustomerMessage({ ...pastServices, workspaceRef }, channel, { ...customer, ...message, at });
     const runOperation = (name, fields) =>
       runOperationInProcess(pastServices, membersById[memberId], name, {
         conversationId: inbound.conversationId,
@@ -32,14 +36,20 @@ export async function seedConversation(
       });
 
     if (!memberId) {
+      const hasOpenedConversation = !inbound;
       inbound = await receiveMessage(step);
+      if (channel.type === 'livechat') {
+        await sendAutoReply({ ...pastServices, workspaceRef }, { ...inbound, direction: 'in', hasOpenedConversation });
+      }
       messageIdsByExternalId.set(step.id, inbound.messageId);
     } else if (reply) {
-      fakeMeta.injectFault(channel.externalAccountId, {
-        statuses: ['read'],
-        shouldReportBeforeResponse: true,
-        ...fault,
-      });
+      if (META_CHANNEL_TYPES.includes(channel.type)) {
+        fakeMeta.injectFault(channel.externalAccountId, {
+          statuses: ['read'],
+          shouldReportBeforeResponse: true,
+          ...fault,
+        });
+      }
       await runOperation('markConversationRead', { lastInboundMessageId: inbound.messageId });
       const { document } = await runOperation('sendMessage', {
         messageId: randomUUID(),
@@ -55,4 +65,5 @@ export async function seedConversation(
       await runOperation(operationName, input);
     }
   }
+  return inbound.conversationId;
 }

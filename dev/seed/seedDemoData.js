@@ -10,6 +10,7 @@ import { createAccount, createChannel, createMember, createTeam, createWorkspace
 import { runPendingJobs } from './inProcessCalls.js';
 import { seedCalls } from './seedCalls.js';
 import { MEDIA_CONVERSATIONS } from './mediaConversations.js';
+import { seedChannels } from './seedChannels.js';
 import { seedConversation } from './seedConversation.js';
 import { seedRecords } from './seedRecords.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
@@ -20,7 +21,7 @@ function describeAccount({ id, email, password, totpSecret, role, workspaceId },
   return { userId: id, email, password, totpSecret, role, workspaceId, description };
 }
 
-async function seedShop({ services, fakeMeta, language }) {
+async function seedShop({ urls, services, fakeMeta, language }) {
   const workspaceRef = await createWorkspace(services, { id: DEMO_WORKSPACE_ID, name: 'Kumsal Store' });
   const members = await Promise.all(
     DEMO_MEMBERS.map((member) => createMember(services, workspaceRef, { ...member, language })),
@@ -36,14 +37,15 @@ async function seedShop({ services, fakeMeta, language }) {
   for (const conversation of [...WHATSAPP_CONVERSATIONS, ...MEDIA_CONVERSATIONS]) {
     await seedConversation({ services, fakeMeta, workspaceRef, channel, membersById }, conversation);
   }
+  await seedChannels({ services, fakeMeta, consoleUrl: urls.consoleUrl, workspaceRef, channels, membersById });
   await seedRecords({ services, workspaceRef, membersById });
   await runPendingJobs(services, workspaceRef);
   await seedCalls({ services, workspaceRef, membersById });
   return { workspaceRef, members, channels };
 }
 
-export async function seedDemoData({ services, fakeMeta, language = 'en' }) {
-  const { workspaceRef, members, channels } = await seedShop({ services, fakeMeta, language });
+export async function seedDemoData({ urls, services, fakeMeta, language = 'en' }) {
+  const { workspaceRef, members, channels } = await seedShop({ urls, services, fakeMeta, language });
   const accountWithoutWorkspace = await createAccount(services, ACCOUNT_WITHOUT_WORKSPACE);
   const emptyWorkspaceRef = await createWorkspace(services, { id: 'atolye', name: 'Atölye Mira' });
   const emptyWorkspaceAdmin = await createMember(services, emptyWorkspaceRef, { ...EMPTY_WORKSPACE_ADMIN, language });

@@ -32,24 +32,6 @@ export const WHATSAPP_CONVERSATIONS = [
     ],
   },
   {
-    customer: { name: 'Jonas Weber', waId: '4915123456789' },
-    steps: [
-      { minutesAgo: 55, body: 'Good morning, the linen tablecloths arrived safely.' },
-      { minutesAgo: 52, memberId: 'deniz', operationName: 'takeOverConversation' },
-      { minutesAgo: 50, memberId: 'deniz', reply: 'Glad to hear it, Jonas!' },
-      { minutesAgo: 12, body: 'Invoice 2041 has our old address' },
-    ],
-  },
-  {
-    customer: { name: 'Camille Roux', waId: '33612345678' },
-    steps: [
-      { minutesAgo: 39, body: 'Bonjour! I saw the indigo throw in your window.' },
-      { minutesAgo: 38, memberId: 'deniz', operationName: 'takeOverConversation' },
-      { minutesAgo: 37, body: 'The large one, 180 × 220' },
-      { minutesAgo: 36, body: 'Is it back in stock?' },
-    ],
-  },
-  {
     customer: { name: 'Dilnoza Karimova', waId: '998901234567' },
     steps: [
       { minutesAgo: 70, body: 'Assalomu alaykum. I returned the robe last week.' },
@@ -103,37 +85,11 @@ export const WHATSAPP_CONVERSATIONS = [
     ],
   },
   {
-    customer: { name: 'Ирина Соколова', waId: '79161234567' },
-    steps: [
-      { minutesAgo: 3 * HOUR, body: 'Здравствуйте! Есть ли доставка в Казань?' },
-      { minutesAgo: 177, memberId: 'deniz', operationName: 'takeOverConversation' },
-      {
-        minutesAgo: 174,
-        memberId: 'deniz',
-        reply: 'Да, доставка занимает около недели.',
-        fault: { statuses: ['failed'], statusErrorCode: 131026 },
-      },
-    ],
-  },
-  {
     customer: { name: 'Burak Öztürk', waId: '905339876543' },
     steps: [
       { minutesAgo: 30 * HOUR, body: 'Can you send me this year’s price list?' },
       { minutesAgo: 30 * HOUR - 2, memberId: 'deniz', operationName: 'takeOverConversation' },
       { minutesAgo: 30 * HOUR - 3, memberId: 'deniz', reply: 'Of course. It is at https://kumsal.example/wholesale' },
-    ],
-  },
-  {
-    customer: { name: 'Hannah Becker', waId: '4917612345678' },
-    steps: [
-      { minutesAgo: 2 * DAY, body: 'Any news about my replacement?' },
-      { minutesAgo: 2 * DAY - 5, memberId: 'deniz', operationName: 'takeOverConversation' },
-      {
-        minutesAgo: 2 * DAY - 8,
-        memberId: 'deniz',
-        reply: 'It was sent this morning, Hannah.',
-        fault: { statuses: ['sent'] },
-      },
     ],
   },
   {

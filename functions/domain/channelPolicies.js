@@ -9,9 +9,13 @@ export const MAX_MESSAGE_LENGTH = 65536;
 
 // `maxAttachmentCount` is per message. `maxCaptionLengths` replaces `maxTextLength` beside a file of that kind.
 // `fileRules` lists the accepted `{ mimeTypes, maxBytes? }`; null accepts any file that the attachment store does.
+// `hasQuotes` says whether the customer sees which message a reply quotes.
 const DEFAULT_POLICY = {
   replyWindowHours: null,
   hasTemplates: false,
+  hasQuotes: false,
+  maxTextBytes: null,
+  maxTotalBytes: Infinity,
   maxTextLength: MAX_MESSAGE_LENGTH,
   maxAttachmentCount: MAX_ATTACHMENT_COUNT,
   maxCaptionLengths: {},
@@ -29,9 +33,35 @@ const DOCUMENT_MIME_TYPES = [
   'text/plain',
 ];
 
+const STANDARD_WINDOW_HOURS = 24;
+
+// After the standard window, Meta accepts only what a person wrote. A file has no caption.
+const MESSENGER_POLICY = {
+  ...DEFAULT_POLICY,
+  replyWindowHours: 7 * 24,
+  maxTextLength: 2000,
+  maxAttachmentCount: 1,
+  maxCaptionLengths: { image: 0, video: 0, document: 0, audio: 0 },
+};
+
 const POLICIES_BY_CHANNEL_TYPE = {
+  facebook: MESSENGER_POLICY,
+  instagram: {
+    ...MESSENGER_POLICY,
+    maxTextLength: 1000,
+    maxTextBytes: 1000,
+    fileRules: [
+      { mimeTypes: ['image/jpeg', 'image/png'], maxBytes: 8 * BYTES_PER_MEGABYTE },
+      { mimeTypes: ['audio/aac', 'audio/mp4', 'audio/wav', 'application/pdf'] },
+      { mimeTypes: ['video/mp4', 'video/ogg', 'video/quicktime', 'video/webm', 'video/x-msvideo'] },
+    ],
+  },
+  // Encoded, this is the 25 MB that common mail servers accept.
+  email: { ...DEFAULT_POLICY, maxTotalBytes: 18 * BYTES_PER_MEGABYTE },
   whatsapp: {
-    replyWindowHours: 24,
+    ...DEFAULT_POLICY,
+    replyWindowHours: STANDARD_WINDOW_HOURS,
+    hasQuotes: true,
     hasTemplates: true,
     maxTextLength: 4096,
     maxAttachmentCount: 1,
@@ -65,6 +95,11 @@ export function getReplyWindowRemainingMs({ channelType, lastInboundAt }, now) {
     return 0;
   }
   return Math.max(0, moment(lastInboundAt).add(replyWindowHours, 'hours').diff(now));
+}
+
+/** Returns whether `time`, which may be null, lies within the last 24 hours. */
+export function isWithinStandardWindow(time, now) {
+  return time !== null && moment(now).diff(time, 'hours', true) < STANDARD_WINDOW_HOURS;
 }
 
 /** Counts code points, as the providers do: an emoji is one character. */

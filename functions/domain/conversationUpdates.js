@@ -57,6 +57,10 @@ export function getReplyUpdate(conversation, message) {
 }
 
 export function getDeliveryUpdate(conversation, previousStatus, message) {
+  // The customer still waits for a person, so the row keeps their message and its SLA age.
+  if (message.automaticKind) {
+    return {};
+  }
   if (isAcceptedStatus(message.deliveryStatus) && !isAcceptedStatus(previousStatus)) {
     return getReplyUpdate(conversation, message);
   }

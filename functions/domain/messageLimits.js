@@ -22,12 +22,35 @@ function getMaxBodyLength(policy, [firstAttachment]) {
   return policy.maxCaptionLengths[getAttachmentKind(firstAttachment)] ?? policy.maxTextLength;
 }
 
+// The first code points that take two, three and four bytes in UTF-8.
+const UTF8_THRESHOLDS = [0x80, 0x800, 0x10000];
+
+/** Returns the character limit for `text`. Under a byte limit, it is lower for a text with wide characters. */
+export function getTextLimit({ maxTextLength, maxTextBytes }, text) {
+  if (!maxTextBytes) {
+    return maxTextLength;
+  }
+  let remainingBytes = maxTextBytes;
+  let characterCount = 0;
+  for (const character of text) {
+    remainingBytes -= 1 + UTF8_THRESHOLDS.filter((threshold) => character.codePointAt(0) >= threshold).length;
+    if (remainingBytes < 0) {
+      return characterCount;
+    }
+    characterCount += 1;
+  }
+  return characterCount + remainingBytes;
+}
+
 /** Returns the first limit that one message exceeds, or null. */
 export function findMessageViolation(policy, { body, attachments }) {
   if (attachments.length > policy.maxAttachmentCount) {
     return { reason: 'too-many-files', details: { limit: policy.maxAttachmentCount } };
   }
-  const limit = getMaxBodyLength(policy, attachments);
+  if (attachments.reduce((byteCount, { size }) => byteCount + size, 0) > policy.maxTotalBytes) {
+    return { reason: 'files-too-large', details: { limit: policy.maxTotalBytes / BYTES_PER_MEGABYTE } };
+  }
+  const limit = Math.min(getMaxBodyLength(policy, attachments), getTextLimit(policy, body));
   if (countCharacters(body) > limit) {
     return { reason: 'text-too-long', details: { field: 'body', limit } };
   }

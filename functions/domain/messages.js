@@ -27,8 +27,18 @@ export function createMessage(fields) {
 }
 
 /** Returns the copy of a message that an Inbox row or a quote shows. */
-export function summarizeMessage({ id, direction, type, body, attachments, deliveryStatus, senderName, sentById }) {
-  const text = body || (attachments[0]?.name ?? '');
+export function summarizeMessage({
+  id,
+  direction,
+  type,
+  body,
+  attachments,
+  deliveryStatus,
+  senderName,
+  sentById,
+  email,
+}) {
+  const text = body || email?.subject || (attachments[0]?.name ?? '');
   const preview = [...text.replace(/\s+/g, ' ').trim()].slice(0, PREVIEW_LENGTH).join('');
   return { id, direction, type, body: preview, deliveryStatus, senderName, sentById };
 }

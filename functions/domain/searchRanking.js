@@ -20,8 +20,8 @@ const FIELD_GETTERS = {
 // Records are immutable, so each version is tokenized once.
 const wordsByRecord = new WeakMap();
 
-export function getMessageSearchText({ body, attachments = [] }) {
-  return [body, ...attachments.map(({ name }) => name)].filter(Boolean).join(' · ');
+export function getMessageSearchText({ body, attachments = [], email }) {
+  return [email?.subject, body, ...attachments.map(({ name }) => name)].filter(Boolean).join(' · ');
 }
 
 // With a space around each word, `includes` tests for a prefix or a whole word.

@@ -8,10 +8,10 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { handlePbxEvent } from './calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from './attachments/handleAttachmentRequest.js';
 import { handleOAuthCallback } from './channelSetup/handleOAuthCallback.js';
+import { handleLiveChatRequest } from './channels/livechat/handleLiveChatRequest.js';
 import { createServices } from './createServices.js';
 import { handleMetaWebhook } from './inbound/handleMetaWebhook.js';
 import { runJob } from './jobs/runJob.js';
-import { runScheduledTasks } from './jobs/runScheduledTasks.js';
 import { dispatchOperation } from './operations/dispatchOperation.js';
 
 /** `loadConfiguration` returns `{ settings, createGateways }`. It runs at instance start, when secrets are readable. */
@@ -32,6 +32,11 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
       handleAttachmentRequest(services, request, response),
     ),
 
+    // Each waiting visitor holds a request open, so this function keeps the default concurrency.
+    serveLiveChat: onRequest({ ...runtimeOptions, memory: '1GiB', cors: false }, (request, response) =>
+      handleLiveChatRequest(services, request, response),
+    ),
+
     receiveMetaWebhook: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
       handleMetaWebhook(services, request, response),
     ),
@@ -48,6 +53,10 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
       runJob(services, event.params.jobId),
     ),
 
-    runScheduledJobs: onSchedule({ ...jobOptions, schedule: 'every 1 minutes' }, () => runScheduledTasks(services)),
+    runScheduledJobs: onSchedule({ ...jobOptions, schedule: 'every 1 minutes' }, async () => {
+      // Only this function needs the mail parser, so the others start without it.
+      const { runScheduledTasks } = await import('./jobs/runScheduledTasks.js');
+      await runScheduledTasks(services);
+    }),
   };
 }

@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS = {
   APPLICATION_ID: 'com.dostika.app',
   GRAPH_API_URL: 'https://graph.facebook.com/v27.0',
   META_DIALOG_URL: 'https://www.facebook.com/v27.0/dialog/oauth',
+  META_CDN_DOMAINS: 'fbcdn.net,fbsbx.com,cdninstagram.com',
   META_MEDIA_ORIGINS: 'https://lookaside.fbsbx.com',
   REGION: 'us-central1',
 };
@@ -49,6 +50,7 @@ export function loadConfiguration() {
         mail: createMailGateway(),
         graphApi: createGraphApiClient({
           baseUrl: values.GRAPH_API_URL,
+          cdnDomains: values.META_CDN_DOMAINS.split(','),
           mediaOrigins: values.META_MEDIA_ORIGINS.split(','),
         }),
         push: createPushGateway({ ...dependencies, pushRelay, bundleId: values.APPLICATION_ID }),

@@ -11,6 +11,7 @@ import { startHttpServer } from '../../dev/servers/startHttpServer.js';
 import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from '../../functions/src/attachments/handleAttachmentRequest.js';
 import { handleOAuthCallback } from '../../functions/src/channelSetup/handleOAuthCallback.js';
+import { handleVisitorRequest } from '../../functions/src/channels/livechat/handleVisitorRequest.js';
 import { handleMetaWebhook } from '../../functions/src/inbound/handleMetaWebhook.js';
 import { createTestWorkspace } from './createTestWorkspace.js';
 
@@ -26,6 +27,7 @@ function createFunctionsApp(backend) {
     .use(express.raw({ limit: '32mb', verify: keepRawBody }))
     .use('/completeChannelOAuth', (request, response) => handleOAuthCallback(backend.services, request, response))
     .use('/serveAttachments', (request, response) => handleAttachmentRequest(backend.services, request, response))
+    .use('/serveLiveChat', (request, response) => handleVisitorRequest(backend.services, request, response))
     .use('/receiveMetaWebhook', (request, response) => handleMetaWebhook(backend.services, request, response));
 }
 
@@ -48,6 +50,7 @@ export function setUpBackend() {
       defaultStatuses: [],
     });
     const metaServer = await startHttpServer(backend.fakeMeta.app);
+    backend.metaUrl = metaServer.url;
     backend.fakeSmtp = await startFakeSmtpServer();
     backend.fakeAi = createFakeAiServer();
     const aiServer = await startHttpServer(backend.fakeAi.app);

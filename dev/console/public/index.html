@@ -37,6 +37,57 @@
       <button>Send message</button> <output></output>
     </form>
 
+    <form action="/api/messenger-messages">
+      <h2>Write on Instagram or Facebook</h2>
+      <label
+        >Channel
+        <select name="channelType">
+          <option>instagram</option>
+          <option>facebook</option>
+        </select></label
+      >
+      <label>Name, or empty to fail the profile lookup <input name="name" value="Léa Martin" /></label>
+      <label>Sender id <input name="senderId" value="5614879045272581" required /></label>
+      <label>Message <textarea name="body" dir="auto" required>Is the indigo throw in stock?</textarea></label>
+      <button>Send message</button> <output></output>
+    </form>
+
+    <form action="/api/comments">
+      <h2>Comment on a post</h2>
+      <p>The demo filters hide “free followers” on Instagram and flag “refund” on Facebook.</p>
+      <label
+        >Channel
+        <select name="channelType">
+          <option>instagram</option>
+          <option>facebook</option>
+        </select></label
+      >
+      <label>Name <input name="name" value="lea.maison" required /></label>
+      <label>Comment <textarea name="body" dir="auto" required>How much is the large one?</textarea></label>
+      <button>Post comment</button> <output></output>
+    </form>
+
+    <form action="/api/composed-emails">
+      <h2>Send an email</h2>
+      <label>From <input name="from" value="Derya Koç &lt;derya@koc.example&gt;" required /></label>
+      <label>Subject <input name="subject" value="Wholesale prices" /></label>
+      <label>In-Reply-To, the message-id of a sent mail <input name="inReplyTo" /></label>
+      <label>Text <textarea name="text" dir="auto" required>Could you send me your price list?</textarea></label>
+      <label>HTML, optional <textarea name="html"></textarea></label>
+      <button>Send email</button> <output></output>
+    </form>
+
+    <section>
+      <h2>Live chat</h2>
+      <p>Write as a visitor of the <a href="/shop">sample shop</a>.</p>
+    </section>
+
+    <form action="/api/ai-answers">
+      <h2>Set the next AI answer</h2>
+      <label>Text. HANDOFF leaves the conversation to a person <input name="text" value="HANDOFF" required /></label>
+      <button>Queue answer</button> <output></output> <a href="/api/ai-requests">Prompts received</a>
+    </form>
+
     <form action="/api/meta-faults" data-channel-type="whatsapp">
       <h2>Fail the next WhatsApp reply</h2>
       <label>

@@ -33,7 +33,7 @@ export async function captureReceivedMedia({ page, t, signIn, pressControl, save
 export async function captureComposer(driver) {
   const { page, t, signIn, findControl, pressControl, fillField, saveScreenshot } = driver;
   await signIn('deniz');
-  await pressControl('Camille Roux');
+  await pressControl('Dilnoza Karimova');
   await pressControl(t('internalNotes.add'));
   await fillField(t('internalNotes.title'), 'Is the large one back? @');
   await saveScreenshot('conversation-note');

@@ -27,8 +27,8 @@ export async function captureNotifications({ page, t, backend, signIn, pressCont
 
 export async function captureOfflineWork({ page, t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
   await signIn('deniz');
-  await pressControl('Jonas Weber');
-  await waitForText('Glad to hear it');
+  await pressControl('Dilnoza Karimova');
+  await waitForText('I returned the robe');
   await page.context().setOffline(true);
   await fillField(t('thread.messageInput'), 'I will send a corrected invoice today.');
   await pressControl(t('thread.send'));

@@ -1,6 +1,7 @@
 import express from 'express';
 
 import { createMediaEndpoints } from './createMediaEndpoints.js';
+import { createMessengerEndpoints } from './createMessengerEndpoints.js';
 import { createSetupEndpoints } from './createSetupEndpoints.js';
 import { createWhatsappMessagesHandler } from './createWhatsappMessagesHandler.js';
 import { requireAccessToken, sendGraphError } from './graphResponses.js';
@@ -23,6 +24,8 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
 
   const { router: setupRouter, ...setupControls } = createSetupEndpoints({ ...dependencies, appSecret });
 
+  const messenger = createMessengerEndpoints(dependencies, findMedia);
+
   const app = express();
   app.use(express.json({ limit: '1mb' }));
   app.use((request, response, next) => {
@@ -30,6 +33,7 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
     next();
   });
   app.use(setupRouter);
+  app.use(messenger.router);
   app.post('/:version/:accountId/messages', requireAccessToken, createWhatsappMessagesHandler(dependencies));
   app.use(mediaRouter);
   app.use((request, response) => {
@@ -39,6 +43,7 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
   return {
     ...setupControls,
     app,
+    ...messenger.controls,
     addMedia,
     findMedia,
     deliverWebhook: dependencies.deliverWebhook,
@@ -50,7 +55,7 @@ export function createFakeMetaServer({ appSecret, webhookUrl, defaultStatuses = 
 
     /**
      * Queues a fault for the account's next send:
-     * - `errorCode` and `httpStatus` refuse it.
+     * - `errorCode`, `errorSubcode` and `httpStatus` refuse it.
      * - `statuses` lists the status webhooks, with repeats and in any order; `statusErrorCode` explains `failed`.
      * - `shouldReportBeforeResponse` delivers them before the response.
      * - `shouldDropResponse` accepts the message and closes the connection.

@@ -1,7 +1,9 @@
 export const FAKE_ACCESS_TOKEN = 'development-meta-access-token';
 
-export function sendGraphError(response, { code, httpStatus = 400, message = `Error ${code}` }) {
-  response.status(httpStatus).json({ error: { message, type: 'OAuthException', code, fbtrace_id: 'fake' } });
+export function sendGraphError(response, { code, subcode, httpStatus = 400, message = `Error ${code}` }) {
+  response
+    .status(httpStatus)
+    .json({ error: { message, type: 'OAuthException', code, error_subcode: subcode, fbtrace_id: 'fake' } });
 }
 
 export function requireAccessToken(request, response, next) {

@@ -1,3 +1,5 @@
+import { sendEmailMessage } from './email/sendEmailMessage.js';
+import { createMessengerProvider } from './messenger/createMessengerProvider.js';
 import { whatsappProvider } from './whatsapp/whatsappProvider.js';
 
 /**
@@ -11,6 +13,11 @@ import { whatsappProvider } from './whatsapp/whatsappProvider.js';
  */
 const PROVIDERS_BY_CHANNEL_TYPE = {
   whatsapp: whatsappProvider,
+  facebook: createMessengerProvider({ channelType: 'facebook', webhookObject: 'page' }),
+  instagram: createMessengerProvider({ channelType: 'instagram', webhookObject: 'instagram' }),
+  email: { sendMessage: sendEmailMessage },
+  // The visitor's long poll reads the stored message, so there is nothing to transmit.
+  livechat: { sendMessage: (context, { message }) => ({ externalId: message.id }) },
 };
 
 export function findChannelProvider(channelType) {

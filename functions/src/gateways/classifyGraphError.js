@@ -1,12 +1,12 @@
-import { RETRYABLE_FAILURE } from './ProviderError.js';
+import { RETRYABLE_FAILURE, UNKNOWN_OUTCOME } from './ProviderError.js';
 
 // Meta reports throttling with HTTP 400, so only `code` classifies an error.
-const RETRYABLE_CODES = [1, 2, 4, 17, 32, 613, 80007, 130429, 131000, 131016, 131056, 131057, 133004];
+const RETRYABLE_CODES = [1, 2, 4, 17, 32, 613, 80001, 80006, 80007, 130429, 131000, 131016, 131056, 131057, 133004];
 
 const CODES_BY_REJECTION_REASON = {
   'channel-unauthorized': [0, 10, 190, 131005],
   'reply-window-closed': [131047],
-  'recipient-unreachable': [130472, 131021, 131026, 131030, 131062],
+  'recipient-unreachable': [551, 130472, 131021, 131026, 131030, 131062],
   'recipient-opted-out': [131050],
   'marketing-limit-reached': [131049],
   'payment-required': [131042],
@@ -15,16 +15,35 @@ const CODES_BY_REJECTION_REASON = {
   'media-rejected': [131052, 131053],
 };
 
-function getRejectionReason(code) {
+// Messenger and Instagram report these under the general permission codes.
+const SUBCODES_BY_REJECTION_REASON = {
+  'reply-window-closed': [2018278, 2534022],
+  'recipient-unreachable': [1545041, 2018001, 2018108, 2534014],
+  'thread-controlled-elsewhere': [2018300],
+  'account-restricted': [1893063, 2534041],
+};
+
+const SENT_DESPITE_ERROR_SUBCODE = 1357046;
+
+function findReason(codesByReason, code) {
+  return Object.keys(codesByReason).find((reason) => codesByReason[reason].includes(code));
+}
+
+function getRejectionReason(code, subcode) {
   const isPermissionCode = code >= 200 && code <= 299;
-  if (isPermissionCode) {
-    return 'channel-unauthorized';
-  }
-  const reasons = Object.keys(CODES_BY_REJECTION_REASON);
-  return reasons.find((reason) => CODES_BY_REJECTION_REASON[reason].includes(code)) ?? 'provider-rejected';
+  return (
+    findReason(SUBCODES_BY_REJECTION_REASON, subcode) ??
+    findReason(CODES_BY_REJECTION_REASON, code) ??
+    (isPermissionCode ? 'channel-unauthorized' : 'provider-rejected')
+  );
 }
 
 /** Returns the `{ outcome, reason }` of a Graph API error object, from a response or a status webhook. */
-export function classifyGraphError({ code }) {
-  return RETRYABLE_CODES.includes(code) ? RETRYABLE_FAILURE : { outcome: 'rejected', reason: getRejectionReason(code) };
+export function classifyGraphError({ code, error_subcode: subcode }) {
+  if (subcode === SENT_DESPITE_ERROR_SUBCODE) {
+    return UNKNOWN_OUTCOME;
+  }
+  return RETRYABLE_CODES.includes(code)
+    ? RETRYABLE_FAILURE
+    : { outcome: 'rejected', reason: getRejectionReason(code, subcode) };
 }

@@ -18,13 +18,17 @@ async function fetchJson(url, options, description) {
 
 /**
  * `baseUrl` includes the API version. A token goes only to its origin and to `mediaOrigins`.
- * Every failure is a ProviderError.
+ * Public media also comes from the subdomains of `cdnDomains`. Every failure is a ProviderError.
  */
-export function createGraphApiClient({ baseUrl, mediaOrigins = [], timeoutMs = DEFAULT_TIMEOUT_MS }) {
+export function createGraphApiClient({ baseUrl, mediaOrigins = [], cdnDomains = [], timeoutMs = DEFAULT_TIMEOUT_MS }) {
   async function requestJson(pathAndQuery, requestOptions) {
     // A query can hold a secret, so errors name only the path.
     const description = `Graph API ${requestOptions.method} /${pathAndQuery.split('?')[0]}`;
-    const options = { ...requestOptions, redirect: 'error', signal: AbortSignal.timeout(timeoutMs) };
+    const options = {
+      ...requestOptions,
+      redirect: 'error',
+      signal: requestOptions.signal ?? AbortSignal.timeout(timeoutMs),
+    };
 
     const { response, responseBody } = await fetchJson(`${baseUrl}/${pathAndQuery}`, options, description);
     const graphError = responseBody?.error;
@@ -44,8 +48,15 @@ export function createGraphApiClient({ baseUrl, mediaOrigins = [], timeoutMs = D
       return downloadFile({ url, allowedOrigins, headers: { Authorization: `Bearer ${accessToken}` }, maxBytes });
     },
 
-    /** `query` holds the URL's parameters. `body` is a JSON value or a FormData. */
-    sendRequest({ method, pathSegments, query, accessToken, body }) {
+    /** Messenger and Instagram link to signed URLs, which need no token. */
+    downloadPublicMedia({ url, maxBytes }) {
+      const { hostname } = URL.canParse(url) ? new URL(url) : {};
+      const cdnOrigins = cdnDomains.some((domain) => hostname?.endsWith(`.${domain}`)) ? [`https://${hostname}`] : [];
+      return downloadFile({ url, allowedOrigins: [new URL(baseUrl).origin, ...cdnOrigins], maxBytes });
+    },
+
+    /** `query` holds the URL's parameters. `body` is a JSON value or a FormData. `signal` replaces the timeout. */
+    sendRequest({ method, pathSegments, query, accessToken, body, signal }) {
       const path = pathSegments.map(encodeURIComponent).join('/');
       const isForm = body instanceof FormData;
       return requestJson(query ? `${path}?${new URLSearchParams(query)}` : path, {
@@ -55,6 +66,7 @@ export function createGraphApiClient({ baseUrl, mediaOrigins = [], timeoutMs = D
           ...(!isForm && { 'Content-Type': 'application/json' }),
         },
         body: isForm ? body : JSON.stringify(body),
+        signal,
       });
     },
 

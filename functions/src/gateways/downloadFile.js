@@ -15,10 +15,10 @@ async function readLimitedBody(response, maxBytes) {
     }
     chunks.push(chunk);
   }
-  return { bytes: Buffer.concat(chunks), size };
+  return { bytes: Buffer.concat(chunks), size, mime: response.headers.get('Content-Type') };
 }
 
-/** Returns `{ bytes, size }`; `bytes` is null for a file over `maxBytes`. Every failure is a ProviderError. */
+/** Returns `{ bytes, size, mime }`; `bytes` is null for a file over `maxBytes`. Every failure is a ProviderError. */
 export async function downloadFile({ url, allowedOrigins, headers, maxBytes }) {
   const origin = URL.canParse(url) ? new URL(url).origin : null;
   if (!allowedOrigins.includes(origin)) {

@@ -25,6 +25,9 @@ function getGroupFields(conversation, { groupId, customer }) {
 }
 
 async function getCustomerFields(context, batch, conversation, { channelType, customer, at }) {
+  if (!customer) {
+    return {};
+  }
   const link = await linkContact(context, batch, { channelType, customer, contactId: conversation.contactId });
   // A delayed message must not restore an address that the customer has left.
   const isLatestAddress = at >= (conversation.addressConfirmedAt ?? 0);
@@ -78,7 +81,11 @@ export async function addChannelMessage(context, batch, { lookup, event }) {
     editedAt: event.change?.kind === 'edit' ? event.at : null,
     at: getThreadTime(conversation, event.at),
   });
-  const update = { ...participantFields, ...getThreadUpdate(conversation, { ...message, id: messageRef.id }) };
+  const update = {
+    ...event.conversationFields,
+    ...participantFields,
+    ...getThreadUpdate(conversation, { ...message, id: messageRef.id }),
+  };
 
   batch.create(messageRef, encodeFields(message));
   saveConversation(batch, lookup, lookup.conversation ? update : { ...conversation, ...update });

@@ -1,11 +1,15 @@
 import pMap from 'p-map';
 
+import { storeMessengerMessage } from '../channels/messenger/storeMessengerMessage.js';
+import { setChannelStatus } from '../channels/setChannelStatus.js';
+import { storeComment } from '../comments/storeComment.js';
 import { getDocument } from '../database/documents.js';
 import { getChannelAccountRef, getWorkspaceRef } from '../database/references.js';
 import { applyTemplateUpdate } from '../templates/applyTemplateUpdate.js';
 import { applyAccountStatus } from './applyAccountStatus.js';
 import { applyCustomerUpdate } from './applyCustomerUpdate.js';
 import { applyDeliveryStatus } from './applyDeliveryStatus.js';
+import { applyWatermark } from './applyWatermark.js';
 import { storeChannelMessage } from './storeChannelMessage.js';
 import { storeUnprocessedEvent } from './storeUnprocessedEvent.js';
 
@@ -20,7 +24,11 @@ const GLOBAL_HANDLERS = {
 // These receive the services with the `workspaceRef` and `channelId` of the event's account.
 const CHANNEL_HANDLERS = {
   message: storeChannelMessage,
+  messengerMessage: storeMessengerMessage,
+  comment: storeComment,
   deliveryStatus: applyDeliveryStatus,
+  watermark: applyWatermark,
+  channelStatus: ({ workspaceRef, channelId }, event) => setChannelStatus(workspaceRef, channelId, event),
   customerUpdate: applyCustomerUpdate,
 };
 
@@ -57,7 +65,12 @@ function groupIntoQueues(events) {
  *
  * - `message`: `{ direction, externalId, at, customer, groupId, content, quotedExternalId?, change? }`. `customer` is
  *   `{ externalIds, phones, name, address }`, `content` holds message fields, and `change` is
- *   `{ kind, targetExternalId }` for a reaction, edit or deletion.
+ *   `{ kind, targetExternalId }` for a reaction, edit or deletion. An email names its thread in `conversationId`,
+ *   which is null for a new one. `conversationFields` are copied to the conversation.
+ * - `messengerMessage`: a `message` without a customer name, and with `correlationId` when it is an echo
+ * - `comment`: `{ verb, externalId, at, content }`
+ * - `watermark`: `{ customer, deliveryStatus, watermarkAt or externalId }`
+ * - `channelStatus`: `{ status, errorReason }`
  * - `deliveryStatus`: `{ externalId, correlationId, deliveryStatus, failureReason }`
  * - `customerUpdate`: `{ customer, conversationFields }`
  * - `accountStatus`: `{ businessAccountId, channelStatus }`

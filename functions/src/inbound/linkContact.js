@@ -12,8 +12,9 @@ async function findContactSnapshot({ firestore, workspaceRef }, candidateIds) {
 
 function createContact(context, batch, { customer, handles, phones }) {
   const contactRef = context.workspaceRef.collection('contacts').doc();
-  const name = customer.name ?? phones[0] ?? '';
-  createContactDocument(context, batch, contactRef, { name, phones, handles });
+  const { emails = [] } = customer;
+  const name = customer.name ?? phones[0] ?? emails[0] ?? '';
+  createContactDocument(context, batch, contactRef, { name, phones, emails, handles });
   return { contactId: contactRef.id, contactName: name };
 }
 
@@ -38,7 +39,7 @@ function extendContact(context, batch, snapshot, { handles, phones }) {
 }
 
 /**
- * Matches `customer` to a contact: the conversation's `contactId`, then a provider id, then a phone number. Creates
+ * Matches `customer` to a contact: the conversation's `contactId`, then a provider id, a phone or an email. Creates
  * the contact when none matches. Returns the conversation's `{ contactId, contactName }`.
  */
 export async function linkContact(context, batch, { channelType, customer, contactId }) {
@@ -47,12 +48,13 @@ export async function linkContact(context, batch, { channelType, customer, conta
   const addressKeys = [
     ...customer.externalIds.map((externalId) => ['handle', channelId, externalId]),
     ...customer.phones.map((phone) => ['phone', phone]),
+    ...(customer.emails ?? []).map((email) => ['email', email]),
   ];
   const addressSnapshots = await firestore.getAll(...addressKeys.map((key) => getContactAddressRef(workspaceRef, key)));
   const candidateIds = [contactId, ...addressSnapshots.map((snapshot) => snapshot.get('contactId'))];
   const contactSnapshot = await findContactSnapshot(context, candidateIds);
 
-  // The handles and the preferred phone form get lookups; the other phone forms serve only for matching.
+  // The handles and the email or preferred phone form get lookups; the other phone forms serve only for matching.
   const ownAddressSnapshots = addressSnapshots.slice(0, handles.length + 1);
 
   if (contactSnapshot) {

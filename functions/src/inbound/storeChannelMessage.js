@@ -3,7 +3,7 @@ import { getDocument } from '../database/documents.js';
 import { getExternalMessageRef } from '../database/references.js';
 import { addChannelMessage } from './addChannelMessage.js';
 import { addMessageChange } from './addMessageChange.js';
-import { findConversationByKeys } from './conversationLookup.js';
+import { findConversationById, findConversationByKeys } from './conversationLookup.js';
 import { findMessageByExternalId } from './findMessageByExternalId.js';
 
 // An edit or deletion can arrive before its original. It is stored in the original's stead, which then is a duplicate.
@@ -14,15 +14,21 @@ async function reserveOriginalId({ workspaceRef, channelId }, batch, change, mes
   }
 }
 
+function findEventConversation(context, { conversationId, groupId, customer }) {
+  return conversationId === undefined
+    ? findConversationByKeys(context, groupId ? [groupId] : customer.externalIds)
+    : findConversationById(context, conversationId);
+}
+
 /** Stores a `message` event once, in one atomic commit, and returns `{ conversationId, messageId }`. */
 export function storeChannelMessage(context, event) {
-  const { externalId, customer, groupId, change } = event;
+  const { externalId, change } = event;
   const externalMessageRef = getExternalMessageRef(context.workspaceRef, context.channelId, externalId);
 
   return commitWithRetry(context.firestore, async (batch) => {
     const [storedIds, lookup] = await Promise.all([
       getDocument(externalMessageRef),
-      findConversationByKeys(context, groupId ? [groupId] : customer.externalIds),
+      findEventConversation(context, event),
     ]);
     if (storedIds) {
       return storedIds;

@@ -1,7 +1,9 @@
 import * as administration from '../administration/jobs.js';
 import * as attachments from '../attachments/jobs.js';
+import * as autoReplies from '../autoReplies/jobs.js';
 import * as calls from '../calls/jobs.js';
 import * as channelSetup from '../channelSetup/jobs.js';
+import * as comments from '../comments/jobs.js';
 import * as contacts from '../contacts/jobs.js';
 import * as conversations from '../conversations/jobs.js';
 import * as notifications from '../notifications/jobs.js';
@@ -13,8 +15,10 @@ import * as tickets from '../tickets/jobs.js';
 const HANDLERS_BY_AREA = {
   administration,
   attachments,
+  autoReplies,
   calls,
   channelSetup,
+  comments,
   contacts,
   conversations,
   notifications,

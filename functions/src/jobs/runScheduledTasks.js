@@ -1,9 +1,10 @@
 import { deleteExpiredContents } from '../attachments/attachmentStore.js';
 import { failExpiredChannels } from '../channelSetup/failExpiredChannels.js';
+import { pollMailboxes } from '../channels/email/pollMailboxes.js';
 import { failExpiredSends } from '../outbound/failExpiredSends.js';
 import { runDueJobs } from './runJob.js';
 
-const SCHEDULED_TASKS = [runDueJobs, failExpiredSends, failExpiredChannels, deleteExpiredContents];
+const SCHEDULED_TASKS = [runDueJobs, failExpiredSends, pollMailboxes, failExpiredChannels, deleteExpiredContents];
 
 /** Runs once a minute. A task that fails does not stop the others. */
 export async function runScheduledTasks(services) {

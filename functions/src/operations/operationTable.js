@@ -3,6 +3,8 @@ import * as attachmentOperations from '../attachments/operations.js';
 import * as authOperations from '../auth/operations.js';
 import * as callOperations from '../calls/operations.js';
 import * as channelSetupOperations from '../channelSetup/operations.js';
+import * as emailOperations from '../channels/email/operations.js';
+import * as commentOperations from '../comments/operations.js';
 import * as contactOperations from '../contacts/operations.js';
 import * as conversationOperations from '../conversations/operations.js';
 import * as notificationOperations from '../notifications/operations.js';
@@ -18,8 +20,10 @@ export const OPERATIONS_BY_NAME = new Map(
     ...authOperations,
     ...callOperations,
     ...channelSetupOperations,
+    ...commentOperations,
     ...contactOperations,
     ...conversationOperations,
+    ...emailOperations,
     ...notificationOperations,
     ...outboundOperations,
     ...searchOperations,

@@ -10,6 +10,11 @@ function isAboutReplacedAttempt(message, { externalId, deliveryStatus }) {
   return Boolean(message.replacedExternalIds?.includes(externalId)) && ['sent', 'failed'].includes(deliveryStatus);
 }
 
+// A lost response says nothing about a message whose echo or status has already arrived.
+function isSupersededUncertainty(message, { failureReason }) {
+  return failureReason === 'outcome-unknown' && message.deliveryStatus !== 'pending';
+}
+
 /** Applies `report` to an outbound message and its Inbox row, and returns the resulting message. */
 export function recordDeliveryStatus({ firestore, workspaceRef }, { conversationId, messageId }, report) {
   return commitWithRetry(firestore, async (batch) => {
@@ -22,6 +27,7 @@ export function recordDeliveryStatus({ firestore, workspaceRef }, { conversation
     if (
       message?.direction !== 'out' ||
       isAboutReplacedAttempt(message, report) ||
+      isSupersededUncertainty(message, report) ||
       !shouldApplyDeliveryStatus(message, report.deliveryStatus)
     ) {
       return message;

@@ -10,6 +10,7 @@ import {
 } from '@dostika/domain/templateValues';
 
 import { resolveAttachments } from '../attachments/resolveAttachments.js';
+import { resolveEmailFields } from '../channels/email/resolveEmailFields.js';
 import { assertNoViolation, resolveWrittenContent } from '../conversations/writtenContent.js';
 import { getDocument } from '../database/documents.js';
 import { OperationError } from '../operations/OperationError.js';
@@ -61,5 +62,5 @@ export async function resolveOutboundContent(context, conversation, input) {
       field: 'quotedMessageId',
     });
   }
-  return content;
+  return { ...content, ...(await resolveEmailFields(context, conversation, input.email)) };
 }

@@ -26,11 +26,15 @@ function createInbox(client) {
   };
 }
 
+/** An endpoint's optional `tlsOptions` go to `tls.connect`, for example to trust a further certificate authority. */
 export function createImapClient({ resolveEndpoint = resolvePublicEndpoint } = {}) {
   return {
     /** Opens the inbox read-only, so that no mail is marked as seen. A failure is a ProviderError. */
     async openInbox({ imapHost, imapPort, username, password }) {
-      const { address, port, servername, security } = await resolveEndpoint({ host: imapHost, port: imapPort });
+      const { address, port, servername, security, tlsOptions } = await resolveEndpoint({
+        host: imapHost,
+        port: imapPort,
+      });
       // Only polling and account setup need this large library, so the other functions start without it.
       const { ImapFlow } = await import('imapflow');
       const client = new ImapFlow({
@@ -40,6 +44,7 @@ export function createImapClient({ resolveEndpoint = resolvePublicEndpoint } = {
         servername,
         secure: security === 'tls',
         doSTARTTLS: security === 'starttls',
+        tls: tlsOptions,
         auth: { user: username, pass: password },
         disableAutoIdle: true,
         logger: false,

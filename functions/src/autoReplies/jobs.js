@@ -1,0 +1,1 @@
+export { sendAutoReply as messageStored } from './sendAutoReply.js';

@@ -1,0 +1,2 @@
+export { getEmailHtml } from './getEmailHtml.js';
+export { startEmailConversation } from './startEmailConversation.js';

@@ -1,0 +1,65 @@
+import { composeMail } from '../../../../dev/fakes/mail/composeMail.js';
+import { parseEmail } from './parseEmail.js';
+
+async function parseFields(fields) {
+  return parseEmail(await composeMail({ from: 'derya@example.org', text: 'Hello', ...fields }));
+}
+
+test.each([
+  ['Auto-Submitted', 'auto-generated', true],
+  ['Auto-Submitted', 'no (a person)', false],
+  ['Precedence', 'bulk', true],
+  ['Return-Path', '<>', true],
+  ['List-Id', '<news.example>', true],
+  ['X-Auto-Response-Suppress', 'DR, OOF', true],
+  ['X-Auto-Response-Suppress', 'DR', false],
+])('the header %s: %s marks automated mail: %s', async (name, value, isAutomated) => {
+  const source = Buffer.from(`From: derya@example.org\r\n${name}: ${value}\r\n\r\nHello`);
+
+  expect((await parseEmail(source)).isAutomated).toBe(isAutomated);
+});
+
+test.each([
+  ['ISO-8859-9', 'dd70656b2049fefd6b', 'İpek Işık'],
+  ['windows-1256', 'e3d1cdc8c7', 'مرحبا'],
+])('decodes the charset %s', async (charset, hexBytes, expectedBody) => {
+  const header = Buffer.from(`Content-Type: text/plain; charset=${charset}\r\n\r\n`);
+
+  expect((await parseEmail(Buffer.concat([header, Buffer.from(hexBytes, 'hex')]))).body).toBe(expectedBody);
+});
+
+test.each([
+  ['a trailing quote', 'Yes\n\nAm 02.04.2027 um 18:26 schrieb Shop\n<a@shop.example>:\n\n> Hi', 'Yes'],
+  [
+    'an Outlook header block',
+    'Yes\n-----Original Message-----\nFrom: a@shop.example\nSent: today\nTo: me\n\nHi',
+    'Yes',
+  ],
+  ['a quote above the reply', '> Which size?\nLarge', '> Which size?\nLarge'],
+  ['a sentence that introduces a quote', 'Your site says:\n> In stock', 'Your site says:'],
+])('separates the history of %s', async (description, text, expectedBody) => {
+  expect((await parseFields({ text })).body).toBe(expectedBody);
+});
+
+test.each([
+  ['<script>alert(1)</script><p onclick="alert(1)">Hi</p>', '<p>Hi</p>'],
+  ['<a href="javascript:alert(1)">Hi</a>', '<a>Hi</a>'],
+  ['<iframe src="https://tracker.example"></iframe><form><input></form>Hi', 'Hi'],
+  ['<meta http-equiv="refresh" content="0;url=https://tracker.example">Hi', 'Hi'],
+  [
+    '<p style="color:rgb(1,2,3);position:fixed;background:url(//tracker.example)">Hi</p>',
+    '<p style="color:rgb(1,2,3)">Hi</p>',
+  ],
+  ['<div class="gmail_quote">Hi</div>', '<div class="quoted">Hi</div>'],
+])('sanitizes %s', async (html, expectedHtml) => {
+  expect((await parseFields({ html })).html).toBe(expectedHtml);
+});
+
+test('keeps the whole of an overlong text as a file', async () => {
+  const text = 'ğ'.repeat(30000);
+
+  const { body, files } = await parseFields({ text });
+
+  expect(body).toHaveLength(20000);
+  expect(String(files[0].bytes).trim()).toBe(text);
+});

@@ -1,0 +1,2 @@
+export { addPostContext as commentStored } from './addPostContext.js';
+export { hideFilteredComment as commentFiltered } from './hideFilteredComment.js';

@@ -1,0 +1,2 @@
+export { moderateComment } from './moderateComment.js';
+export { replyToComment } from './replyToComment.js';
