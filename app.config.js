@@ -30,8 +30,8 @@ module.exports = {
   android: {
     package: applicationId,
     allowBackup: false,
-    // WebRTC needs both, and its library declares neither.
-    permissions: ['ACCESS_NETWORK_STATE', 'MODIFY_AUDIO_SETTINGS'],
+    // WebRTC needs the first two, and punctual reminders the third. Their libraries declare none.
+    permissions: ['ACCESS_NETWORK_STATE', 'MODIFY_AUDIO_SETTINGS', 'SCHEDULE_EXACT_ALARM'],
     // Android needs it to obtain a push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {

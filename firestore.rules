@@ -128,6 +128,63 @@ service cloud.firestore {
         }
       }
 
+      match /articles/{articleId} {
+        allow read: if isMember();
+      }
+
+      match /calendarItems/{itemId} {
+        function hasValidEnd(item) {
+          return item.kind == 'task'
+            ? item.get('end', null) == null
+            : item.end > item.start && item.end <= item.start + duration.value(14, 'd');
+        }
+
+        function isValidReminder(minutes) {
+          return minutes == null || (minutes is int && minutes >= 0 && minutes <= 10080);
+        }
+
+        function isValidItem(item) {
+          return item.kind in ['appointment', 'task']
+            && isText(item.title, 200)
+            && item.title.trim().size() > 0
+            && item.start is timestamp
+            && hasValidEnd(item)
+            && item.done is bool
+            && isValidReminder(item.reminderMin)
+            && isOptionalText(item.get('contactId', null), 128)
+            && isText(item.get('contactName', ''), 1000)
+            && isOptionalText(item.get('callbackNumber', null), 32)
+            && isText(item.get('note', ''), 4096);
+        }
+
+        function listItemFields() {
+          return ['kind', 'title', 'start', 'end', 'done', 'reminderMin', 'contactId', 'contactName', 'callbackNumber',
+            'note'];
+        }
+
+        // A new item is opened before the outbox has sent it, and the outbox repeats a deletion whose response was lost.
+        allow get, delete: if resource == null ? isMember() : isOwner(resource.data.ownerId);
+        allow list: if isOwner(resource.data.ownerId);
+        allow create: if isOwner(request.resource.data.ownerId)
+          && hasOnlyFields(listItemFields().concat(['ownerId']))
+          && isValidItem(request.resource.data);
+        allow update: if isOwner(resource.data.ownerId)
+          && changesOnly(listItemFields())
+          && isValidItem(request.resource.data);
+      }
+
+      match /teamThreads/{threadId} {
+        function getThread() {
+          return get(/databases/$(database)/documents/workspaces/$(workspaceId)/teamThreads/$(threadId)).data;
+        }
+
+        allow read: if isMember() && request.auth.uid in resource.data.memberIds;
+
+        match /messages/{messageId} {
+          allow read: if isMember() && request.auth.uid in getThread().memberIds;
+        }
+      }
+
       match /outcomeCodes/{outcomeCodeId} {
         allow read: if isMember();
       }

@@ -4,6 +4,7 @@ import { loadConfiguration, RUNTIME_OPTIONS } from './src/productionConfiguratio
 export const {
   completeChannelOAuth,
   serveAttachments,
+  serveHelpCenter,
   serveLiveChat,
   runOperation,
   receiveMetaWebhook,

@@ -5,6 +5,7 @@ import { createDevConfiguration } from './createDevConfiguration.js';
 export const {
   completeChannelOAuth,
   serveAttachments,
+  serveHelpCenter,
   serveLiveChat,
   runOperation,
   receiveMetaWebhook,

@@ -8,11 +8,12 @@ import {
 import { seedTemplates } from './demoTemplates.js';
 import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
 import { runPendingJobs } from './inProcessCalls.js';
-import { seedCalls } from './seedCalls.js';
 import { MEDIA_CONVERSATIONS } from './mediaConversations.js';
+import { seedCalls } from './seedCalls.js';
 import { seedChannels } from './seedChannels.js';
 import { seedConversation } from './seedConversation.js';
 import { seedRecords } from './seedRecords.js';
+import { seedTeamwork } from './seedTeamwork.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
 
 export const DEMO_WORKSPACE_ID = 'kumsal';
@@ -39,6 +40,7 @@ async function seedShop({ urls, services, fakeMeta, language }) {
   }
   await seedChannels({ services, fakeMeta, consoleUrl: urls.consoleUrl, workspaceRef, channels, membersById });
   await seedRecords({ services, workspaceRef, membersById });
+  await seedTeamwork({ services, workspaceRef, membersById });
   await runPendingJobs(services, workspaceRef);
   await seedCalls({ services, workspaceRef, membersById });
   return { workspaceRef, members, channels };

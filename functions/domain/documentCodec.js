@@ -1,6 +1,6 @@
 // Times are Firestore timestamps in the database and epoch milliseconds everywhere else.
 
-const TIME_FIELD_PATTERN = /^at$|At$/;
+const TIME_FIELD_PATTERN = /^(at|start|end)$|At$/;
 
 // Excludes class instances such as Firestore field values and buffers.
 function isPlainObject(value) {
@@ -17,7 +17,7 @@ function mapFields(value, convertField, fieldName = '') {
   return convertField(value, fieldName);
 }
 
-/** Converts each number in a field named `at` or `<name>At` to a Date, which Firestore stores as a timestamp. */
+/** Converts each number in a field named `at`, `<name>At`, `start` or `end` to a Date, which is stored as a timestamp. */
 export function encodeFields(fields) {
   return mapFields(fields, (value, fieldName) =>
     typeof value === 'number' && TIME_FIELD_PATTERN.test(fieldName) ? new Date(value) : value,

@@ -7,6 +7,7 @@ const MINIMUM_ROLES_BY_KIND = {
   mention: 'agent',
   missedCall: 'agent',
   ticket: 'agent',
+  teamMessage: 'agent',
   channelError: 'admin',
   templateReview: 'admin',
 };

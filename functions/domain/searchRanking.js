@@ -2,7 +2,9 @@ import { listPhoneSearchForms } from './phoneNumbers.js';
 import { listSearchWords } from './searchText.js';
 
 // What finds a record, by the name of its collection. A match in `title` ranks above one in `details` or `phones`.
+// `tokenizedText` holds words that are already normalized, separated by spaces.
 const FIELD_GETTERS = {
+  articles: ({ title, category, bodyWords }) => ({ title, details: [category], tokenizedText: bodyWords }),
   contacts: ({ name, companyName, emails, tags, phones }) => ({
     title: name,
     details: [companyName, ...emails, ...tags],
@@ -27,15 +29,15 @@ export function getMessageSearchText({ body, attachments = [], email }) {
 // With a space around each word, `includes` tests for a prefix or a whole word.
 function getRecordWords(collectionName, record) {
   if (!wordsByRecord.has(record)) {
-    const { title, details, phones = [] } = FIELD_GETTERS[collectionName](record);
+    const { title, details, phones = [], tokenizedText = '' } = FIELD_GETTERS[collectionName](record);
     const titleWords = listSearchWords(title);
     const searchWords = [
       ...titleWords,
       ...phones.flatMap(listPhoneSearchForms),
       ...listSearchWords(details.join(' · ')),
+      tokenizedText,
     ];
     wordsByRecord.set(record, {
-      searchWords,
       titleText: ` ${titleWords.join(' ')} `,
       fullText: ` ${searchWords.join(' ')} `,
     });
@@ -44,7 +46,7 @@ function getRecordWords(collectionName, record) {
 }
 
 export function listRecordWords(collectionName, record) {
-  return getRecordWords(collectionName, record).searchWords;
+  return getRecordWords(collectionName, record).fullText.trim().split(' ');
 }
 
 /** Returns the records in which each of `terms` starts a word. */
@@ -66,4 +68,28 @@ export function rankMatches(collectionName, records, terms) {
     })
     .sort((first, second) => second.score - first.score || second.record.updatedAt - first.record.updatedAt)
     .map(({ record }) => record);
+}
+
+/** Merges the matches of several terms, best first. A term with fewer matches says more about each of them. */
+export function rankByRarity(matchLists) {
+  const scoresByMatch = new Map();
+  for (const matches of matchLists) {
+    matches.forEach((match) =>
+      scoresByMatch.set(match, (scoresByMatch.get(match) ?? 0) + 1 / Math.sqrt(matches.length)),
+    );
+  }
+  return [...scoresByMatch.keys()].sort((first, second) => scoresByMatch.get(second) - scoresByMatch.get(first));
+}
+
+/** Returns the records in which any of `terms` starts a word, best first. A match in the title counts again. */
+export function rankRelatedRecords(collectionName, records, terms) {
+  return rankByRarity(
+    terms.flatMap((term) => {
+      const matches = filterMatches(collectionName, records, [term]);
+      return [
+        matches,
+        matches.filter((record) => getRecordWords(collectionName, record).titleText.includes(` ${term}`)),
+      ];
+    }),
+  );
 }

@@ -5,13 +5,14 @@ import { onCall, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { handlePbxEvent } from './calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from './attachments/handleAttachmentRequest.js';
-import { handleOAuthCallback } from './channelSetup/handleOAuthCallback.js';
+import { handlePbxEvent } from './calls/handlePbxEvent.js';
 import { handleLiveChatRequest } from './channels/livechat/handleLiveChatRequest.js';
+import { handleOAuthCallback } from './channelSetup/handleOAuthCallback.js';
 import { createServices } from './createServices.js';
 import { handleMetaWebhook } from './inbound/handleMetaWebhook.js';
 import { runJob } from './jobs/runJob.js';
+import { handleHelpCenterRequest } from './knowledgeBase/handleHelpCenterRequest.js';
 import { dispatchOperation } from './operations/dispatchOperation.js';
 
 /** `loadConfiguration` returns `{ settings, createGateways }`. It runs at instance start, when secrets are readable. */
@@ -49,6 +50,9 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
       handlePbxEvent(services, request, response),
     ),
 
+    serveHelpCenter: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
+      handleHelpCenterRequest(services, request, response),
+    ),
     processJob: onDocumentCreated({ ...jobOptions, document: 'jobs/{jobId}' }, (event) =>
       runJob(services, event.params.jobId),
     ),

@@ -6,7 +6,7 @@ import Screen from './Screen';
 import ScreenHeader from './ScreenHeader';
 
 /** The whole screen while `query`, the result of useLiveDocument, has no document. */
-export default function RecordLoadScreen({ query }) {
+export default function RecordLoadScreen({ query, emptyState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -15,7 +15,13 @@ export default function RecordLoadScreen({ query }) {
       <ScreenHeader onBack={navigation.goBack} />
       <LoadState
         query={query}
-        emptyState={{ icon: 'help-circle-outline', title: t('records.missingTitle'), message: t('errors.not-found') }}
+        emptyState={
+          emptyState ?? {
+            icon: 'help-circle-outline',
+            title: t('records.missingTitle'),
+            message: t('errors.not-found'),
+          }
+        }
       />
     </Screen>
   );

@@ -19,6 +19,7 @@ export default function TextField({
   leading,
   trailing,
   isUnderlined = false,
+  isTall = false,
   onBlur,
   ...inputProps
 }) {
@@ -55,6 +56,7 @@ export default function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multilineInput,
+            isTall && styles.tallInput,
             getFont('regular', inputProps.value ? getTextDirection(inputProps.value) : direction),
             // Unlike Text, TextInput does not mirror its alignment.
             { color: colors.textPrimary, textAlign: isRtl ? 'right' : 'left' },
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
     fontSize: TEXT_SIZES.title.fontSize,
   },
   multilineInput: { minHeight: 76, maxHeight: 180, textAlignVertical: 'top' },
+  tallInput: { minHeight: 200, maxHeight: 240 },
 });

@@ -5,6 +5,7 @@ export const NOTIFICATION_ICONS = {
   mention: 'at-outline',
   missedCall: 'call-outline',
   ticket: 'ticket-outline',
+  teamMessage: 'chatbox-outline',
   channelError: 'warning-outline',
   templateReview: 'reader-outline',
 };

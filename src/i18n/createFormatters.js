@@ -30,16 +30,23 @@ export function createFormatters({ t, language, uses24HourClock }) {
     );
   }
 
-  /** "Today", "Yesterday", a weekday within the last week, otherwise the date. */
+  /** "Today", "Tomorrow", "Yesterday", a weekday within the last week, otherwise the date. */
   function formatDay(time, now) {
     const daysAgo = countDaysAgo(time, now);
     if (daysAgo === 0) {
       return t('time.today');
     }
+    if (daysAgo === -1) {
+      return t('time.tomorrow');
+    }
     if (daysAgo === 1) {
       return t('time.yesterday');
     }
     return daysAgo > 1 && daysAgo < WEEKDAY_RANGE_DAYS ? formatMoment(time, 'dddd') : formatDate(time, now);
+  }
+
+  function formatDayAndTime(time, now) {
+    return t('pickers.dateAndTime', { date: formatDay(time, now), time: formatTime(time) });
   }
 
   /** The time of day for today, otherwise the day. */
@@ -62,5 +69,22 @@ export function createFormatters({ t, language, uses24HourClock }) {
     return value.toLocaleString(`${language}-u-nu-latn`, options);
   }
 
-  return { formatTime, formatDate, formatDay, formatListTime, formatShortDuration, formatNumber };
+  const startOfWeek = moment().locale(language).startOf('week');
+
+  return {
+    formatTime,
+    formatDate,
+    formatDay,
+    formatDayAndTime,
+    formatListTime,
+    formatShortDuration,
+    formatNumber,
+    formatFullDay: (time) => formatMoment(time, t('dateFormats.fullDay')),
+    formatMonth: (time) => formatMoment(time, t('dateFormats.monthYear')),
+    // 0 is Sunday. `weekdayNames` start with this day.
+    firstWeekday: startOfWeek.day(),
+    weekdayNames: Array.from({ length: WEEKDAY_RANGE_DAYS }, (_, index) =>
+      startOfWeek.clone().weekday(index).format('ddd'),
+    ),
+  };
 }

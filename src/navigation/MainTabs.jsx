@@ -5,6 +5,7 @@ import { CallsScreen, CallsTabBadge } from '../features/calls';
 import { ContactsScreen } from '../features/contacts';
 import { InboxScreen, InboxTabBadge } from '../features/inbox';
 import { MoreScreen } from '../features/settings';
+import { TeamChatTabBadge } from '../features/team-chat';
 import { TicketsScreen } from '../features/tickets';
 import TabBar from './TabBar';
 
@@ -31,7 +32,11 @@ export default function MainTabs() {
       />
       <Tab.Screen name="Contacts" component={ContactsScreen} options={{ title: t('contacts.title'), icon: 'people' }} />
       <Tab.Screen name="Tickets" component={TicketsScreen} options={{ title: t('tickets.title'), icon: 'ticket' }} />
-      <Tab.Screen name="More" component={MoreScreen} options={{ title: t('more.title'), icon: 'grid' }} />
+      <Tab.Screen
+        name="More"
+        component={MoreScreen}
+        options={{ title: t('more.title'), icon: 'grid', Badge: TeamChatTabBadge }}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,11 +1,14 @@
 import { ADMINISTRATION_SCREENS } from '../features/administration';
+import { CALENDAR_SCREENS, ReminderTasks } from '../features/calendar';
 import { CALL_SCREENS, CallHost, CallStrip } from '../features/calls';
 import { CHANNEL_SCREENS } from '../features/channels';
 import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
+import { KNOWLEDGE_BASE_SCREENS } from '../features/knowledge-base';
 import { NOTIFICATION_SCREENS, NotificationHost } from '../features/notifications';
 import { SEARCH_SCREENS } from '../features/search';
 import { SETTINGS_SCREENS } from '../features/settings';
+import { TEAM_CHAT_SCREENS, TeamChatTasks } from '../features/team-chat';
 import { TEMPLATE_SCREENS } from '../features/templates';
 import { TICKET_SCREENS } from '../features/tickets';
 import CacheTasks from './CacheTasks';
@@ -18,13 +21,16 @@ import SessionTasks from './SessionTasks';
 const SCREENS = {
   MainTabs,
   ...ADMINISTRATION_SCREENS,
+  ...CALENDAR_SCREENS,
   ...CALL_SCREENS,
   ...CHANNEL_SCREENS,
   ...CONTACT_SCREENS,
   ...CONVERSATION_SCREENS,
+  ...KNOWLEDGE_BASE_SCREENS,
   ...NOTIFICATION_SCREENS,
   ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
+  ...TEAM_CHAT_SCREENS,
   ...TEMPLATE_SCREENS,
   ...TICKET_SCREENS,
 };
@@ -34,6 +40,8 @@ export default function SignedInApp() {
     <>
       <SessionTasks />
       <CacheTasks />
+      <ReminderTasks />
+      <TeamChatTasks />
       <CallStrip>
         <OfflineStrip>
           <ScreenStack screens={SCREENS} />

@@ -5,6 +5,7 @@ const SHOP = 'workspaces/shop';
 /** One document of each collection that no client writes, with the callers who may read it. */
 export const SERVER_WRITTEN_DOCUMENTS = [
   { path: SHOP, readers: MEMBERS },
+  { path: `${SHOP}/articles/one`, readers: MEMBERS, fields: { isPublic: true } },
   { path: `${SHOP}/attachmentContents/one`, readers: [] },
   { path: `${SHOP}/attachmentContents/one/chunks/0`, readers: [] },
   { path: `${SHOP}/attachments/one`, readers: [], fields: { uploadedById: 'owner' } },
@@ -29,6 +30,7 @@ export const SERVER_WRITTEN_DOCUMENTS = [
   { path: `${SHOP}/rateLimits/one`, readers: [] },
   { path: `${SHOP}/sipPasswords/owner`, readers: [] },
   { path: `${SHOP}/teams/one`, readers: MEMBERS },
+  { path: `${SHOP}/teamThreads/one`, readers: ['owner'], fields: { ownerId: 'owner', memberIds: ['owner'] } },
   { path: `${SHOP}/templates/one`, readers: MEMBERS },
   { path: `${SHOP}/tickets/one`, readers: MEMBERS, fields: { assigneeId: 'owner' } },
   { path: `${SHOP}/tickets/one/activity/one`, readers: MEMBERS, fields: { authorId: 'owner' } },

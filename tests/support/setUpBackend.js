@@ -8,11 +8,12 @@ import { createFakeAiServer } from '../../dev/servers/createFakeAiServer.js';
 import { createFakeMetaServer } from '../../dev/servers/meta/createFakeMetaServer.js';
 import { startFakeSmtpServer } from '../../dev/servers/startFakeSmtpServer.js';
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
-import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
 import { handleAttachmentRequest } from '../../functions/src/attachments/handleAttachmentRequest.js';
-import { handleOAuthCallback } from '../../functions/src/channelSetup/handleOAuthCallback.js';
+import { handlePbxEvent } from '../../functions/src/calls/handlePbxEvent.js';
 import { handleVisitorRequest } from '../../functions/src/channels/livechat/handleVisitorRequest.js';
+import { handleOAuthCallback } from '../../functions/src/channelSetup/handleOAuthCallback.js';
 import { handleMetaWebhook } from '../../functions/src/inbound/handleMetaWebhook.js';
+import { handleHelpCenterRequest } from '../../functions/src/knowledgeBase/handleHelpCenterRequest.js';
 import { createTestWorkspace } from './createTestWorkspace.js';
 
 // Cloud Functions provides `rawBody`.
@@ -23,6 +24,7 @@ function keepRawBody(request, response, body) {
 function createFunctionsApp(backend) {
   return express()
     .use(express.json({ limit: '32mb', verify: keepRawBody }))
+    .use('/serveHelpCenter', (request, response) => handleHelpCenterRequest(backend.services, request, response))
     .use('/receivePbxEvent', (request, response) => handlePbxEvent(backend.services, request, response))
     .use(express.raw({ limit: '32mb', verify: keepRawBody }))
     .use('/completeChannelOAuth', (request, response) => handleOAuthCallback(backend.services, request, response))

@@ -31,7 +31,12 @@ function mapChunks(contentRef, { start, end }, handleChunk) {
   );
 }
 
-/** Returns `{ id, contentId, mime, name, size, uploadedById }`, or null. */
+/** Once `batch` commits, only the current members of that team thread can read the file. */
+export function restrictFileToThread({ workspaceRef }, batch, attachmentId, teamThreadId) {
+  batch.update(getAttachmentRef(workspaceRef, attachmentId), { teamThreadId });
+}
+
+/** Returns `{ id, contentId, mime, name, size, uploadedById, teamThreadId? }`, or null. */
 export function findStoredFile({ workspaceRef }, attachmentId) {
   return getDocument(getAttachmentRef(workspaceRef, attachmentId));
 }

@@ -46,13 +46,14 @@ async function handleUpload(context, attachmentId, { request, response }) {
 }
 
 async function handleDownload(context, attachmentId, { request, response }) {
-  if (!request.query.signature) {
-    await authenticateRequest(context, request);
-  } else if (!isValidAttachmentSignature(context, attachmentId, request.query)) {
+  const isSigned = Boolean(request.query.signature);
+  if (isSigned && !isValidAttachmentSignature(context, attachmentId, request.query)) {
     response.sendStatus(403);
     return;
   }
-  await sendFileResponse(context, await getRequiredFile(context, attachmentId), { request, response });
+  const user = isSigned ? null : await authenticateRequest(context, request);
+  const file = await getRequiredFile({ ...context, user }, attachmentId, { hasValidSignature: isSigned });
+  await sendFileResponse(context, file, { request, response });
 }
 
 const HANDLERS_BY_METHOD = { GET: handleDownload, HEAD: handleDownload, PUT: handleUpload };

@@ -1,11 +1,17 @@
+import { getDocument } from '../database/documents.js';
 import { OperationError } from '../operations/OperationError.js';
+import { assertThreadMember, getTeamThreadRef } from '../teamChat/teamThreads.js';
 import { findStoredFile } from './attachmentStore.js';
 import { getAttachmentUrl } from './attachmentUrls.js';
 
-export async function getRequiredFile(context, attachmentId) {
+/** A team thread's file needs a `context.user` who is its member, or the signature that such a member obtained. */
+export async function getRequiredFile(context, attachmentId, { hasValidSignature = false } = {}) {
   const file = await findStoredFile(context, attachmentId);
   if (!file) {
     throw new OperationError('not-found', `Attachment ${attachmentId} does not exist`);
+  }
+  if (file.teamThreadId && !hasValidSignature) {
+    assertThreadMember(await getDocument(getTeamThreadRef(context.workspaceRef, file.teamThreadId)), context.user?.id);
   }
   return file;
 }

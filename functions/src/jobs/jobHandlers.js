@@ -9,6 +9,7 @@ import * as conversations from '../conversations/jobs.js';
 import * as notifications from '../notifications/jobs.js';
 import * as search from '../search/jobs.js';
 import * as templates from '../templates/jobs.js';
+import * as teamChat from '../teamChat/jobs.js';
 import * as tickets from '../tickets/jobs.js';
 
 // Each area's jobs.js exports its handlers under the names of the job types.
@@ -24,6 +25,7 @@ const HANDLERS_BY_AREA = {
   notifications,
   search,
   templates,
+  teamChat,
   tickets,
 };
 

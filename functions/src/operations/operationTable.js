@@ -7,10 +7,12 @@ import * as emailOperations from '../channels/email/operations.js';
 import * as commentOperations from '../comments/operations.js';
 import * as contactOperations from '../contacts/operations.js';
 import * as conversationOperations from '../conversations/operations.js';
+import * as knowledgeBaseOperations from '../knowledgeBase/operations.js';
 import * as notificationOperations from '../notifications/operations.js';
 import * as outboundOperations from '../outbound/operations.js';
 import * as searchOperations from '../search/operations.js';
 import * as templateOperations from '../templates/operations.js';
+import * as teamChatOperations from '../teamChat/operations.js';
 import * as ticketOperations from '../tickets/operations.js';
 
 export const OPERATIONS_BY_NAME = new Map(
@@ -24,10 +26,12 @@ export const OPERATIONS_BY_NAME = new Map(
     ...contactOperations,
     ...conversationOperations,
     ...emailOperations,
+    ...knowledgeBaseOperations,
     ...notificationOperations,
     ...outboundOperations,
     ...searchOperations,
     ...templateOperations,
+    ...teamChatOperations,
     ...ticketOperations,
   }),
 );

@@ -1,4 +1,10 @@
-import { filterMatches, listRecordWords, rankMatches } from '@dostika/domain/searchRanking';
+import {
+  filterMatches,
+  listRecordWords,
+  rankByRarity,
+  rankMatches,
+  rankRelatedRecords,
+} from '@dostika/domain/searchRanking';
 import { listIndexTokens, listPrefixTokens, listWholeWordTokens } from '@dostika/domain/searchText';
 import { FieldPath } from 'firebase-admin/firestore';
 
@@ -69,4 +75,14 @@ export async function findBestRecords({ firestore, workspaceRef }, search) {
   const paths = [...new Set(pathLists.flat())].slice(0, limit);
   const records = await readRecords(firestore, paths);
   return { records: rankMatches(collectionName, records, terms), hasMore: paths.length === limit };
+}
+
+/** Returns the records that best match any of `terms`, in at most (`terms.length` + 1) × `limit` reads. */
+export async function findRelatedRecords({ firestore, workspaceRef }, search) {
+  const { collectionName, terms, limit } = search;
+  const pathLists = await Promise.all(
+    listPrefixTokens(terms).map((token) => findRecordPaths(workspaceRef, search, [token])),
+  );
+  const records = await readRecords(firestore, rankByRarity(pathLists).slice(0, limit));
+  return rankRelatedRecords(collectionName, records, terms);
 }

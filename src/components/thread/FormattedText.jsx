@@ -1,21 +1,9 @@
 import { splitMentions } from '@dostika/domain/mentions';
-import { StyleSheet, Text } from 'react-native';
 
 import { getTextDirection } from '../../i18n/textDirection';
-import { getFont, MONOSPACE_FONT, SYSTEM_FONTS } from '../../theme/fonts';
-import { useTheme } from '../../theme/useTheme';
 import AppText from '../AppText';
+import TextSpan from '../TextSpan';
 import { parseFormattedText } from './parseFormattedText';
-
-function getSpanStyle(styleNames, textDirection) {
-  const weight = styleNames.includes('bold') ? 'bold' : 'regular';
-  return [
-    // The bundled font has no italic face.
-    styleNames.includes('italic') ? [SYSTEM_FONTS[weight], styles.italic] : getFont(weight, textDirection),
-    styleNames.includes('strikethrough') && styles.strikethrough,
-    styleNames.includes('monospace') && MONOSPACE_FONT,
-  ];
-}
 
 function parseSpans(text, mentions) {
   const spans = parseFormattedText(text);
@@ -32,39 +20,14 @@ function parseSpans(text, mentions) {
 
 /** Message text with its formatting, links and `mentions`. `suffix` is appended unformatted. */
 export default function FormattedText({ text, mentions, suffix, color, linkColor, onOpenUrl }) {
-  const { colors } = useTheme();
   const textDirection = getTextDirection(text);
-
-  function renderSpan(span, index) {
-    if (!span.url && span.styles.length === 0) {
-      return span.text;
-    }
-    const linkProps = span.url && { role: 'link', onPress: () => onOpenUrl(span.url) };
-    return (
-      <Text
-        key={index}
-        style={[
-          getSpanStyle(span.styles, textDirection),
-          span.url && styles.link,
-          (span.url || span.isMention) && { color: colors[linkColor] },
-        ]}
-        {...linkProps}
-      >
-        {span.text}
-      </Text>
-    );
-  }
 
   return (
     <AppText size="message" color={color} textDirection={textDirection}>
-      {parseSpans(text, mentions).map(renderSpan)}
+      {parseSpans(text, mentions).map((span, index) => (
+        <TextSpan key={index} span={span} textDirection={textDirection} linkColor={linkColor} onOpenUrl={onOpenUrl} />
+      ))}
       {suffix}
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  italic: { fontStyle: 'italic' },
-  strikethrough: { textDecorationLine: 'line-through' },
-  link: { textDecorationLine: 'underline' },
-});

@@ -1,5 +1,8 @@
 import { hasMinimumRole } from '@dostika/domain/roles';
 
+import { ALL_ARTICLES_QUERY } from '../articles/articleQueries';
+import { createChangedItemsQuery } from '../calendar/calendarQueries';
+import { createChangedThreadsQuery } from '../teamChat/teamChatQueries';
 import { createOfflineQuery } from './createOfflineQuery';
 
 /**
@@ -15,5 +18,8 @@ export function listOfflineQueries({ id: userId, role }) {
     createOfflineQuery('companies'),
     createOfflineQuery('contactNotes'),
     createOfflineQuery('tickets'),
+    ALL_ARTICLES_QUERY,
+    createChangedItemsQuery(userId),
+    createChangedThreadsQuery(userId),
   ];
 }

@@ -1,8 +1,9 @@
 import { getMessagesPath } from '@dostika/domain/messages';
 
+import { evaluateQuery } from '../../services/queryEvaluation';
 import { selectDocument, selectStoredCollection } from '../documents/documentSelectors';
 import { documentsReceived } from '../documents/documentsSlice';
-import { fetchQuery } from '../documents/documentThunks';
+import { countDocuments, fetchQuery } from '../documents/documentThunks';
 import { createThreadQuery } from '../messages/messageQueries';
 import { selectSessionUser } from '../session/sessionSlice';
 import { listOfflineQueries } from './offlineQueries';
@@ -17,7 +18,18 @@ function addLowerBound(definition, field, value) {
   return { ...definition, filters: [...definition.filters, [field, '>=', value]] };
 }
 
-function prefetchQuery(definition) {
+// After the changes are fetched, more documents on the phone than on the server means that one was deleted.
+function removeDeletedDocuments(definition) {
+  return async (dispatch, getState) => {
+    const storedCount = evaluateQuery(selectStoredCollection(getState(), definition.collectionPath), definition).length;
+    if (storedCount > 0 && storedCount !== (await dispatch(countDocuments(definition)))) {
+      await dispatch(fetchQuery(definition));
+    }
+  };
+}
+
+/** Fetches what changed since the last call. A definition with `shouldDetectDeletions` costs one more read. */
+export function prefetchQuery(definition) {
   return async (dispatch, getState) => {
     const id = JSON.stringify(definition);
     const cursor = selectDocument(getState(), CURSORS_PATH, id);
@@ -32,6 +44,9 @@ function prefetchQuery(definition) {
       refreshedAt: isIncremental ? cursor.refreshedAt : Date.now(),
     };
     dispatch(documentsReceived({ collectionPath: CURSORS_PATH, documents: [nextCursor] }));
+    if (isIncremental && definition.shouldDetectDeletions) {
+      await dispatch(removeDeletedDocuments(definition));
+    }
   };
 }
 

@@ -10,6 +10,11 @@ module.exports = class PhoneTestEnvironment extends ReactNativeEnvironment {
     // jest-expo replaces fetch with a stub; setUpRuntime restores these.
     this.global.nodeGlobals = Object.fromEntries(NODE_GLOBAL_NAMES.map((name) => [name, globalThis[name]]));
 
+    // A test has only a copy of process.env, which does not affect Date.
+    this.global.setDeviceTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+
     // Firebase leaves long timers behind, which would keep Jest running.
     const { setTimeout: startTimer } = this.global;
     this.global.setTimeout = (...timerArguments) => startTimer(...timerArguments).unref();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button';
+import ChecklistField from '../../../components/ChecklistField';
 import FormLayout from '../../../components/FormLayout';
 import FormTextField from '../../../components/FormTextField';
 import IconTile from '../../../components/IconTile';
@@ -15,7 +16,6 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { runOperation } from '../../../store/operations/runOperation';
 import { selectTeams, selectWorkspace } from '../../../store/workspace/workspaceSelectors';
 import AdminForm from '../components/AdminForm';
-import ChecklistField from '../components/ChecklistField';
 import LanguageField from '../components/LanguageField';
 import RoleField from '../components/RoleField';
 

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import ChecklistField from '../../../components/ChecklistField';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import FormTextField from '../../../components/FormTextField';
 import IconButton from '../../../components/IconButton';
@@ -14,7 +15,6 @@ import { selectDocument } from '../../../store/documents/documentSelectors';
 import { runOperation } from '../../../store/operations/runOperation';
 import { selectActiveUsers } from '../../../store/workspace/workspaceSelectors';
 import AdminForm from '../components/AdminForm';
-import ChecklistField from '../components/ChecklistField';
 
 export default function TeamScreen({ navigation, route }) {
   const { t } = useTranslation();

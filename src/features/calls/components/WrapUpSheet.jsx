@@ -12,9 +12,11 @@ import Sheet from '../../../components/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { saveCallbackTask } from '../../../store/calendar/calendarThunks';
 import { OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
 import { saveCallOutcome } from '../../../store/calls/callRecordThunks';
 import { SPACING } from '../../../theme/metrics';
+import CallbackField from './CallbackField';
 import CallerAvatar from './CallerAvatar';
 import OutcomeFields from './OutcomeFields';
 import SheetBody from './SheetBody';
@@ -28,6 +30,7 @@ function WrapUpForm({ call, onClose }) {
   // The rules refuse a wrap-up whose code was deactivated while the phone was offline. Its note returns here.
   const note = useDraft(`call-${call.id}`, call.outboxEntry?.fields.note);
   const [outcomeCodeId, setOutcomeCodeId] = useState(null);
+  const [callbackTime, setCallbackTime] = useState(null);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const hasOutcome = codes.some(({ id }) => id === outcomeCodeId);
 
@@ -38,6 +41,10 @@ function WrapUpForm({ call, onClose }) {
       return;
     }
     await dispatch(saveCallOutcome(call, { outcomeCodeId, note: note.text }));
+    if (callbackTime !== null) {
+      const title = t('wrapUp.callbackTitle', { name: getCallerName(t, call) });
+      await dispatch(saveCallbackTask(call, { title, start: callbackTime, note: note.text.trim() }));
+    }
     note.setText('');
     playSuccessHaptic();
     onClose();
@@ -62,6 +69,7 @@ function WrapUpForm({ call, onClose }) {
         onOutcomeChange={setOutcomeCodeId}
         onNoteChange={note.setText}
       />
+      <CallbackField value={callbackTime} onChange={setCallbackTime} />
       <Button label={t('common.save')} isPending={save.isPending} onPress={save.runAction} />
     </>
   );

@@ -33,6 +33,11 @@ export default function ContactSummary({ contact }) {
       icon: 'document-text-outline',
       onPress: () => navigation.navigate('ContactNote', { contactId }),
     },
+    {
+      label: t('calendar.plan'),
+      icon: 'calendar-outline',
+      onPress: () => navigation.navigate('CalendarItemForm', { contactId, contactName: name }),
+    },
   ];
   return (
     <>

@@ -1,36 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import ActionSheet from '../../../components/ActionSheet';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import IconButton from '../../../components/IconButton';
 import ScreenHeader from '../../../components/ScreenHeader';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useToast } from '../../../hooks/useToast';
+import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { selectHasRole } from '../../../store/session/sessionSlice';
 
 /** The header of a contact or company: Edit, and Delete for admins. `createDeletion` returns the deleting thunk. */
 export default function RecordHeader({ name, deleteLabel, deleteMessage, createDeletion, onEdit }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
   const canDelete = useSelector((state) => selectHasRole(state, 'admin'));
   const [openOverlay, setOpenOverlay] = useState(null);
   const closeOverlay = () => setOpenOverlay(null);
-
-  const deletion = useAsyncAction(
-    async () => {
-      await dispatch(createDeletion());
-      showToast(t('records.deleted', { name }));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
-    { isErrorInline: true },
-  );
+  const deletion = useDeleteRecord(name, createDeletion);
 
   const actions = (
     <>

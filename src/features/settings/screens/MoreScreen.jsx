@@ -11,6 +11,7 @@ import { selectOutboxEntries } from '../../../store/outbox/outboxSlice';
 import AvailabilityControl from '../components/AvailabilityControl';
 import ProfileSummary from '../components/ProfileSummary';
 import SignOutRow from '../components/SignOutRow';
+import WorkMenu from '../components/WorkMenu';
 import WorkspaceMenu from '../components/WorkspaceMenu';
 
 export default function MoreScreen({ navigation }) {
@@ -23,6 +24,7 @@ export default function MoreScreen({ navigation }) {
       <ScrollView>
         <ProfileSummary />
         <AvailabilityControl />
+        <WorkMenu />
         <WorkspaceMenu />
         <SectionTitle title={t('more.account')} />
         {unsentCount > 0 && (

@@ -7,6 +7,19 @@ import conversation from './conversation.json';
 import inbox from './inbox.json';
 import records from './records.json';
 import settings from './settings.json';
+import teamwork from './teamwork.json';
 import templates from './templates.json';
 
-export default [administration, auth, calls, channelSetup, common, conversation, inbox, records, settings, templates];
+export default [
+  administration,
+  auth,
+  calls,
+  channelSetup,
+  common,
+  conversation,
+  inbox,
+  records,
+  settings,
+  teamwork,
+  templates,
+];

@@ -4,12 +4,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Avatar from '../../../components/Avatar';
-import ChoiceRow from '../../../components/ChoiceRow';
-import ListHint from '../../../components/ListHint';
-import RowGroup from '../../../components/RowGroup';
-import SearchField from '../../../components/SearchField';
-import { SPACING } from '../../../theme/metrics';
+import Avatar from './Avatar';
+import ChoiceRow from './ChoiceRow';
+import ListHint from './ListHint';
+import RowGroup from './RowGroup';
+import SearchField from './SearchField';
+import { SPACING } from '../theme/metrics';
 
 const SEARCH_THRESHOLD = 8;
 const MAX_VISIBLE_COUNT = 50;

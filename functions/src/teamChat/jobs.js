@@ -1,0 +1,2 @@
+export { leaveAllGroups as userDeactivated } from './leaveTeamGroup.js';
+export { notifyOfTeamMessage as teamMessageStored } from './notifyOfTeamMessage.js';
