@@ -7,6 +7,8 @@ import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeLayoutDirection } from '../fakes/createFakeLayoutDirection';
 import { createFakeSystemNotifications } from '../fakes/createFakeSystemNotifications';
 import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
+import PreviewEmailWebView from './PreviewEmailWebView';
+import PreviewRichTextEditor from './PreviewRichTextEditor';
 
 // In Chromium, NetInfo misses the return from offline.
 function createBrowserConnectivity() {
@@ -28,6 +30,8 @@ export function createPreviewAdapters(firebaseSettings) {
     connectivity: createBrowserConnectivity(),
     mediaPicker: createMediaPicker(),
     DateTimePicker: FakeDateTimePicker,
+    EmailWebView: PreviewEmailWebView,
+    RichTextEditor: PreviewRichTextEditor,
     layoutDirection: createFakeLayoutDirection(),
     systemNotifications: createFakeSystemNotifications({ isGranted: !globalThis.DOSTIKA_DENY_NOTIFICATIONS }),
   };

@@ -31,6 +31,7 @@ function createDemoSettings(consoleUrl) {
   return {
     facebook: { commentFilter: { keywords: ['refund', 'iade', 'broken'], action: 'flag' } },
     instagram: { commentFilter: { keywords: ['free followers', 'crypto'], action: 'hide' } },
+    email: { signature: 'Kumsal Store\nhttps://kumsal.example' },
     livechat: {
       allowedOrigins: [consoleUrl, `http://localhost:${new URL(consoleUrl).port}`],
       greeting: 'Welcome to Kumsal Store! One of us will be with you in a moment.',

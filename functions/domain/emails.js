@@ -41,3 +41,12 @@ export const emailFormSchema = z.object({
 export function getReplySubject(subject = '') {
   return `Re: ${subject.replace(REPLY_PREFIX_PATTERN, '')}`.slice(0, MAX_SUBJECT_LENGTH).trim();
 }
+
+/** People type a web address without its scheme. */
+export const emailLinkSchema = z.object({
+  text: createTextSchema(200),
+  url: createRequiredTextSchema(2000).check(
+    z.overwrite((url) => (url.includes('://') ? url : `https://${url}`)),
+    z.regex(/^https?:\/\/[^\s/]+\.[^\s]+$/, 'invalid-link'),
+  ),
+});

@@ -8,11 +8,15 @@ import { createOAuthBrowser } from './createOAuthBrowser';
 import { createPortableAdapters } from './createPortableAdapters';
 import { createSystemNotifications } from './createSystemNotifications';
 import DateTimePicker from './DateTimePicker';
+import EmailWebView from './EmailWebView';
+import RichTextEditor from './RichTextEditor';
 
 export function createNativeAdapters(firebaseSettings) {
   return {
     ...createPortableAdapters(firebaseSettings, getReactNativePersistence(AsyncStorage)),
     DateTimePicker,
+    EmailWebView,
+    RichTextEditor,
     attachmentFiles: createAttachmentFiles(),
     layoutDirection: createLayoutDirection(AsyncStorage),
     mediaPicker: createMediaPicker(),

@@ -2,6 +2,7 @@ import { ADMINISTRATION_SCREENS } from '../features/administration';
 import { CALENDAR_SCREENS, ReminderTasks } from '../features/calendar';
 import { CALL_SCREENS, CallHost, CallStrip } from '../features/calls';
 import { CHANNEL_SCREENS } from '../features/channels';
+import { COMMENT_SCREENS } from '../features/comments';
 import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
 import { KNOWLEDGE_BASE_SCREENS } from '../features/knowledge-base';
@@ -24,6 +25,7 @@ const SCREENS = {
   ...CALENDAR_SCREENS,
   ...CALL_SCREENS,
   ...CHANNEL_SCREENS,
+  ...COMMENT_SCREENS,
   ...CONTACT_SCREENS,
   ...CONVERSATION_SCREENS,
   ...KNOWLEDGE_BASE_SCREENS,

@@ -15,7 +15,7 @@ const FIGURE_SPACE = '\u2007';
 // The time is set in 11 points and the spacer in 15.
 const SPACES_PER_TIME_CHARACTER = 0.75;
 const STATUS_ICON_SPACES = 2;
-const TYPES_WITH_CONTROLS = ['location', 'contactCards'];
+const TYPES_WITH_CONTROLS = ['location', 'contactCards', 'storyReply', 'storyMention', 'sharedLink'];
 
 // Non-breaking spaces reserve room for the time at the end of the last line, and wrap when there is none.
 function createTimeSpacer(timeText, hasStatus) {
@@ -38,7 +38,7 @@ export default function Bubble({ message, text, footer, isFirstInGroup, onLongPr
     <Touchable
       role="article"
       // A screen reader cannot reach the controls within an accessible element.
-      accessible={!message.attachments?.length && !TYPES_WITH_CONTROLS.includes(message.type)}
+      accessible={!message.attachments?.length && !message.email && !TYPES_WITH_CONTROLS.includes(message.type)}
       accessibilityActions={[{ name: 'longpress', label: t('thread.messageActions') }]}
       style={[
         styles.bubble,

@@ -5,18 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentContext } from '../attachments/AttachmentContext';
 import AttachSheet from '../attachments/AttachSheet';
 import DraftFileTray from '../attachments/DraftFileTray';
+import { listFileSourceTiles } from '../attachments/listFileSourceTiles';
 import MediaPermissionSheet from '../attachments/MediaPermissionSheet';
 import IconButton from '../IconButton';
 import LeaveFormGuard from '../LeaveFormGuard';
 import Composer from './Composer';
 import MentionSuggestions from './MentionSuggestions';
 import VoiceNoteBar from './VoiceNoteBar';
-
-const FILE_SOURCES = [
-  { source: 'camera', icon: 'camera', tone: 'danger' },
-  { source: 'gallery', icon: 'images', tone: 'info' },
-  { source: 'documents', icon: 'document-text', tone: 'warning' },
-];
 
 /**
  * A Composer with files, voice notes and mentions of `mentionableUsers`. `draft` is the result of useMessageDraft, and
@@ -36,11 +31,7 @@ export default function MediaComposer({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { text, setText, files, isPicking } = draft;
   const hasFiles = files.length > 0;
-  const sourceTiles = FILE_SOURCES.map(({ source, ...tile }) => ({
-    ...tile,
-    label: t(`attachments.sources.${source}`),
-    onPress: () => draft.pickFiles(source),
-  }));
+  const sourceTiles = listFileSourceTiles(t, draft.pickFiles);
 
   function startRecording() {
     setActiveAudioId(null);

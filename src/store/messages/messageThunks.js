@@ -56,6 +56,16 @@ export function sendReply({ id: conversationId, channelType }, { body, files, qu
   };
 }
 
+/** `email` is `{ to, cc, subject, html }`, so the recipients are fixed when the message is queued. */
+export function sendEmail(conversationId, { body, files, email }) {
+  return async (dispatch) => {
+    const attachments = await dispatch(importDraftFiles(files));
+    await dispatch(
+      enqueueMessage('sendMessage', { body, email }, { conversationId, direction: 'out', body, attachments, email }),
+    );
+  };
+}
+
 export function sendNote({ id: conversationId }, { body, files, quotedMessage }) {
   return async (dispatch, getState) => {
     const attachments = await dispatch(importDraftFiles(files));

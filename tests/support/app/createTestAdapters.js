@@ -11,6 +11,8 @@ import { createFakeMediaPicker } from '../../../dev/fakes/createFakeMediaPicker'
 import { createFakeOAuthBrowser } from '../../../dev/fakes/createFakeOAuthBrowser';
 import { createFakeSystemNotifications } from '../../../dev/fakes/createFakeSystemNotifications';
 import FakeDateTimePicker from '../../../dev/fakes/FakeDateTimePicker';
+import FakeEmailWebView from '../../../dev/fakes/FakeEmailWebView';
+import FakeRichTextEditor from '../../../dev/fakes/FakeRichTextEditor';
 
 /** One phone's fakes. They outlast a restart of the app; a fake's test-only methods are under `controls`. */
 export function createTestAdapters() {
@@ -27,6 +29,8 @@ export function createTestAdapters() {
     oauthBrowser: createFakeOAuthBrowser(),
     database: createFakeDatabase(),
     DateTimePicker: FakeDateTimePicker,
+    EmailWebView: FakeEmailWebView,
+    RichTextEditor: FakeRichTextEditor,
     layoutDirection: createFakeLayoutDirection(),
     systemNotifications: createFakeSystemNotifications({ pushToken: 'test-push-token' }),
   };

@@ -53,3 +53,4 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -1,4 +1,5 @@
 import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import { useCallContact } from '../../../hooks/useCallContact';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useEmailChannels } from '../../../hooks/useEmailChannels';
 import { CHANNEL_APPEARANCES } from '../../../theme/colors';
 
 /** A contact's phones and emails, and the channels on which they have written. */
@@ -15,6 +17,8 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
   const { t } = useTranslation();
   const callContact = useCallContact();
   const copyText = useCopyText();
+  const navigation = useNavigation();
+  const canSendEmail = useEmailChannels().length > 0;
   const channelTypes = [...new Set(handles.map(({ channel }) => channel))];
 
   function renderCopyButton(address) {
@@ -54,7 +58,20 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
           icon="mail-outline"
           title={email}
           subtitle={t('contacts.email')}
-          trailing={renderCopyButton(email)}
+          trailing={
+            <View style={styles.actions}>
+              {canSendEmail && (
+                <IconButton
+                  icon="create-outline"
+                  size={22}
+                  color="accentText"
+                  label={t('email.writeTo', { address: email })}
+                  onPress={() => navigation.navigate('NewEmail', { contactId: id, address: email })}
+                />
+              )}
+              {renderCopyButton(email)}
+            </View>
+          }
         />
       ))}
       {channelTypes.length > 0 && (

@@ -1,3 +1,4 @@
+import { getChannelPolicy } from '@dostika/domain/channelPolicies';
 import { getMessagesPath } from '@dostika/domain/messages';
 import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -51,7 +52,8 @@ export default function ConversationThread({ conversation, focusedMessageId, now
   );
 
   function canQuote({ isInOutbox, type, direction }) {
-    return !isInOutbox && type !== 'deleted' && (direction !== 'internal' || canQuoteNotes);
+    const canQuoteInReply = direction !== 'internal' && getChannelPolicy(conversation.channelType).hasQuotes;
+    return !isInOutbox && type !== 'deleted' && (canQuoteInReply || canQuoteNotes);
   }
 
   function renderMessage({ message, isFirstInGroup }) {

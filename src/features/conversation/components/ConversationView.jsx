@@ -13,6 +13,8 @@ import { selectDocument } from '../../../store/documents/documentSelectors';
 import { selectSessionUser } from '../../../store/session/sessionSlice';
 import ConversationHeader from './ConversationHeader';
 import ConversationThread from './ConversationThread';
+import ConversationTopic from './ConversationTopic';
+import EmailReplyBar from './email/EmailReplyBar';
 import NoteComposer from './NoteComposer';
 import ReplyBlockedBar from './ReplyBlockedBar';
 import ReplyComposer from './ReplyComposer';
@@ -43,6 +45,7 @@ export default function ConversationView({ conversation, focusedMessageId }) {
     setIsWritingNote(false);
   }
 
+  const ChannelComposer = conversation.channelType === 'email' ? EmailReplyBar : ReplyComposer;
   const composerProps = { conversation, quotedMessage, onClearQuote: () => setQuotedMessage(null) };
   const alternativeActions = {
     onWriteNote: () => setIsWritingNote(true),
@@ -52,6 +55,7 @@ export default function ConversationView({ conversation, focusedMessageId }) {
   return (
     <Screen>
       <ConversationHeader conversation={conversation} now={now} />
+      <ConversationTopic conversation={conversation} />
       <AttachmentProvider actions={attachmentActions}>
         <KeyboardAvoidingArea>
           <Wallpaper />
@@ -64,7 +68,7 @@ export default function ConversationView({ conversation, focusedMessageId }) {
             onQuote={quoteMessage}
           />
           {isWritingNote && <NoteComposer {...composerProps} onClose={closeNote} />}
-          {isReplying && <ReplyComposer {...composerProps} {...alternativeActions} />}
+          {isReplying && <ChannelComposer {...composerProps} {...alternativeActions} />}
           {!isWritingNote && refusalReason && (
             <ReplyBlockedBar conversation={conversation} refusalReason={refusalReason} {...alternativeActions} />
           )}

@@ -12,6 +12,13 @@ import SharedContactCard from './SharedContactCard';
 const LABEL_ONLY_TYPES = ['buttonReply', 'reaction', 'deleted'];
 const PRICE_FORMAT = { minimumFractionDigits: 2, maximumFractionDigits: 3 };
 
+// Smaller inline images are logos and icons, which only the full email shows.
+const MIN_INLINE_IMAGE_BYTES = 10000;
+
+function isDecoration({ contentId, size }) {
+  return Boolean(contentId) && size < MIN_INLINE_IMAGE_BYTES;
+}
+
 function createMapUrl({ latitude, longitude }) {
   const coordinates = `${latitude},${longitude}`;
   return Platform.OS === 'ios' ? `maps:?q=${coordinates}` : `geo:${coordinates}?q=${coordinates}`;
@@ -21,11 +28,18 @@ function createMapUrl({ latitude, longitude }) {
 export default function MessageContent({ message, palette, actions }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { type, details, attachments } = message;
+  const { type, details } = message;
+  const attachments = message.attachments.filter((attachment) => !isDecoration(attachment));
   if (type !== 'template' && attachments.length > 0) {
-    return <MessageAttachments message={message} palette={palette} onRetryDownload={actions.retryDownload} />;
+    return (
+      <MessageAttachments
+        message={{ ...message, attachments }}
+        palette={palette}
+        onRetryDownload={actions.retryDownload}
+      />
+    );
   }
-  if (type === 'text') {
+  if (type === 'text' || details?.links) {
     return null;
   }
   const { icon, label } = describeMessageType(t, type);

@@ -6,7 +6,9 @@ import BubbleLabel from '../../../components/thread/BubbleLabel';
 import Touchable from '../../../components/Touchable';
 import { useUserName } from '../../../hooks/useUserName';
 import { selectUserId } from '../../../store/session/sessionSlice';
+import { listAddressLines } from './email/listAddressLines';
 import QuotedMessage from './QuotedMessage';
+import SharedLinks from './SharedLinks';
 
 // Returns null for the user's own replies and for the customer of a direct conversation.
 function useAuthorName({ direction, sentById, senderName }) {
@@ -26,7 +28,7 @@ function useAuthorName({ direction, sentById, senderName }) {
 export default function MessageContext({ message, palette, isFirstInGroup, actions }) {
   const { t } = useTranslation();
   const authorName = useAuthorName(message);
-  const { direction, isForwarded, referral, productId, quotedMessage } = message;
+  const { direction, isForwarded, referral, productId, quotedMessage, automaticKind, email } = message;
   const isNote = direction === 'internal';
 
   return (
@@ -38,7 +40,21 @@ export default function MessageContext({ message, palette, isFirstInGroup, actio
           color={palette.accent}
         />
       )}
-      {!isNote && isFirstInGroup && authorName && <BubbleLabel text={authorName} color={palette.accent} />}
+      {automaticKind && (
+        <BubbleLabel
+          icon="sparkles"
+          text={t(`channelMessages.automaticKinds.${automaticKind}`)}
+          color={palette.accent}
+        />
+      )}
+      {!isNote && !automaticKind && isFirstInGroup && authorName && (
+        <BubbleLabel text={authorName} color={palette.accent} />
+      )}
+      {email &&
+        listAddressLines(t, direction === 'in' ? { from: email.from, cc: email.cc } : email).map((line) => (
+          <BubbleLabel key={line} text={line} color={palette.meta} />
+        ))}
+      {message.details?.links && <SharedLinks message={message} palette={palette} onOpenUrl={actions.openUrl} />}
       {isForwarded && <BubbleLabel icon="arrow-redo" text={t('thread.forwarded')} color={palette.meta} />}
       {referral && (
         <BubbleCard

@@ -52,13 +52,13 @@ function useBlockedState({ conversation, refusalReason, onChooseTemplate }) {
       action: canReassign ? action : null,
     };
   }
+  if (!getChannelPolicy(channelType).hasTemplates) {
+    return { icon: 'time-outline', message: t('channelMessages.windowClosed') };
+  }
   return {
     icon: 'time-outline',
     message: lastInboundAt === null ? t('conversation.awaitingCustomerHint') : t('conversation.windowClosedHint'),
-    action: getChannelPolicy(channelType).hasTemplates && {
-      label: t('templatePicker.title'),
-      onPress: onChooseTemplate,
-    },
+    action: { label: t('templatePicker.title'), onPress: onChooseTemplate },
   };
 }
 

@@ -7,6 +7,7 @@ import IconButton from '../../../components/IconButton';
 import { useMessageDraft } from '../../../hooks/useMessageDraft';
 import { sendReply } from '../../../store/messages/messageThunks';
 import ConversationComposer from './ConversationComposer';
+import ReplyLimitNotice from './ReplyLimitNotice';
 
 export default function ReplyComposer({ conversation, quotedMessage, onClearQuote, onChooseTemplate, onWriteNote }) {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export default function ReplyComposer({ conversation, quotedMessage, onClearQuot
       draft={draft}
       placeholder={t('conversation.replyPlaceholder')}
       quotedMessage={quotedMessage}
+      header={<ReplyLimitNotice conversation={conversation} text={draft.text.trim()} />}
       extraTiles={[policy.hasTemplates && templateTile]}
       trailing={draft.text === '' && !draft.hasUnsentMedia && shortcuts}
       onClearQuote={onClearQuote}

@@ -11,6 +11,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { selectIsOnline } from '../../../store/device/deviceSlice';
 import { SPACING } from '../../../theme/metrics';
+import NewEmailRow from '../components/email/NewEmailRow';
 import RecipientFields from '../components/RecipientFields';
 import { useRecipientChoice } from '../hooks/useRecipientChoice';
 import TemplatePickerScreen from './TemplatePickerScreen';
@@ -41,6 +42,7 @@ export default function StartConversationScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title={t('startConversation.title')} onBack={navigation.goBack} />
+      <NewEmailRow contact={choice.contact} />
       {channels.length === 0 || choice.isContactLoading ? (
         <LoadState
           query={choice.isContactLoading ? { status: 'loading' } : choice.channelQuery}

@@ -4,6 +4,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SearchButton from '../../../components/SearchButton';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import CommentsButton from '../components/CommentsButton';
 import ConversationList from '../components/ConversationList';
 import FailedEntriesBanner from '../components/FailedEntriesBanner';
 import InboxControls from '../components/InboxControls';
@@ -19,6 +20,7 @@ export default function InboxScreen() {
         actions={
           <>
             <SearchButton />
+            <CommentsButton />
             <NotificationBell />
           </>
         }

@@ -1,6 +1,7 @@
 import administration from './administration.json';
 import auth from './auth.json';
 import calls from './calls.json';
+import channels from './channels.json';
 import channelSetup from './channelSetup.json';
 import common from './common.json';
 import conversation from './conversation.json';
@@ -14,6 +15,7 @@ export default [
   administration,
   auth,
   calls,
+  channels,
   channelSetup,
   common,
   conversation,

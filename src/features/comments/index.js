@@ -1,0 +1,3 @@
+import CommentsScreen from './screens/CommentsScreen';
+
+export const COMMENT_SCREENS = { Comments: CommentsScreen };

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AttachSheet from '../../../../components/attachments/AttachSheet';
+import { listFileSourceTiles } from '../../../../components/attachments/listFileSourceTiles';
+import IconButton from '../../../../components/IconButton';
+import { SPACING } from '../../../../theme/metrics';
+import { useTheme } from '../../../../theme/useTheme';
+import FormatButton, { FORMATS } from './FormatButton';
+import LinkSheet from './LinkSheet';
+
+export default function EmailToolbar({ editorRef, activeFormats, onPickFiles }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <View
+      role="toolbar"
+      style={[styles.toolbar, { borderColor: colors.border, paddingBottom: insets.bottom + SPACING.xs }]}
+    >
+      {FORMATS.map((format) => (
+        <FormatButton
+          key={format}
+          format={format}
+          isActive={activeFormats.includes(format)}
+          onPress={() => editorRef.current.toggleFormat(format)}
+        />
+      ))}
+      <IconButton icon="link-outline" label={t('email.addLink')} onPress={() => setOpenSheet('link')} />
+      <View style={styles.spacer} />
+      <IconButton icon="attach" label={t('attachments.attach')} onPress={() => setOpenSheet('attach')} />
+      {openSheet === 'link' && (
+        <LinkSheet onInsert={(link) => editorRef.current.insertLink(link)} onClose={closeSheet} />
+      )}
+      {openSheet === 'attach' && <AttachSheet tiles={listFileSourceTiles(t, onPickFiles)} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  spacer: { flex: 1 },
+});
