@@ -5,6 +5,7 @@ import { encodeWithUpdatedAt } from '../../functions/src/database/documents';
 import { createWorkspace } from '../support/app/devBackend';
 import { launchSoftphone } from '../support/app/launchSoftphone';
 import { openFromMore } from '../support/app/openFromMore';
+import { openOwnConversation } from '../support/app/openOwnConversation';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, signOut } from '../support/app/userActions';
 import { waitUntil } from '../support/waitUntil';
@@ -176,4 +177,13 @@ test('the wrap-up sheet creates a callback task', async () => {
       { kind: 'task', title: 'Call back Elif Şahin', callbackNumber: number },
     ]),
   );
+});
+
+test("an item that is added from a conversation starts with the conversation's contact", async () => {
+  await openOwnConversation();
+
+  await pressControl('More options');
+  await pressControl('Add to calendar');
+
+  expect(await screen.findByLabelText('Contact: Elif Şahin')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { DEMO_ARTICLES } from '../../dev/seed/demoArticles';
 import { createWorkspace } from '../support/app/devBackend';
 import { openFromMore } from '../support/app/openFromMore';
+import { openOwnConversation } from '../support/app/openOwnConversation';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl } from '../support/app/userActions';
 
@@ -95,4 +96,31 @@ test('an article that was deleted while the app was closed leaves the list', asy
 
   await screen.findByText('Returns and exchanges');
   await waitFor(() => expect(screen.queryByText('Goodwill discounts')).toBeNull());
+});
+
+async function expandArticleInPicker(title) {
+  await storeDemoArticles(await openOwnConversation({ body: 'How do I wash linen?' }));
+  await pressControl('Attach');
+  await pressControl('Article');
+  await screen.findByText('Matches the customer’s last message');
+  await pressControl(title);
+}
+
+test.each([
+  ['Insert text', /^Wash at \*30 °C\* without/],
+  ['Insert link', /^http\S+\/serveHelpCenter\/\S+\/linen-care$/],
+])('%s puts a suggested article in a WhatsApp reply', async (buttonName, expected) => {
+  await expandArticleInPicker('Washing linen and cotton towels');
+
+  await pressControl(buttonName);
+
+  expect(await screen.findByDisplayValue(expected)).toBeOnTheScreen();
+});
+
+test('an internal article cannot be inserted as a link', async () => {
+  await expandArticleInPicker('Goodwill discounts');
+
+  await screen.findByLabelText('Insert text');
+
+  expect(screen.queryByLabelText('Insert link')).toBeNull();
 });

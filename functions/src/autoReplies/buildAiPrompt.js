@@ -4,6 +4,7 @@ import { truncateText } from '@dostika/domain/truncateText';
 export const HANDOFF_MARKER = 'HANDOFF';
 
 const MAX_MESSAGE_LENGTH = 2000;
+const MAX_ARTICLE_LENGTH = 4000;
 
 const RULES = [
   'You answer customers on behalf of a business. Reply briefly, in plain text, in the language of the customer.',
@@ -19,8 +20,17 @@ function convertMessage({ direction, type, body }) {
   };
 }
 
-/** Returns the chat messages for the AI gateway. `messages` are customer-visible, oldest first. */
-export function buildAiPrompt({ channel, messages }) {
-  const sections = [RULES, `Business: ${channel.displayName}`, channel.aiInstructions];
+function describeArticle({ title, publicUrl, body }) {
+  return `Help article: ${title}\nLink: ${publicUrl}\n${truncateText(body, MAX_ARTICLE_LENGTH)}`;
+}
+
+/** Returns the chat messages for the AI gateway. `messages` are customer-visible, oldest first; `articles` are public. */
+export function buildAiPrompt({ channel, messages, articles }) {
+  const sections = [
+    RULES,
+    `Business: ${channel.displayName}`,
+    channel.aiInstructions,
+    ...articles.map(describeArticle),
+  ];
   return [{ role: 'system', content: sections.filter(Boolean).join('\n\n') }, ...messages.map(convertMessage)];
 }

@@ -9,9 +9,11 @@ import { addAssignmentEvent } from '../conversations/internalMessages.js';
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot } from '../database/documents.js';
 import { getConversationRef } from '../database/references.js';
+import { findRelatedArticles } from '../knowledgeBase/findRelatedArticles.js';
 import { buildAiPrompt, HANDOFF_MARKER } from './buildAiPrompt.js';
 
 const HISTORY_LENGTH = 20;
+const QUESTION_COUNT = 3;
 
 // The AI then stays silent until a person has replied or closed the conversation.
 function recordHandoff({ firestore, workspaceRef, getNow }, conversationId) {
@@ -33,7 +35,13 @@ export async function generateAiReply(context, { channel, conversation }) {
   }
   const history = await listCustomerVisibleMessages(workspaceRef, conversation.id, HISTORY_LENGTH);
   const messages = history.filter(({ deliveryStatus }) => isAcceptedStatus(deliveryStatus)).reverse();
-  const body = await gateways.ai.completeChat(buildAiPrompt({ channel, messages })).catch((error) => {
+  // The newest message comes first, because only the first keywords are used.
+  const questions = messages
+    .filter(({ direction }) => direction === 'in')
+    .slice(-QUESTION_COUNT)
+    .reverse();
+  const articles = await findRelatedArticles(context, questions.map((message) => message.body).join('\n'));
+  const body = await gateways.ai.completeChat(buildAiPrompt({ channel, messages, articles })).catch((error) => {
     logger.warn(`The AI reply in conversation ${conversation.id} failed: ${error.message}`);
     return HANDOFF_MARKER;
   });

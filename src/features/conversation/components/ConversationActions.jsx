@@ -62,6 +62,11 @@ export default function ConversationActions({ conversation }) {
       icon: 'ticket-outline',
       onPress: () => navigation.navigate('TicketForm', { contactId: contactId ?? undefined, conversationId }),
     },
+    {
+      label: t('calendar.add'),
+      icon: 'calendar-outline',
+      onPress: () => navigation.navigate('CalendarItemForm', { contactId, contactName: conversation.contactName }),
+    },
   ];
   return (
     <>

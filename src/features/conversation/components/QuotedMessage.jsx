@@ -1,19 +1,13 @@
 import { getMessagesPath } from '@dostika/domain/messages';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { describeMessage } from '../../../components/thread/messageLabels';
-import { removeFormatting } from '../../../components/thread/parseFormattedText';
-import UserText from '../../../components/UserText';
+import Quote from '../../../components/thread/Quote';
 import { useUserName } from '../../../hooks/useUserName';
 import { selectDocument } from '../../../store/documents/documentSelectors';
-import { RADII, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/useTheme';
 
 export default function QuotedMessage({ conversationId, quotedMessage, palette }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   // The loaded message reflects later edits and deletion; the stored summary stands in for an older one.
   const message =
     useSelector((state) => selectDocument(state, getMessagesPath(conversationId), quotedMessage.id)) ?? quotedMessage;
@@ -22,23 +16,6 @@ export default function QuotedMessage({ conversationId, quotedMessage, palette }
   const customerName = (message.senderName ?? contactName) || t('common.unnamedCustomer');
 
   return (
-    <View style={[styles.quote, { backgroundColor: colors[palette.inset], borderColor: colors[palette.accent] }]}>
-      <UserText size="caption" weight="medium" color={palette.accent} numberOfLines={1}>
-        {message.direction === 'in' ? customerName : userName}
-      </UserText>
-      <UserText size="label" color={palette.text} numberOfLines={2}>
-        {removeFormatting(describeMessage(t, message).text)}
-      </UserText>
-    </View>
+    <Quote authorName={message.direction === 'in' ? customerName : userName} message={message} palette={palette} />
   );
 }
-
-const styles = StyleSheet.create({
-  quote: {
-    marginTop: 3,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 5,
-    borderStartWidth: 3,
-    borderRadius: RADII.sm,
-  },
-});
