@@ -102,7 +102,7 @@ async function seedTeamThread({ services, workspaceRef, membersById }, { name, t
   }
 
   async function uploadPhoto(uploadedById) {
-    const photo = { id: randomUUID(), bytes: SAMPLE_MEDIA['sample-image'](), mime: 'image/png', name: 'towel.png' };
+    const photo = { id: randomUUID(), ...SAMPLE_MEDIA['sample-image'](), name: 'towel.png' };
     await storeFile({ ...services, workspaceRef }, { ...photo, uploadedById });
     return { id: photo.id };
   }

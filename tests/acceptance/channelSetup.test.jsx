@@ -5,6 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { REFUSED_MAIL_PASSWORD } from '../../dev/fakes/mail/fakeMailAccounts';
 import { launchEmptyWorkspace } from '../support/app/launchEmptyWorkspace';
 import { interceptOperation } from '../support/app/network';
+import { pickDateTime } from '../support/app/sheetActions';
 import { fillField, pressControl } from '../support/app/userActions';
 
 async function connectMetaChannel(typeName) {
@@ -84,14 +85,10 @@ test('a split shift is copied to all days and saved with a closed date', async (
   const { listChannels } = await connectMetaChannel('WhatsApp');
   await pressControl('Working hours');
   await pressControl('Always open', 'switch');
-  await pressControl('Monday closes: 18:00');
-  await fillField('YYYY-MM-DD HH:mm', '2027-01-15 12:30');
-  await pressControl('Done');
+  await pickDateTime(() => pressControl('Monday closes: 18:00'), '2027-01-15 12:30');
   await pressControl('Add hours on Monday');
   await pressControl('Copy Monday to all days');
-  await pressControl('Add date');
-  await fillField('YYYY-MM-DD HH:mm', '2027-10-29 00:00');
-  await pressControl('Done');
+  await pickDateTime(() => pressControl('Add date'), '2027-10-29 00:00');
 
   await pressControl('Save');
 

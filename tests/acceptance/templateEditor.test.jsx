@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { callDevConsole, createWorkspace } from '../support/app/devBackend';
 import { launchEmptyWorkspace } from '../support/app/launchEmptyWorkspace';
 import { launchSignedIn } from '../support/app/phone';
+import { chooseInSheet } from '../support/app/sheetActions';
 import { fillField, pressControl } from '../support/app/userActions';
 
 async function openNewTemplate() {
@@ -13,11 +14,6 @@ async function openNewTemplate() {
   await pressControl('New template');
   await fillField('Name', 'offer');
   return workspace;
-}
-
-async function addButton(typeName) {
-  await pressControl('Add button');
-  await pressControl(typeName);
 }
 
 async function choosePhoto({ adapters }, name) {
@@ -35,7 +31,7 @@ async function submitForApproval(languageName) {
 test('acceptance 9: the fourth button is refused with the limit', async () => {
   await openNewTemplate();
   for (const typeName of ['Quick reply', 'Link', 'Phone call']) {
-    await addButton(typeName);
+    await chooseInSheet(() => pressControl('Add button'), typeName);
   }
 
   await pressControl('Add button');
@@ -66,7 +62,7 @@ test('removing a card keeps the texts and samples of the others', async () => {
     fireEvent.changeText(await card.findByLabelText('Sample for {{1}}'), `€${number}`);
   }
 
-  await pressControl('Remove Card 1');
+  await pressControl('Remove: Card 1');
   await pressControl('Save draft');
   await screen.findByText('English · Draft');
 

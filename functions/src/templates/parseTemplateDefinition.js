@@ -50,7 +50,8 @@ function parseMessageContent(components) {
   };
   const samples = listTemplateFields(content)
     .filter((field) => !isMediaField(field))
-    .map((field) => [field.key, findSample(cardComponents[field.cardIndex] ?? components, field) ?? '']);
+    .map((field) => [field.key, findSample(cardComponents[field.cardIndex] ?? components, field)])
+    .filter(([, sample]) => sample);
   return { ...content, samples: Object.fromEntries(samples) };
 }
 
