@@ -37,7 +37,7 @@ export default function PreviewRichTextEditor({ ref, label, initialHtml, onChang
     toggleFormat: (format) => runCommand(COMMANDS_BY_FORMAT[format]),
     insertLink: ({ text, url }) =>
       runCommand('insertHTML', `<a href="${convertTextToHtml(url)}">${convertTextToHtml(text || url)}</a>`),
-    insertText: (text) => runCommand('insertText', text),
+    insertHtml: (html) => runCommand('insertHTML', html),
   }));
 
   return (

@@ -1,4 +1,3 @@
-import { convertTextToHtml } from '@dostika/domain/emailHtml';
 import { useImperativeHandle, useState } from 'react';
 import { TextInput } from 'react-native';
 
@@ -16,7 +15,7 @@ export default function FakeRichTextEditor({ ref, label, initialHtml, onChangeHt
   useImperativeHandle(ref, () => ({
     toggleFormat: (format) => changeHtml(`<${TAGS_BY_FORMAT[format]}>${html}</${TAGS_BY_FORMAT[format]}>`),
     insertLink: ({ text, url }) => changeHtml(`${html}<a href="${url}">${text || url}</a>`),
-    insertText: (text) => changeHtml(`${html}${convertTextToHtml(text)}`),
+    insertHtml: (insertedHtml) => changeHtml(`${html}${insertedHtml}`),
   }));
 
   return <TextInput multiline aria-label={label} value={html} onChangeText={changeHtml} onFocus={onFocus} />;

@@ -25,8 +25,8 @@ function renderTableRow(cells, rowIndex) {
   return wrapInTag(cells.map((spans) => renderSpans(spans, rowIndex === 0 ? 'th' : 'td')).join(''), 'tr');
 }
 
-function renderList({ firstNumber, items }) {
-  const html = items.map((blocks) => wrapInTag(renderBlocks(blocks), 'li')).join('');
+function renderList({ firstNumber, items }, renderItem = renderBlocks) {
+  const html = items.map((blocks) => wrapInTag(renderItem(blocks), 'li')).join('');
   return firstNumber === null ? wrapInTag(html, 'ul') : `<ol start="${firstNumber}">${html}</ol>`;
 }
 
@@ -48,4 +48,32 @@ function renderBlocks(blocks) {
 
 export function convertMarkdownToHtml(markdown) {
   return renderBlocks(parseMarkdown(markdown));
+}
+
+function renderEditorLines(block) {
+  switch (block.type) {
+    case 'heading':
+      return renderSpans(block.spans, 'strong');
+    case 'paragraph':
+      return block.spans.map(renderSpan).join('');
+    case 'list':
+      return renderList(block, renderEditorBlocks);
+    case 'quote':
+      return renderEditorBlocks(block.blocks);
+    case 'table':
+      return block.rows.map((cells) => cells.map((spans) => spans.map(renderSpan).join('')).join(' · ')).join('<br>');
+    default:
+      return renderSpan({ text: block.text || block.url || '', url: block.url, styles: [] });
+  }
+}
+
+function renderEditorBlocks(blocks) {
+  return blocks.map(renderEditorLines).join('<br>');
+}
+
+/** Uses only the blocks that the email editor has: paragraphs and lists. */
+export function convertMarkdownToEditorHtml(markdown) {
+  return parseMarkdown(markdown)
+    .map((block) => (block.type === 'list' ? renderEditorLines(block) : wrapInTag(renderEditorLines(block), 'p')))
+    .join('');
 }

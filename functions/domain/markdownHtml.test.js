@@ -1,4 +1,4 @@
-import { convertMarkdownToHtml } from './markdownHtml.js';
+import { convertMarkdownToEditorHtml, convertMarkdownToHtml } from './markdownHtml.js';
 
 test.each([
   ['# Title', '<h2>Title</h2>'],
@@ -24,4 +24,10 @@ test.each([
 
 test('renders the text within 19,000 nested quotes', () => {
   expect(convertMarkdownToHtml(`${'>'.repeat(19000)} inner`)).toContain('inner');
+});
+
+test('the email editor gets headings and tables as paragraphs', () => {
+  expect(convertMarkdownToEditorHtml('## Costs\n\n| a | b |\n| - | - |\n| 1 | 2 |\n\n- <c>')).toBe(
+    '<p><strong>Costs</strong></p><p>a · b<br>1 · 2</p><ul><li>&lt;c&gt;</li></ul>',
+  );
 });

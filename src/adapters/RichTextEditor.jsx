@@ -5,7 +5,7 @@ import { useTheme } from '../theme/useTheme';
 
 /**
  * An HTML editor that fills its parent. Its `ref` has `toggleFormat(format)`, `insertLink({ text, url })` and
- * `insertText(text)`. A format is `bold`, `italic`, `unorderedList` or `orderedList`.
+ * `insertHtml(html)`. A format is `bold`, `italic`, `unorderedList` or `orderedList`.
  */
 export default function RichTextEditor({
   ref,
@@ -36,7 +36,7 @@ export default function RichTextEditor({
       editorRef.current.sendAction(format, 'result');
     },
     insertLink: ({ text, url }) => editorRef.current.insertLink(text, url),
-    insertText: (text) => editorRef.current.insertText(text),
+    insertHtml: (html) => editorRef.current.insertHTML(html),
   }));
 
   return (

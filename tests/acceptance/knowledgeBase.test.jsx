@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { DEMO_ARTICLES } from '../../dev/seed/demoArticles';
+import { addTestChannel } from '../support/addTestChannel';
 import { createWorkspace } from '../support/app/devBackend';
 import { openFromMore } from '../support/app/openFromMore';
 import { openOwnConversation } from '../support/app/openOwnConversation';
@@ -123,4 +124,21 @@ test('an internal article cannot be inserted as a link', async () => {
   await screen.findByLabelText('Insert text');
 
   expect(screen.queryByLabelText('Insert link')).toBeNull();
+});
+
+test('an article is inserted into an email as HTML', async () => {
+  const mailbox = await addTestChannel(await createWorkspace(), { type: 'email' });
+  await storeDemoArticles(mailbox);
+  await mailbox.receiveMessage();
+  await mailbox.takeOverConversation();
+  await launchSignedIn(mailbox.agent);
+  await pressControl('Derya Koç');
+  await pressControl('Reply by email');
+  await pressControl('Attach');
+  await pressControl('Article');
+
+  await pressControl('Returns and exchanges');
+  await pressControl('Insert text');
+
+  expect(await screen.findByDisplayValue(/<strong>30 days<\/strong>.*<ul><li>/)).toBeOnTheScreen();
 });

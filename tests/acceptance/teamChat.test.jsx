@@ -16,6 +16,12 @@ async function openGroup(memberName = 'agent') {
   return { ...group, phone };
 }
 
+async function toggleMember(name) {
+  const wasChecked = (await screen.findByRole('checkbox', { name })).props.accessibilityState.checked;
+  await pressControl(name, 'checkbox');
+  await screen.findByRole('checkbox', { name, checked: !wasChecked });
+}
+
 test('two users who open their direct thread at the same moment write in one thread', async () => {
   const { agent, otherAgent, runOperationAs, listDocuments } = await createWorkspace();
   await launchSignedIn(agent);
@@ -91,8 +97,8 @@ test('a new group opens with the chosen members', async () => {
   await pressControl('New group');
 
   await fillField('Group name', 'Returns desk');
-  await pressControl('Bora Agent', 'checkbox');
-  await pressControl('Sena Supervisor', 'checkbox');
+  await toggleMember('Bora Agent');
+  await toggleMember('Sena Supervisor');
   await pressControl('Create group');
 
   expect(await screen.findByText('3 members')).toBeOnTheScreen();
@@ -103,8 +109,8 @@ test('the owner replaces a member', async () => {
   await pressControl('Night shift');
   await pressControl('Edit group');
 
-  await pressControl('Ada Agent', 'checkbox');
-  await pressControl('Sena Supervisor', 'checkbox');
+  await toggleMember('Ada Agent');
+  await toggleMember('Sena Supervisor');
   await pressControl('Save');
 
   await waitFor(async () => expect((await readThread()).memberIds).toEqual([owner.id, supervisor.id]));

@@ -79,3 +79,13 @@ export async function captureEmptyTeamwork(driver) {
     await pressControl(t('common.back'));
   }
 }
+
+export async function captureArticlePicker({ t, signIn, pressControl, waitForText, saveScreenshot }) {
+  await signIn('deniz');
+  await pressControl('Invoice 2041');
+  await pressControl(t('attachments.attach'));
+  await pressControl(t('articlePicker.tile'));
+  await waitForText(t('articlePicker.suggested'));
+  await pressControl('Changing a delivery or invoice address');
+  await saveScreenshot('article-picker');
+}

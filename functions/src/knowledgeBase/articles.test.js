@@ -1,3 +1,4 @@
+import { addTestChannel } from '../../../tests/support/addTestChannel.js';
 import { setUpBackend } from '../../../tests/support/setUpBackend.js';
 import { findRelatedArticles } from './findRelatedArticles.js';
 
@@ -111,4 +112,17 @@ test('deleting an edited article removes its search entry', async () => {
   await runOperationAs(admin, 'deleteArticle', { articleId: 'returns' });
 
   expect(await listDocuments('searchEntries')).toEqual([]);
+});
+
+test('an AI prompt has the matching public article and no internal one', async () => {
+  const workspace = await createArticleFixture({ isPublic: true });
+  await workspace.addArticle({ articleId: 'limits', title: 'Refund limits' });
+  const { receiveMessage, runPendingJobs } = await addTestChannel(workspace, { type: 'facebook', aiEnabled: true });
+
+  await receiveMessage({ body: 'When is my refund?' });
+  await runPendingJobs();
+
+  const [{ content }] = backend.fakeAi.getRequests().at(-1).messages;
+  expect(content).toContain(ARTICLE.body);
+  expect(content).not.toContain('Refund limits');
 });

@@ -24,6 +24,7 @@ export default function EmailReplyScreen({ navigation, route }) {
     <EmailEditor
       title={t('thread.reply')}
       signature={signature}
+      conversationId={conversationId}
       draftId={getMessagesPath(conversationId)}
       defaultHeaders={{ to: recipientAddress, cc: ccAddresses.join(', '), subject: getReplySubject(subject) }}
       onSend={(content) => dispatch(sendEmail(conversationId, content)).then(() => navigation.goBack())}

@@ -21,7 +21,7 @@ import EmailHeaderFields from './EmailHeaderFields';
 import EmailToolbar from './EmailToolbar';
 
 /** A whole screen for writing an email. `draftOptions` go to useEmailDraft. */
-export default function EmailEditor({ title, signature, senderChoice, ...draftOptions }) {
+export default function EmailEditor({ title, signature, senderChoice, conversationId, ...draftOptions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { RichTextEditor } = usePlatformAdapters();
@@ -74,7 +74,12 @@ export default function EmailEditor({ title, signature, senderChoice, ...draftOp
               <DraftFileTray files={files} isPicking={isPicking} onRemove={(file) => draft.removeFiles([file])} />
             )}
           </View>
-          <EmailToolbar editorRef={editorRef} activeFormats={activeFormats} onPickFiles={draft.pickFiles} />
+          <EmailToolbar
+            conversationId={conversationId}
+            editorRef={editorRef}
+            activeFormats={activeFormats}
+            onPickFiles={draft.pickFiles}
+          />
         </KeyboardAvoidingArea>
       </AttachmentProvider>
       {draft.deniedPermission && (

@@ -1,3 +1,4 @@
+import { convertMarkdownToEditorHtml } from '@dostika/domain/markdownHtml';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,15 +9,21 @@ import { listFileSourceTiles } from '../../../../components/attachments/listFile
 import IconButton from '../../../../components/IconButton';
 import { SPACING } from '../../../../theme/metrics';
 import { useTheme } from '../../../../theme/useTheme';
+import ArticlePicker from '../ArticlePicker';
 import FormatButton, { FORMATS } from './FormatButton';
 import LinkSheet from './LinkSheet';
 
-export default function EmailToolbar({ editorRef, activeFormats, onPickFiles }) {
+export default function EmailToolbar({ conversationId, editorRef, activeFormats, onPickFiles }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+
+  const attachTiles = [
+    ...listFileSourceTiles(t, onPickFiles),
+    { label: t('articlePicker.tile'), icon: 'book', tone: 'info', onPress: () => setOpenSheet('article') },
+  ];
 
   return (
     <View
@@ -37,7 +44,14 @@ export default function EmailToolbar({ editorRef, activeFormats, onPickFiles }) 
       {openSheet === 'link' && (
         <LinkSheet onInsert={(link) => editorRef.current.insertLink(link)} onClose={closeSheet} />
       )}
-      {openSheet === 'attach' && <AttachSheet tiles={listFileSourceTiles(t, onPickFiles)} onClose={closeSheet} />}
+      {openSheet === 'attach' && <AttachSheet tiles={attachTiles} onClose={closeSheet} />}
+      {openSheet === 'article' && (
+        <ArticlePicker
+          conversationId={conversationId}
+          onInsert={(markdown) => editorRef.current.insertHtml(convertMarkdownToEditorHtml(markdown))}
+          onClose={closeSheet}
+        />
+      )}
     </View>
   );
 }
