@@ -42,7 +42,7 @@ export async function captureCalendar(driver) {
   await saveScreenshot('calendar-form');
 }
 
-export async function captureTeamChat({ t, signIn, pressControl, waitForText, saveScreenshot }) {
+export async function captureTeamChat({ t, page, signIn, pressControl, waitForText, saveScreenshot }) {
   await signIn('deniz');
   await pressControl(t('more.title'), 'tab');
   await saveScreenshot('more-work');
@@ -51,6 +51,7 @@ export async function captureTeamChat({ t, signIn, pressControl, waitForText, sa
   await saveScreenshot('team-chat');
   await pressControl('Customer care');
   await waitForText('back in stock');
+  await page.getByRole('article').locator('img').first().waitFor();
   await saveScreenshot('team-thread');
   await pressControl('Customer care');
   await saveScreenshot('team-group');
@@ -82,10 +83,10 @@ export async function captureEmptyTeamwork(driver) {
 
 export async function captureArticlePicker({ t, signIn, pressControl, waitForText, saveScreenshot }) {
   await signIn('deniz');
-  await pressControl('Invoice 2041');
+  await pressControl('Elif Şahin');
   await pressControl(t('attachments.attach'));
   await pressControl(t('articlePicker.tile'));
   await waitForText(t('articlePicker.suggested'));
-  await pressControl('Changing a delivery or invoice address');
+  await pressControl('Delivery times and costs');
   await saveScreenshot('article-picker');
 }

@@ -16,7 +16,6 @@ function continuesGroup(previousMessage, message) {
   return (
     previousMessage.direction === message.direction &&
     previousMessage.sentById === message.sentById &&
-    previousMessage.authorId === message.authorId &&
     previousMessage.senderName === message.senderName &&
     previousMessage.type !== 'event' &&
     message.at - previousMessage.at < GROUP_INTERVAL_MS

@@ -17,6 +17,13 @@ import { selectUserId } from '../../../store/session/sessionSlice';
 import { useMarkThreadRead } from '../hooks/useMarkThreadRead';
 import TeamMessage from './TeamMessage';
 
+function splitGroupsByAuthor(rows) {
+  return rows.map((row, index) => ({
+    ...row,
+    isFirstInGroup: row.isFirstInGroup || row.message.authorId !== rows[index - 1].message.authorId,
+  }));
+}
+
 export default function TeamMessageList({ thread, onQuote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -25,6 +32,7 @@ export default function TeamMessageList({ thread, onQuote }) {
   const copyText = useCopyText();
   const userId = useSelector(selectUserId);
   const messages = useThread(getTeamMessagesPath(thread.id));
+  const rows = useMemo(() => splitGroupsByAuthor(messages.rows), [messages.rows]);
   const [selectedMessage, selectMessage] = useState(null);
   const { requestDiscard, dialogProps } = useDiscardEntry();
   const { runAction: retrySend } = useAsyncAction(({ id }) => dispatch(retryOutboxEntry(id)));
@@ -52,7 +60,7 @@ export default function TeamMessageList({ thread, onQuote }) {
 
   return (
     <>
-      <MessageList thread={messages} now={now} renderMessage={renderMessage} />
+      <MessageList thread={{ ...messages, rows }} now={now} renderMessage={renderMessage} />
       {selectedMessage && (
         <ActionSheet
           actions={[
