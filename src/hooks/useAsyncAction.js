@@ -18,6 +18,10 @@ export function useAsyncAction(performAction, { isErrorInline = false } = {}) {
   const isMountedRef = useRef(true);
   const performActionRef = useRef(performAction);
 
+  const onCommitRef = useRef(null);
+
+  useLayoutEffect(() => () => onCommitRef.current?.(), [state]);
+
   useLayoutEffect(() => {
     performActionRef.current = performAction;
     isMountedRef.current = true;
@@ -33,6 +37,12 @@ export function useAsyncAction(performAction, { isErrorInline = false } = {}) {
       }
       isPendingRef.current = true;
       setState({ isPending: true, error: null });
+      // A form's LeaveFormGuard must have rendered as inactive before the action navigates.
+      if (isErrorInline && isMountedRef.current) {
+        await new Promise((resolve) => {
+          onCommitRef.current = resolve;
+        });
+      }
       try {
         await performActionRef.current(...actionArguments);
         setState({ isPending: false, error: null });

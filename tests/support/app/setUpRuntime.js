@@ -31,6 +31,9 @@ for (const level of ['warn', 'error']) {
   };
 }
 
+// React captures a stack trace for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20000 });
 
 // Listeners update the app whenever the emulators answer, as on a phone, so updates cannot be wrapped in act().
