@@ -72,7 +72,10 @@ async function captureScenario({ browser, previewUrl, backend, pass }, { name, r
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
     // Chromium and Firestore log each refused or failed request; scenarios cause those on purpose.
-    if (message.type() === 'error' && !/Failed to load resource|@firebase\/firestore/.test(message.text())) {
+    if (
+      message.type() === 'error' &&
+      !/Failed to load resource|Loading the image .* violates|@firebase\/firestore/.test(message.text())
+    ) {
       problems.push(message.text());
     }
   });

@@ -3,7 +3,7 @@ export async function captureEmail({ page, t, signIn, pressControl, fillField, w
   await pressControl('Jonas Weber');
   await waitForText('Rechnung 2041.pdf');
   await saveScreenshot('email-thread');
-  await pressControl(t('email.open'));
+  await page.getByRole('article').filter({ hasText: 'Rechnung 2041.pdf' }).getByText(t('email.open')).click();
   await waitForText(t('email.showImages'));
   await saveScreenshot('email-viewer');
   await pressControl(t('common.back'));

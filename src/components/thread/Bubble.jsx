@@ -32,7 +32,7 @@ export default function Bubble({ message, text, footer, isFirstInGroup, onLongPr
   const isIncoming = message.direction === 'in';
   const hasStatus = message.direction === 'out' || Boolean(message.isInOutbox);
   const timeText = message.editedAt ? t('thread.editedTime', { time: formatTime(message.at) }) : formatTime(message.at);
-  const isTimeInline = Boolean(text) && getTextDirection(text) === direction;
+  const isTimeInline = Boolean(text) && !footer && getTextDirection(text) === direction;
 
   return (
     <Touchable
