@@ -27,6 +27,8 @@ export async function captureChannelConnection({
   await pressControl('02 01', 'radio');
   await fillField(t('channelSetup.pin'), '123456');
   await saveScreenshot('channel-choose-account');
+  // The fake Meta server outlasts a pass, so the other number stays unregistered for the next one.
+  await pressControl('02 00', 'radio');
   await pressControl(t('channelSetup.connectAccount'));
   await pressControl(t('channelQr.title'));
   await pressControl(t('channelQr.create'));
