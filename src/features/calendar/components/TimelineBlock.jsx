@@ -36,6 +36,8 @@ export default function TimelineBlock({ block, now, isCompact }) {
   const height = convertMinutesToHeight(endMinute - startMinute);
   const size = isCompact ? 'micro' : 'label';
   const lineCount = Math.floor((height - 2 * PADDING) / TEXT_SIZES[size].lineHeight);
+  // In a shared column of the week view, a wrapped title would have two letters a line.
+  const compactLineCount = columnCount > 1 ? 1 : lineCount;
   const details = joinLabels([
     item.done && t('calendar.done'),
     isTaskOverdue(item, now) && t('calendar.overdue'),
@@ -62,7 +64,12 @@ export default function TimelineBlock({ block, now, isCompact }) {
           { backgroundColor: colors[container], borderColor: colors[foreground] },
         ]}
       >
-        <UserText size={size} weight="medium" color={foreground} numberOfLines={isCompact ? lineCount : lineCount - 1}>
+        <UserText
+          size={size}
+          weight="medium"
+          color={foreground}
+          numberOfLines={isCompact ? compactLineCount : lineCount - 1}
+        >
           {item.title}
         </UserText>
         {!isCompact && (
