@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -65,6 +67,6 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios', iosPreset), createPhoneProject('android', androidPreset)],
   testTimeout: 120000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '2GB',
 };
