@@ -7,6 +7,8 @@ export function createFakeAttachmentFiles({ readBytes, createUri }) {
   return {
     getFileSize: async (uri) => (await readBytes(uri)).byteLength,
 
+    readFileBytes: async (uri) => new Uint8Array(await readBytes(uri)),
+
     async importFile({ id, mime }, sourceUri) {
       importedUrisById.set(id, createUri(await readBytes(sourceUri), mime));
     },
@@ -30,6 +32,8 @@ export function createFakeAttachmentFiles({ readBytes, createUri }) {
     },
 
     writeBase64File: async ({ mime }, base64) => `data:${mime};base64,${base64}`,
+
+    writeTextFile: async ({ mime }, text) => createUri(new TextEncoder().encode(text), mime),
 
     async shareFile(uri) {
       sharedUris.push(uri);

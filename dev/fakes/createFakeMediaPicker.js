@@ -8,6 +8,7 @@ export function createFakeMediaPicker() {
     requestCameraPermission: async () => isCameraAllowed,
     takePhoto: takeSelectedFiles,
     pickFromGallery: takeSelectedFiles,
+    pickSingleDocument: takeSelectedFiles,
     pickDocuments: takeSelectedFiles,
 
     controls: {

@@ -20,10 +20,19 @@ function prepareFile(directory, attachment) {
   return getFile(directory, attachment);
 }
 
+async function writeCacheFile(attachment, content, encoding) {
+  const file = prepareFile(getCacheDirectory(), attachment);
+  file.create({ overwrite: true });
+  file.write(content, { encoding });
+  return file.uri;
+}
+
 /** The phone's copies of attachments. Paths are derived on each use, because iOS moves the app at every update. */
 export function createAttachmentFiles() {
   return {
     getFileSize: async (uri) => new File(uri).size,
+
+    readFileBytes: (uri) => new File(uri).bytes(),
 
     async importFile(attachment, sourceUri) {
       await new File(sourceUri).copy(prepareFile(getQueueDirectory(), attachment), { overwrite: true });
@@ -54,12 +63,9 @@ export function createAttachmentFiles() {
     },
 
     /** Stores a file that the app drew, and returns its URI. */
-    async writeBase64File(attachment, base64) {
-      const file = prepareFile(getCacheDirectory(), attachment);
-      file.create({ overwrite: true });
-      file.write(base64, { encoding: 'base64' });
-      return file.uri;
-    },
+    writeBase64File: (attachment, base64) => writeCacheFile(attachment, base64, 'base64'),
+
+    writeTextFile: (attachment, text) => writeCacheFile(attachment, text, 'utf8'),
 
     shareFile: (uri, { mime }) => shareAsync(uri, { mimeType: mime }),
 

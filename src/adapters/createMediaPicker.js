@@ -62,6 +62,8 @@ export function createMediaPicker() {
       return convertAssets(result);
     },
 
+    pickSingleDocument: async () => convertAssets(await getDocumentAsync()),
+
     pickDocuments: async () => convertAssets(await getDocumentAsync({ multiple: true })),
   };
 }

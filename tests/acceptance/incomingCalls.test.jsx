@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchSoftphone } from '../support/app/launchSoftphone';
-import { pressControl } from '../support/app/userActions';
+import { fillField, pressControl } from '../support/app/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 // The operating system passes the call push to the system call screen before JavaScript starts.
@@ -89,4 +89,28 @@ test('a new layout direction waits until the call has ended', async () => {
   await screen.findByRole('button', { name: 'إنهاء' });
 
   expect(phone.adapters.layoutDirection.controls.getDirection()).toBe('ltr');
+});
+
+test('a call is transferred to a teammate and then wrapped up', async () => {
+  const { pbx, answerCall } = await launchSoftphone();
+  await answerCall();
+
+  await pressControl('Transfer');
+  await pressControl('Bora Agent', 'radio');
+  await pressControl('Transfer');
+
+  expect(await screen.findByText('The call was transferred.')).toBeOnTheScreen();
+  expect(pbx.listCalls().at(-1)).toMatchObject({ from: '05551112233', to: '1002', status: 'connected' });
+});
+
+test('after a transfer to a busy number, the call is resumed', async () => {
+  const { pbx, answerCall } = await launchSoftphone();
+  await answerCall();
+
+  await pressControl('Transfer');
+  await fillField('Teammate or number', '486');
+  await pressControl('Transfer');
+
+  expect(await screen.findByText('That line is busy. The call is still with you.')).toBeOnTheScreen();
+  expect(pbx.listCalls()[0]).toMatchObject({ status: 'connected', isHeld: false });
 });

@@ -7,10 +7,17 @@ import express from 'express';
 
 import { startHttpServer } from '../../dev/servers/startHttpServer.js';
 import { defineSoftphoneContract } from '../support/calls/defineSoftphoneContract.js';
-import { allocateExtension, registerClient, startConnectedCall } from '../support/calls/softphoneClients.js';
+import {
+  allocateExtension,
+  answerIncomingCall,
+  answerOutsideCall,
+  registerClient,
+  startConnectedCall,
+} from '../support/calls/softphoneClients.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createSipClient, getToneFrequency } from './sip/createSipClient.js';
 import { startKamailio } from './sip/startKamailio.js';
+import { startOutsideCall } from './sip/startOutsideCall.js';
 
 const EVENT_SECRET = 'interop-secret';
 const pbxEvents = [];
@@ -33,6 +40,10 @@ function createClient(extension) {
   return client;
 }
 
+async function ringExtension(call) {
+  clients.push(await startOutsideCall(kamailio.credentials, call));
+}
+
 function waitForPbxEvent(event, extension) {
   return waitUntil(() => pbxEvents.find((candidate) => candidate.event === event && candidate.extension === extension));
 }
@@ -51,6 +62,7 @@ async function callClosedApp() {
 defineSoftphoneContract({
   defineTest: test,
   createClient,
+  ringExtension,
   getReceivedDigits: (client) => client.getReceivedDigits(),
   isHearingAudio: (client) => clients.some(({ extension }) => client.isHearingTone(getToneFrequency(extension))),
 });
@@ -59,6 +71,15 @@ test('each party hears the tone of the other', async () => {
   const { caller, callee } = await startConnectedCall(createClient);
 
   await assert.doesNotReject(Promise.all([waitForTone(callee, caller), waitForTone(caller, callee)]));
+});
+
+test('after a transfer the teammate hears the customer', async () => {
+  const { agent, teammate, from, callId } = await answerOutsideCall({ createClient, ringExtension });
+  await agent.gateway.hold(callId, true);
+
+  await Promise.all([agent.gateway.transferCall(callId, teammate.extension), answerIncomingCall(teammate)]);
+
+  await assert.doesNotReject(waitForTone(teammate, { extension: from }));
 });
 
 test('a hang-up closes both microphones', async () => {

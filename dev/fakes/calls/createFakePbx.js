@@ -38,6 +38,9 @@ export function createFakePbx({ postEvent, answerDelayMs = 0 }) {
     clearTimeout(call.timer);
     Object.assign(call, { status: 'ended', reason });
     notifyParties(call, { type: 'ended', reason });
+    if (call.transferSource?.status === 'connected') {
+      notifyParties(call.transferSource, { type: 'transferFailed', reason });
+    }
   }
 
   async function cancelCall(call, event) {
@@ -55,6 +58,9 @@ export function createFakePbx({ postEvent, answerDelayMs = 0 }) {
     }
     call.status = 'connected';
     notifyParties(call, { type: 'connected' });
+    if (call.transferSource?.status === 'connected') {
+      endCall(call.transferSource, 'transferred');
+    }
   }
 
   function deliverInvites() {
@@ -73,8 +79,8 @@ export function createFakePbx({ postEvent, answerDelayMs = 0 }) {
     await postCallEvent('ringing', call);
   }
 
-  async function dialNumber(caller, { callId, number }) {
-    const call = addCall({ callId, from: caller.extension, to: number, caller });
+  async function routeCall(call) {
+    const number = call.to;
     if (number in END_REASONS_BY_NUMBER) {
       endCall(call, END_REASONS_BY_NUMBER[number]);
       return;
@@ -85,6 +91,22 @@ export function createFakePbx({ postEvent, answerDelayMs = 0 }) {
     } else {
       call.timer = setTimeout(() => connectCall(call, null), answerDelayMs);
     }
+  }
+
+  async function transferCall(call, number) {
+    // Only an outside party follows a transfer; the app declines one.
+    if (call.parties.size > 1) {
+      notifyParties(call, { type: 'transferFailed', reason: 'rejected' });
+      return;
+    }
+    const nextCall = addCall({
+      callId: randomUUID(),
+      from: call.caller ? call.to : call.from,
+      to: number,
+      caller: null,
+    });
+    nextCall.transferSource = call;
+    await routeCall(nextCall);
   }
 
   // `client` is null for the outside party.
@@ -109,7 +131,9 @@ export function createFakePbx({ postEvent, answerDelayMs = 0 }) {
     const call = callsById.get(message.callId);
     const handlersByType = {
       register: () => registerClient(client, message),
-      dial: () => dialNumber(client, message),
+      dial: () =>
+        routeCall(addCall({ callId: message.callId, from: client.extension, to: message.number, caller: client })),
+      transfer: () => transferCall(call, message.number),
       answer: () => call.status === 'ringing' && connectCall(call, client),
       hold: () => Object.assign(call, { isHeld: message.isHeld }),
       mute: () => Object.assign(call, { isMuted: message.isMuted }),
@@ -137,7 +161,7 @@ export function createFakePbx({ postEvent, answerDelayMs = 0 }) {
     /** Hangs up every call as its outside party. */
     hangUpCalls: () => Promise.all([...callsById.values()].map((call) => hangUpCall(call, null))),
 
-    listCalls: () => [...callsById.values()].map(({ caller, parties, timer, ...fields }) => fields),
+    listCalls: () => [...callsById.values()].map(({ caller, parties, timer, transferSource, ...fields }) => fields),
 
     stopTimers: () => callsById.forEach(({ timer }) => clearTimeout(timer)),
   };

@@ -6,12 +6,14 @@ import { createListenerSet } from '../createListenerSet.js';
 export function createFakeSoftphoneGateway(openConnection) {
   const { addListener, notifyListeners } = createListenerSet();
   const pbxCallIdsByCallId = new Map();
+  const transferResolversByCallId = new Map();
   let connection = null;
   let extension = null;
 
   function reportEnd(callId, reason) {
     if (pbxCallIdsByCallId.delete(callId)) {
       notifyListeners({ type: 'ended', callId, reason });
+      transferResolversByCallId.get(callId)?.(reason === 'transferred' ? reason : 'ended');
     }
   }
 
@@ -26,6 +28,8 @@ export function createFakeSoftphoneGateway(openConnection) {
     const callId = [...pbxCallIdsByCallId.keys()].find((id) => pbxCallIdsByCallId.get(id) === message.callId);
     if (message.type === 'ended') {
       reportEnd(callId, message.reason);
+    } else if (message.type === 'transferFailed') {
+      transferResolversByCallId.get(callId)?.(message.reason);
     } else if (callId) {
       notifyListeners({ ...message, callId });
     }
@@ -71,6 +75,16 @@ export function createFakeSoftphoneGateway(openConnection) {
     sendCallMessage(callId, { type: 'dial', number });
   }
 
+  async function transferCall(callId, number) {
+    if (!pbxCallIdsByCallId.has(callId)) {
+      return 'ended';
+    }
+    return new Promise((resolve) => {
+      transferResolversByCallId.set(callId, resolve);
+      sendCallMessage(callId, { type: 'transfer', number });
+    });
+  }
+
   return {
     register: registerExtension,
     unregister: unregisterExtension,
@@ -79,6 +93,7 @@ export function createFakeSoftphoneGateway(openConnection) {
     hold: async (callId, isHeld) => sendCallMessage(callId, { type: 'hold', isHeld }),
     mute: (callId, isMuted) => sendCallMessage(callId, { type: 'mute', isMuted }),
     sendDtmf: (callId, digit) => sendCallMessage(callId, { type: 'dtmf', digit }),
+    transferCall,
     hangup: hangUpCall,
     subscribeToEvents: addListener,
   };

@@ -15,6 +15,7 @@ defineSoftphoneContract({
   defineTest: test,
   createClient: (extension) =>
     createSoftphoneClient(createFakeSoftphoneGateway(pbx.openConnection), { extension, password: FAKE_SIP_PASSWORD }),
+  ringExtension: (call) => pbx.ringExtension(call),
   getReceivedDigits: () => pbx.listCalls()[0].digits,
   isHearingAudio: () => pbx.listCalls().every(({ isHeld, isMuted }) => !isHeld && !isMuted),
 });

@@ -78,6 +78,26 @@ export async function captureIncomingCall(driver) {
   await saveWrapUp(driver, 'Follow-up');
 }
 
+export async function captureCallTransfer(driver) {
+  const { t, backend, pressControl, fillField, waitForText, saveScreenshot } = driver;
+  const pressTransfer = () => pressControl(matchWhole(t('callTransfer.action')));
+  await openCalls(driver);
+  await backend.fakePbx.ringExtension({ extension: '104', from: '004915123456789' });
+  await pressControl(matchWhole(t('calls.answer')));
+  await pressTransfer();
+  await fillField(t('callTransfer.search'), '486');
+  await pressTransfer();
+  await waitForText(t('errors.call-transfer-busy'));
+  await saveScreenshot('call-transfer-busy');
+  await pressTransfer();
+  await pressControl(/Kerem Aydın/, 'radio');
+  await saveScreenshot('call-transfer');
+  await pressTransfer();
+  await waitForText(t('callTransfer.done'));
+  await saveScreenshot('call-transferred');
+  await saveWrapUp(driver, 'Follow-up');
+}
+
 export async function capturePhoneSystem({ page, t, signIn, pressControl, waitForText, saveScreenshot }) {
   await signIn('deniz');
   await pressControl(t('more.title'), 'tab');

@@ -1,3 +1,4 @@
+import { updateIfUnchanged } from '../database/commitWithRetry.js';
 import { getContactAddressRef } from '../database/references.js';
 
 const FIELDS_BY_ADDRESS_TYPE = { phone: 'phones', email: 'emails' };
@@ -54,4 +55,18 @@ export async function updateAddressLookups({ workspaceRef }, batch, contactId, {
     ...subtractKeys(nextKeys, previousKeys).map((key) => claimAddress(workspaceRef, batch, contactId, key)),
     ...subtractKeys(previousKeys, nextKeys).map((key) => releaseAddress(workspaceRef, batch, contactId, key)),
   ]);
+}
+
+/** Makes the `lookup` snapshot refer to `contactId`. */
+export function setAddressHolder(batch, lookup, contactId) {
+  if (!lookup.exists) {
+    batch.create(lookup.ref, { contactId });
+  } else if (lookup.get('contactId') !== contactId) {
+    updateIfUnchanged(batch, lookup, { contactId });
+  }
+}
+
+export async function moveAddressLookups({ workspaceRef }, batch, { fromContactId, toContactId }) {
+  const lookups = await workspaceRef.collection('contactAddresses').where('contactId', '==', fromContactId).get();
+  lookups.docs.forEach((lookup) => setAddressHolder(batch, lookup, toContactId));
 }

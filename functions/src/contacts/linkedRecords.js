@@ -78,6 +78,34 @@ export async function unlinkContact(context, { contactId }) {
   ]);
 }
 
+async function findMergeTarget({ workspaceRef }, duplicateId) {
+  const targets = await workspaceRef
+    .collection('contacts')
+    .where('mergedContactIds', 'array-contains', duplicateId)
+    .limit(1)
+    .get();
+  return targets.docs[0];
+}
+
+/** Moves the records of a merged contact. Its target is looked up, because that may have been merged or deleted since. */
+export async function moveContactRecords(context, { duplicateId }) {
+  const target = await findMergeTarget(context, duplicateId);
+  if (!target) {
+    await unlinkContact(context, { contactId: duplicateId });
+    return;
+  }
+  const moveRecords = (collectionName, changes) =>
+    writeLinkedPages(context, createContactLink(collectionName, duplicateId), (batch, snapshots) =>
+      updateRecords(context, batch, snapshots, changes),
+    );
+  await Promise.all([
+    ...CONTACT_COLLECTIONS.map((collectionName) =>
+      moveRecords(collectionName, { contactId: target.id, contactName: target.get('name') }),
+    ),
+    moveRecords('contactNotes', { contactId: target.id }),
+  ]);
+}
+
 export function copyCompanyName(context, { companyId }) {
   const name = { sourceRef: getCompanyRef(context.workspaceRef, companyId), nameField: 'companyName' };
   return copyName(context, createCompanyLink(companyId), name);

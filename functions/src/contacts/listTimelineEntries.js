@@ -12,6 +12,7 @@ import * as z from 'zod/mini';
 
 import { decodeSnapshot } from '../database/documents.js';
 import { MAX_IN_FILTER_LENGTH } from '../database/queryLimits.js';
+import { getContactRef } from '../database/references.js';
 
 const MAX_COMPANY_CONTACT_COUNT = 1500;
 const MAX_CURSOR_TIME = Date.UTC(9999, 0, 1);
@@ -29,6 +30,12 @@ async function listCompanyContactIds(workspaceRef, companyId) {
     .limit(MAX_COMPANY_CONTACT_COUNT)
     .get();
   return contacts.docs.map(({ id }) => id);
+}
+
+// A phone that was offline or in a call during a merge still saves its call under the duplicate's id.
+async function listOwnContactIds(workspaceRef, contactId) {
+  const contact = await getContactRef(workspaceRef, contactId).get();
+  return [contactId, ...(contact.get('mergedContactIds') ?? [])];
 }
 
 // With two `in` filters, Firestore's limit applies to the product of their lengths.
@@ -69,7 +76,9 @@ export const listTimelineEntries = {
     .check(z.refine(hasOneSubject, { path: ['contactId'], error: 'expected exactly one of contactId and companyId' })),
 
   async handleRequest({ contactId, companyId, kind: selectedKind, cursor }, { workspaceRef }) {
-    const allContactIds = companyId ? await listCompanyContactIds(workspaceRef, companyId) : [contactId];
+    const allContactIds = companyId
+      ? await listCompanyContactIds(workspaceRef, companyId)
+      : await listOwnContactIds(workspaceRef, contactId);
     const requests = (selectedKind ? [selectedKind] : TIMELINE_KINDS).flatMap((kind) =>
       splitContactIds(allContactIds, TIMELINE_SOURCES[kind]).map((contactIds) => ({ kind, contactIds, cursor })),
     );

@@ -1,5 +1,7 @@
 import JsSIP from 'jssip';
 
+import { referCall } from './referCall.js';
+
 const { causes } = JsSIP.C;
 const BUSY_STATUS_CODE = 486;
 const ICE_GATHERING_TIMEOUT_MS = 1500;
@@ -82,6 +84,8 @@ export function createSipCall({ iceServers, openMicrophone, onEvent }) {
     session.on('confirmed', reportIfConnected);
     session.on('ended', (event) => reportEnd(getEndReason(event)));
     session.on('failed', (event) => reportEnd(getEndReason(event)));
+    // Following a REFER would let the other party dial any number from this extension.
+    session.on('refer', ({ reject }) => reject());
     if (session.direction === 'outgoing') {
       watchConnection(session.connection);
       session.on('progress', () => onEvent({ type: 'ringing' }));
@@ -127,6 +131,14 @@ export function createSipCall({ iceServers, openMicrophone, onEvent }) {
     });
   }
 
+  async function transferCall(number) {
+    const result = await referCall(session, number);
+    if (result === 'transferred') {
+      endCall(result);
+    }
+    return result;
+  }
+
   // A BYE sent while the socket was down is lost. JsSIP ends the session when the peer refuses this re-INVITE.
   function verifyDialog() {
     if (isConnected) {
@@ -142,6 +154,7 @@ export function createSipCall({ iceServers, openMicrophone, onEvent }) {
     setMuted: (isMuted) => (isMuted ? session.mute({ audio: true }) : session.unmute({ audio: true })),
     // React Native WebRTC has no RTCDTMFSender.
     sendDigit: (digit) => session.sendDTMF(digit, { transportType: JsSIP.C.DTMF_TRANSPORT.INFO }),
+    transferCall,
     verifyDialog,
     endCall,
   };

@@ -121,6 +121,11 @@ export function createSoftphoneGateway({ openMicrophone }) {
     hold: async (callId, isHeld) => callsById.get(callId)?.setHeld(isHeld),
     mute: (callId, isMuted) => callsById.get(callId)?.setMuted(isMuted),
     sendDtmf: (callId, digit) => callsById.get(callId)?.sendDigit(digit),
+    /**
+     * A blind transfer. Resolves to `transferred` once `number` has answered, which ends the call with that reason, or
+     * to `ended` when the call ends first. After `busy`, `no-answer`, `unknown-number` or `rejected`, the call continues.
+     */
+    transferCall: async (callId, number) => callsById.get(callId)?.transferCall(number) ?? 'ended',
     /** An unanswered incoming call gets busy. */
     hangup: (callId) => callsById.get(callId)?.endCall('hung-up'),
     subscribeToEvents,

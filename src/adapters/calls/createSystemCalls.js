@@ -6,6 +6,7 @@ import { createEventChannel } from './createEventChannel';
 
 const NATIVE_END_REASONS = {
   'hung-up': 'remoteEnded',
+  transferred: 'remoteEnded',
   cancelled: 'unanswered',
   'no-answer': 'unanswered',
   busy: 'unanswered',

@@ -1,5 +1,6 @@
 import { MAX_DIAL_STRING_LENGTH } from '@dostika/domain/dialStrings';
 
+import { RequestError } from '../../services/RequestError';
 import { callUpdated, selectCurrentCall } from './callsSlice';
 
 /** A call that is still connecting takes the value when it connects. */
@@ -58,6 +59,23 @@ export function sendDigit(digit) {
     if (call?.phase === 'connected') {
       softphoneGateway.sendDtmf(call.id, digit);
       dispatch(callUpdated({ id: call.id, sentDigits: (call.sentDigits + digit).slice(-MAX_DIAL_STRING_LENGTH) }));
+    }
+  };
+}
+
+/** Holds the call while `number` rings. After a failed transfer, the call continues as it was. */
+export function transferCall({ id, isHeld }, number) {
+  return async (dispatch, getState, { softphoneGateway }) => {
+    dispatch(callUpdated({ id, isTransferPending: true }));
+    try {
+      await dispatch(applyHold(id, true));
+      const result = await softphoneGateway.transferCall(id, number);
+      if (result !== 'transferred' && result !== 'ended') {
+        await dispatch(applyHold(id, isHeld));
+        throw new RequestError(`call-transfer-${result}`);
+      }
+    } finally {
+      dispatch(callUpdated({ id, isTransferPending: false }));
     }
   };
 }

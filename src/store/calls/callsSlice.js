@@ -28,6 +28,7 @@ const CALL_DEFAULTS = {
   isHeld: false,
   isHeldBySystem: false,
   isHoldPending: false,
+  isTransferPending: false,
   isSpeakerOn: false,
   isMinimized: false,
   sentDigits: '',

@@ -27,6 +27,13 @@ export function deleteContact(contactId) {
   };
 }
 
+export function mergeContacts(input) {
+  return async (dispatch) => {
+    await dispatch(runOperation('mergeContacts', input));
+    dispatch(documentsRemoved({ collectionPath: 'contacts', ids: [input.duplicateId] }));
+  };
+}
+
 export function deleteCompany(companyId) {
   return async (dispatch) => {
     await dispatch(runOperation('deleteCompany', { companyId }));

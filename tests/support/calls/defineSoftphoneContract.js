@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 
 import { waitUntil } from '../waitUntil.js';
-import { allocateExtension, registerClient, startConnectedCall, startRingingCall } from './softphoneClients.js';
+import {
+  allocateExtension,
+  answerIncomingCall,
+  answerOutsideCall,
+  registerClient,
+  startConnectedCall,
+  startRingingCall,
+} from './softphoneClients.js';
 
 async function assertEndReason(client, expectedReason) {
   assert.equal((await client.waitForEvent('ended')).reason, expectedReason);
@@ -9,9 +16,15 @@ async function assertEndReason(client, expectedReason) {
 
 /**
  * The behaviour that every SoftphoneGateway has. Jest runs it against the fake, and Node's test runner against the
- * production adapter. The PBX must not know the number 404.
+ * production adapter. The PBX must not know the number 404. `ringExtension({ extension, from })` calls from outside.
  */
-export function defineSoftphoneContract({ defineTest, createClient, getReceivedDigits, isHearingAudio }) {
+export function defineSoftphoneContract({
+  defineTest,
+  createClient,
+  ringExtension,
+  getReceivedDigits,
+  isHearingAudio,
+}) {
   const waitForAudio = (client) => waitUntil(() => isHearingAudio(client));
   const waitForSilence = (client) => waitUntil(() => !isHearingAudio(client));
 
@@ -19,6 +32,12 @@ export function defineSoftphoneContract({ defineTest, createClient, getReceivedD
     const call = await startConnectedCall(createClient);
     await waitForAudio(call.callee);
     return call;
+  }
+
+  async function startTransfer() {
+    const call = await answerOutsideCall({ createClient, ringExtension });
+    const transfer = call.agent.gateway.transferCall(call.callId, call.teammate.extension);
+    return { ...call, transfer, incomingEvent: await call.teammate.waitForEvent('incoming') };
   }
 
   defineTest('registers with the right password', async () => {
@@ -110,6 +129,50 @@ export function defineSoftphoneContract({ defineTest, createClient, getReceivedD
     await waitUntil(() => getReceivedDigits(callee).length === 3);
 
     assert.equal(getReceivedDigits(callee), '1*#');
+  });
+
+  defineTest("a transfer rings the teammate with the customer's caller ID", async () => {
+    const { incomingEvent, from } = await startTransfer();
+
+    assert.equal(incomingEvent.callerId, from);
+  });
+
+  defineTest('an answered transfer ends the call', async () => {
+    const { agent, teammate, transfer } = await startTransfer();
+
+    await answerIncomingCall(teammate);
+
+    assert.equal(await transfer, 'transferred');
+    await assertEndReason(agent, 'transferred');
+  });
+
+  defineTest('a declined transfer is busy', async () => {
+    const { teammate, transfer, incomingEvent } = await startTransfer();
+
+    teammate.gateway.hangup(incomingEvent.callId);
+
+    assert.equal(await transfer, 'busy');
+  });
+
+  defineTest('a call continues after a transfer to an unknown number', async () => {
+    const { agent, callId } = await answerOutsideCall({ createClient, ringExtension });
+
+    assert.equal(await agent.gateway.transferCall(callId, '404'), 'unknown-number');
+    await assert.doesNotReject(waitForAudio(agent));
+  });
+
+  defineTest('a hang-up settles a pending transfer', async () => {
+    const { agent, callId, transfer } = await startTransfer();
+
+    agent.gateway.hangup(callId);
+
+    assert.equal(await transfer, 'ended');
+  });
+
+  defineTest('the app does not dial a number that the other party refers it to', async () => {
+    const { caller, outgoingCallId } = await startConnectedCall(createClient);
+
+    assert.equal(await caller.gateway.transferCall(outgoingCallId, allocateExtension()), 'rejected');
   });
 
   defineTest('registering again does not interrupt a call', async () => {

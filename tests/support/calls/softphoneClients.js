@@ -58,3 +58,20 @@ export async function startConnectedCall(createClient) {
   await Promise.all([call.caller.waitForEvent('connected'), call.callee.waitForEvent('connected')]);
   return call;
 }
+
+/** Connects an outside party, whose caller ID is `from`, to `agent`. `teammate` is registered and idle. */
+export async function answerOutsideCall({ createClient, ringExtension }) {
+  const [agent, teammate] = await Promise.all([registerClient(createClient), registerClient(createClient)]);
+  const from = allocateExtension();
+  await ringExtension({ extension: agent.extension, from });
+  const callId = await answerIncomingCall(agent);
+  return { agent, teammate, from, callId };
+}
+
+/** Resolves to the call id once the call is connected. */
+export async function answerIncomingCall(client) {
+  const { callId } = await client.waitForEvent('incoming');
+  await client.gateway.answer(callId);
+  await client.waitForEvent('connected');
+  return callId;
+}

@@ -18,15 +18,15 @@ function useCallAction(createThunk, call) {
   return useAsyncAction(() => dispatch(createThunk(call)), { isErrorInline: true });
 }
 
-export default function CallControls({ call, onOpenKeypad, onOpenRoute }) {
+export default function CallControls({ call, transferErrorText, onOpenKeypad, onOpenTransfer, onOpenRoute }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const answer = useCallAction(answerCall, call);
   const mute = useCallAction(toggleMute, call);
   const hold = useCallAction(toggleHold, call);
   const speaker = useCallAction(toggleSpeaker, call);
-  const errorText = answer.errorText ?? mute.errorText ?? hold.errorText ?? speaker.errorText;
-  const isConnected = call.phase === 'connected';
+  const errorText = answer.errorText ?? mute.errorText ?? hold.errorText ?? speaker.errorText ?? transferErrorText;
+  const canControl = call.phase === 'connected' && !call.isTransferPending;
   const contactAction = getContactAction(t, call);
 
   return (
@@ -41,22 +41,29 @@ export default function CallControls({ call, onOpenKeypad, onOpenRoute }) {
         <>
           <View style={styles.row}>
             <RoundButton icon="mic-off" label={t('calls.mute')} isOn={call.isMuted} onPress={mute.runAction} />
-            <RoundButton icon="keypad" label={t('calls.keypad')} isDisabled={!isConnected} onPress={onOpenKeypad} />
+            <RoundButton icon="keypad" label={t('calls.keypad')} isDisabled={!canControl} onPress={onOpenKeypad} />
             <RoundButton
               icon="volume-high"
               label={t('calls.speaker')}
               isOn={call.isSpeakerOn}
               onPress={speaker.runAction}
             />
-          </View>
-          <View style={styles.row}>
             <RoundButton
               icon="pause"
               label={t('calls.hold')}
               isOn={call.isHeld}
-              isDisabled={!isConnected}
+              isDisabled={!canControl}
               isPending={call.isHoldPending}
               onPress={hold.runAction}
+            />
+          </View>
+          <View style={styles.row}>
+            <RoundButton
+              icon="swap-horizontal"
+              label={t('callTransfer.action')}
+              isDisabled={!canControl || call.isHoldPending}
+              isPending={call.isTransferPending}
+              onPress={onOpenTransfer}
             />
             <HangUpButton callId={call.id} label={t('calls.end')} />
             <RoundButton

@@ -17,10 +17,10 @@ export default function CallStatusText({ call, ...textProps }) {
   const { t } = useTranslation();
   const now = useNow(TICK_INTERVAL_MS);
 
-  if (call.phase !== 'connected') {
+  if (call.phase !== 'connected' || call.isTransferPending) {
     return (
       <AppText aria-live="polite" {...textProps}>
-        {t(`calls.phases.${call.phase}`)}
+        {call.isTransferPending ? t('callTransfer.pending') : t(`calls.phases.${call.phase}`)}
       </AppText>
     );
   }

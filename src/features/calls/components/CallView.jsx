@@ -10,7 +10,8 @@ import Button from '../../../components/Button';
 import { getCallerName } from '../../../components/callLabels';
 import Wallpaper from '../../../components/thread/Wallpaper';
 import UserText from '../../../components/UserText';
-import { sendDigit } from '../../../store/calls/callControlThunks';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { sendDigit, transferCall } from '../../../store/calls/callControlThunks';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import CallControls from './CallControls';
 import CallerAvatar from './CallerAvatar';
@@ -19,6 +20,7 @@ import HangUpButton from './HangUpButton';
 import Keypad from './Keypad';
 import OpenTicketCard from './OpenTicketCard';
 import RoundButton from './RoundButton';
+import TransferPanel from './TransferPanel';
 
 const MAX_AVATAR_SIZE = 170;
 
@@ -27,7 +29,15 @@ export default function CallView({ call, onMinimize, onOpenRoute }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const avatarSize = Math.min(MAX_AVATAR_SIZE, useWindowDimensions().height / 5);
-  const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const [panel, setPanel] = useState('controls');
+  const showControls = () => setPanel('controls');
+  const transfer = useAsyncAction(
+    (number) => {
+      showControls();
+      return dispatch(transferCall(call, number));
+    },
+    { isErrorInline: true },
+  );
   const { openTicket } = call;
   const subtitle = call.companyName || (call.contactName && formatPhoneNumber(call.number));
 
@@ -60,28 +70,38 @@ export default function CallView({ call, onMinimize, onOpenRoute }) {
         <View style={styles.headerSide} />
       </View>
 
-      <View style={styles.center}>
-        {isKeypadOpen ? (
-          <AppText size="display" textDirection="ltr" numberOfLines={1} ellipsizeMode="head">
-            {call.sentDigits}
-          </AppText>
-        ) : (
-          <CallerAvatar call={call} size={avatarSize} />
-        )}
-      </View>
+      {panel !== 'transfer' && (
+        <View style={styles.center}>
+          {panel === 'keypad' ? (
+            <AppText size="display" textDirection="ltr" numberOfLines={1} ellipsizeMode="head">
+              {call.sentDigits}
+            </AppText>
+          ) : (
+            <CallerAvatar call={call} size={avatarSize} />
+          )}
+        </View>
+      )}
 
-      {isKeypadOpen ? (
+      {panel === 'transfer' && <TransferPanel onTransfer={transfer.runAction} onClose={showControls} />}
+      {panel === 'keypad' && (
         <Keypad
           centerAction={<HangUpButton callId={call.id} label={t('calls.end')} size={68} hasCaption={false} />}
-          sideAction={<Button variant="text" label={t('calls.hideKeypad')} onPress={() => setIsKeypadOpen(false)} />}
+          sideAction={<Button variant="text" label={t('calls.hideKeypad')} onPress={showControls} />}
           onKeyPress={(digit) => dispatch(sendDigit(digit))}
         />
-      ) : (
+      )}
+      {panel === 'controls' && (
         <View style={styles.panels}>
           {openTicket && call.phase !== 'incoming' && (
             <OpenTicketCard ticket={openTicket} onPress={() => onOpenRoute('Ticket', { ticketId: openTicket.id })} />
           )}
-          <CallControls call={call} onOpenKeypad={() => setIsKeypadOpen(true)} onOpenRoute={onOpenRoute} />
+          <CallControls
+            call={call}
+            transferErrorText={transfer.errorText}
+            onOpenKeypad={() => setPanel('keypad')}
+            onOpenTransfer={() => setPanel('transfer')}
+            onOpenRoute={onOpenRoute}
+          />
         </View>
       )}
     </View>

@@ -91,6 +91,9 @@ export default function WrapUpSheet({ call, endReason, onClose }) {
         {EXPLAINED_END_REASONS.includes(endReason) && (
           <Banner tone="warning" message={t(`calls.endReasons.${endReason}`)} />
         )}
+        {endReason === 'transferred' && (
+          <Banner tone="accent" icon="checkmark-circle-outline" message={t('callTransfer.done')} />
+        )}
         <WrapUpForm call={call} onClose={onClose} />
       </SheetBody>
     </Sheet>

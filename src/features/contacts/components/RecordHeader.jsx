@@ -10,11 +10,15 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { selectHasRole } from '../../../store/session/sessionSlice';
 
-/** The header of a contact or company: Edit, and Delete for admins. `createDeletion` returns the deleting thunk. */
-export default function RecordHeader({ name, deleteLabel, deleteMessage, createDeletion, onEdit }) {
+/**
+ * The header of a contact or company: Edit, Delete for admins and, with `onMerge`, Merge for supervisors.
+ * `createDeletion` returns the deleting thunk.
+ */
+export default function RecordHeader({ name, deleteLabel, deleteMessage, createDeletion, onMerge, onEdit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canDelete = useSelector((state) => selectHasRole(state, 'admin'));
+  const canMerge = useSelector((state) => selectHasRole(state, 'supervisor')) && Boolean(onMerge);
   const [openOverlay, setOpenOverlay] = useState(null);
   const closeOverlay = () => setOpenOverlay(null);
   const deletion = useDeleteRecord(name, createDeletion);
@@ -22,7 +26,7 @@ export default function RecordHeader({ name, deleteLabel, deleteMessage, createD
   const actions = (
     <>
       <IconButton icon="create-outline" label={t('common.edit')} onPress={onEdit} />
-      {canDelete && (
+      {(canMerge || canDelete) && (
         <IconButton icon="ellipsis-vertical" label={t('common.moreOptions')} onPress={() => setOpenOverlay('menu')} />
       )}
     </>
@@ -33,7 +37,13 @@ export default function RecordHeader({ name, deleteLabel, deleteMessage, createD
       {openOverlay === 'menu' && (
         <ActionSheet
           actions={[
-            { label: deleteLabel, icon: 'trash-outline', isDanger: true, onPress: () => setOpenOverlay('deletion') },
+            canMerge && { label: t('contactMerge.action'), icon: 'git-merge-outline', onPress: onMerge },
+            canDelete && {
+              label: deleteLabel,
+              icon: 'trash-outline',
+              isDanger: true,
+              onPress: () => setOpenOverlay('deletion'),
+            },
           ]}
           onClose={closeOverlay}
         />

@@ -28,6 +28,7 @@ export default function ContactScreen({ navigation, route }) {
         deleteLabel={t('contacts.delete')}
         deleteMessage={t('contacts.deleteMessage')}
         createDeletion={() => deleteContact(contactId)}
+        onMerge={() => navigation.navigate('ContactMerge', { contactId })}
         onEdit={() => navigation.navigate('ContactForm', { contactId })}
       />
       <Timeline key={contactId} contactId={contactId} header={<ContactSummary contact={contact} />} />

@@ -4,6 +4,7 @@ import calls from './calls.json';
 import channels from './channels.json';
 import channelSetup from './channelSetup.json';
 import common from './common.json';
+import contactTools from './contactTools.json';
 import conversation from './conversation.json';
 import inbox from './inbox.json';
 import records from './records.json';
@@ -18,6 +19,7 @@ export default [
   channels,
   channelSetup,
   common,
+  contactTools,
   conversation,
   inbox,
   records,
