@@ -1,5 +1,5 @@
 import { createFunctions } from './src/createFunctions.js';
-import { loadConfiguration, RUNTIME_OPTIONS } from './src/productionConfiguration.js';
+import { loadConfiguration, RUNTIME_OPTIONS, WARM_INSTANCE_COUNT } from './src/productionConfiguration.js';
 
 export const {
   completeChannelOAuth,
@@ -13,5 +13,6 @@ export const {
   runScheduledJobs,
 } = createFunctions({
   runtimeOptions: RUNTIME_OPTIONS,
+  minInstances: WARM_INSTANCE_COUNT,
   loadConfiguration,
 });

@@ -16,7 +16,7 @@ import { handleHelpCenterRequest } from './knowledgeBase/handleHelpCenterRequest
 import { dispatchOperation } from './operations/dispatchOperation.js';
 
 /** `loadConfiguration` returns `{ settings, createGateways }`. It runs at instance start, when secrets are readable. */
-export function createFunctions({ runtimeOptions, loadConfiguration }) {
+export function createFunctions({ runtimeOptions, minInstances = 0, loadConfiguration }) {
   // A send, a transfer or a job can hold a whole attachment in memory.
   const fileOptions = { ...runtimeOptions, memory: '1GiB', concurrency: 8 };
   const jobOptions = { ...fileOptions, timeoutSeconds: 120 };
@@ -26,7 +26,7 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
   });
 
   return {
-    runOperation: onCall(fileOptions, (request) => dispatchOperation(services, request)),
+    runOperation: onCall({ ...fileOptions, minInstances }, (request) => dispatchOperation(services, request)),
 
     // The timeout includes the time that a phone on a slow connection takes to send 25 MB.
     serveAttachments: onRequest({ ...fileOptions, timeoutSeconds: 540 }, (request, response) =>
@@ -38,7 +38,7 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
       handleLiveChatRequest(services, request, response),
     ),
 
-    receiveMetaWebhook: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
+    receiveMetaWebhook: onRequest({ ...runtimeOptions, minInstances, cors: false }, (request, response) =>
       handleMetaWebhook(services, request, response),
     ),
 
@@ -46,7 +46,7 @@ export function createFunctions({ runtimeOptions, loadConfiguration }) {
       handleOAuthCallback(services, request, response),
     ),
 
-    receivePbxEvent: onRequest({ ...runtimeOptions, cors: false }, (request, response) =>
+    receivePbxEvent: onRequest({ ...runtimeOptions, minInstances, cors: false }, (request, response) =>
       handlePbxEvent(services, request, response),
     ),
 

@@ -1,5 +1,5 @@
 import { OAUTH_RETURN_URL } from '@dostika/domain/channelSetup';
-import { defineJsonSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineJsonSecret, defineString } from 'firebase-functions/params';
 
 import { createAiGateway } from './gateways/createAiGateway.js';
 import { createGraphApiClient } from './gateways/createGraphApiClient.js';
@@ -24,6 +24,8 @@ export const RUNTIME_OPTIONS = {
   region: defineString('REGION', { default: DEFAULT_SETTINGS.REGION }),
   secrets: [secrets],
 };
+
+export const WARM_INSTANCE_COUNT = defineInt('WARM_INSTANCE_COUNT', { default: 0 });
 
 export function loadConfiguration() {
   const values = { ...DEFAULT_SETTINGS, ...process.env, ...secrets.value() };
