@@ -132,6 +132,10 @@ service cloud.firestore {
         allow read: if isMember();
       }
 
+      match /savedReplies/{replyId} {
+        allow read: if isMember();
+      }
+
       match /calendarItems/{itemId} {
         function hasValidEnd(item) {
           return item.kind == 'task'

@@ -13,6 +13,8 @@ import { seedCalls } from './seedCalls.js';
 import { seedChannels } from './seedChannels.js';
 import { seedConversation } from './seedConversation.js';
 import { seedRecords } from './seedRecords.js';
+import { seedSavedReplies } from './seedSavedReplies.js';
+import { seedStatistics } from './seedStatistics.js';
 import { seedTeamwork } from './seedTeamwork.js';
 import { WHATSAPP_CONVERSATIONS } from './whatsappConversations.js';
 
@@ -43,6 +45,7 @@ async function seedShop({ urls, services, fakeMeta, language }) {
   await seedTeamwork({ services, workspaceRef, membersById });
   await runPendingJobs(services, workspaceRef);
   await seedCalls({ services, workspaceRef, membersById });
+  await Promise.all([seedSavedReplies({ services, membersById }), seedStatistics({ services, workspaceRef })]);
   return { workspaceRef, members, channels };
 }
 

@@ -5,6 +5,9 @@ import { FAKE_AI_KEY } from '../environment.js';
 const EXCERPT_LENGTH = 80;
 
 function createDefaultAnswer(messages) {
+  if (messages[0].content.startsWith('Translate')) {
+    return { text: `[Translated] ${JSON.parse(messages.at(-1).content).text}` };
+  }
   const excerpt = [...messages.at(-1).content].slice(0, EXCERPT_LENGTH).join('');
   return { text: `Thanks for asking about “${excerpt}”. Orders ship within two working days.` };
 }

@@ -30,12 +30,12 @@ function CloseForm({ action }) {
   );
 }
 
-/** `action` is the result of useCloseConversation. */
-export default function CloseConversationSheet({ action, onClose }) {
+/** `action` is a result of useAsyncAction, which receives the tag. */
+export default function CloseConversationSheet({ title, action, onClose }) {
   const { t } = useTranslation();
 
   return (
-    <Sheet title={t('close.title')} onClose={onClose}>
+    <Sheet title={title ?? t('close.title')} onClose={onClose}>
       <CloseForm action={action} />
     </Sheet>
   );

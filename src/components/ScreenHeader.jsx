@@ -6,12 +6,12 @@ import IconButton from './IconButton';
 import UserText from './UserText';
 
 /** Shows `title`, or `children` in its position. `actions` are icon buttons at the end. */
-export default function ScreenHeader({ title, onBack, actions, children }) {
+export default function ScreenHeader({ title, backLabel, onBack, actions, children }) {
   const { t } = useTranslation();
 
   return (
     <View style={[styles.header, onBack && styles.headerWithBack]}>
-      {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-back" label={backLabel ?? t('common.back')} onPress={onBack} />}
       <View style={styles.content}>
         {children}
         {Boolean(title) && (

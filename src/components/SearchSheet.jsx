@@ -7,7 +7,7 @@ import SearchField from './SearchField';
 import Sheet from './Sheet';
 
 // The text state lives inside the sheet: across its portal, a controlled input would update one render late.
-function SheetSearchField({ label, onChangeText }) {
+export function SheetSearchField({ label, onChangeText }) {
   const [text, setText] = useState('');
 
   function changeText(nextText) {

@@ -7,9 +7,11 @@ import { CONTACT_SCREENS } from '../features/contacts';
 import { CONVERSATION_SCREENS } from '../features/conversation';
 import { KNOWLEDGE_BASE_SCREENS } from '../features/knowledge-base';
 import { NOTIFICATION_SCREENS, NotificationHost } from '../features/notifications';
+import { SAVED_REPLY_SCREENS } from '../features/saved-replies';
 import { SEARCH_SCREENS } from '../features/search';
 import { SETTINGS_SCREENS } from '../features/settings';
 import { TEAM_CHAT_SCREENS, TeamChatTasks } from '../features/team-chat';
+import { TEAM_OVERVIEW_SCREENS } from '../features/team-overview';
 import { TEMPLATE_SCREENS } from '../features/templates';
 import { TICKET_SCREENS } from '../features/tickets';
 import CacheTasks from './CacheTasks';
@@ -30,9 +32,11 @@ const SCREENS = {
   ...CONVERSATION_SCREENS,
   ...KNOWLEDGE_BASE_SCREENS,
   ...NOTIFICATION_SCREENS,
+  ...SAVED_REPLY_SCREENS,
   ...SEARCH_SCREENS,
   ...SETTINGS_SCREENS,
   ...TEAM_CHAT_SCREENS,
+  ...TEAM_OVERVIEW_SCREENS,
   ...TEMPLATE_SCREENS,
   ...TICKET_SCREENS,
 };

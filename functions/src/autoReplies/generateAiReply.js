@@ -1,19 +1,14 @@
 import { getAiRun } from '@dostika/domain/autoReplyRules';
 import { getChannelPolicy } from '@dostika/domain/channelPolicies';
-import { isAcceptedStatus } from '@dostika/domain/deliveryStatus';
 import { encodeFields } from '@dostika/domain/documentCodec';
 import { findMessageViolation } from '@dostika/domain/messageLimits';
 
-import { listCustomerVisibleMessages } from '../conversations/customerVisibleMessages.js';
 import { addAssignmentEvent } from '../conversations/internalMessages.js';
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot } from '../database/documents.js';
 import { getConversationRef } from '../database/references.js';
-import { findRelatedArticles } from '../knowledgeBase/findRelatedArticles.js';
 import { buildAiPrompt, HANDOFF_MARKER } from './buildAiPrompt.js';
-
-const HISTORY_LENGTH = 20;
-const QUESTION_COUNT = 3;
+import { loadPromptSources } from './loadPromptSources.js';
 
 // The AI then stays silent until a person has replied or closed the conversation.
 function recordHandoff({ firestore, workspaceRef, getNow }, conversationId) {
@@ -29,18 +24,11 @@ function recordHandoff({ firestore, workspaceRef, getNow }, conversationId) {
 
 /** Returns the AI's answer, or null when the conversation is left to a person. */
 export async function generateAiReply(context, { channel, conversation }) {
-  const { gateways, workspaceRef, logger } = context;
+  const { gateways, logger } = context;
   if (!gateways.ai) {
     return null;
   }
-  const history = await listCustomerVisibleMessages(workspaceRef, conversation.id, HISTORY_LENGTH);
-  const messages = history.filter(({ deliveryStatus }) => isAcceptedStatus(deliveryStatus)).reverse();
-  // The newest message comes first, because only the first keywords are used.
-  const questions = messages
-    .filter(({ direction }) => direction === 'in')
-    .slice(-QUESTION_COUNT)
-    .reverse();
-  const articles = await findRelatedArticles(context, questions.map((message) => message.body).join('\n'));
+  const { messages, articles } = await loadPromptSources(context, conversation.id);
   const body = await gateways.ai.completeChat(buildAiPrompt({ channel, messages, articles })).catch((error) => {
     logger.warn(`The AI reply in conversation ${conversation.id} failed: ${error.message}`);
     return HANDOFF_MARKER;

@@ -5,6 +5,7 @@ import * as z from 'zod/mini';
 import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getConversationRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
+import { countClose } from '../teamOverview/conversationCounters.js';
 import { assertCanManage } from './conversationGuards.js';
 import { addAssignmentEvent } from './internalMessages.js';
 
@@ -47,16 +48,13 @@ export const closeConversation = {
       const { lastInboundMessageId } = conversation;
       await assertInboundSeen(transaction, conversationRef, { lastInboundMessageId, lastSeenMessageId });
 
+      const at = getNow();
+      const counterFields = countClose(transaction, workspaceRef, { closeTag, at });
       transaction.update(
         conversationRef,
-        encodeWithUpdatedAt({ status: 'closed', closeTag, ...createSlaFields(null) }),
+        encodeWithUpdatedAt({ status: 'closed', closeTag, ...createSlaFields(null), ...counterFields }),
       );
-      addAssignmentEvent(transaction, conversationRef, {
-        eventName: 'closed',
-        actorId: user.id,
-        closeTag,
-        at: getNow(),
-      });
+      addAssignmentEvent(transaction, conversationRef, { eventName: 'closed', actorId: user.id, closeTag, at });
     });
   },
 };

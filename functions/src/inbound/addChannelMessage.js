@@ -11,6 +11,7 @@ import { createMessage, summarizeMessage } from '@dostika/domain/messages';
 
 import { decodeSnapshot } from '../database/documents.js';
 import { addJob } from '../jobs/addJob.js';
+import { countCustomerMessage, countFirstResponse } from '../teamOverview/conversationCounters.js';
 import { saveConversation } from './conversationLookup.js';
 import { findMessageByExternalId } from './findMessageByExternalId.js';
 import { linkContact } from './linkContact.js';
@@ -58,6 +59,15 @@ function getThreadUpdate(conversation, message) {
   return message.direction === 'in' ? getInboundUpdate(conversation, message) : getReplyUpdate(conversation, message);
 }
 
+function countMessage(batch, workspaceRef, conversation, message) {
+  if (message.type === 'event') {
+    return {};
+  }
+  return message.direction === 'in'
+    ? countCustomerMessage(batch, workspaceRef, conversation, message)
+    : countFirstResponse(batch, workspaceRef, conversation, message);
+}
+
 /** Adds a new message, with its contact and conversation changes, to `batch`. Returns the message's id. */
 export async function addChannelMessage(context, batch, { lookup, event }) {
   const { conversationRef } = lookup;
@@ -85,6 +95,7 @@ export async function addChannelMessage(context, batch, { lookup, event }) {
     ...event.conversationFields,
     ...participantFields,
     ...getThreadUpdate(conversation, { ...message, id: messageRef.id }),
+    ...countMessage(batch, context.workspaceRef, conversation, message),
   };
 
   batch.create(messageRef, encodeFields(message));

@@ -1,9 +1,10 @@
 import { getDeliveryUpdate } from '@dostika/domain/conversationUpdates';
-import { shouldApplyDeliveryStatus } from '@dostika/domain/deliveryStatus';
+import { isAcceptedStatus, shouldApplyDeliveryStatus } from '@dostika/domain/deliveryStatus';
 
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
 import { getConversationRef, getExternalMessageRef, getMessageRef } from '../database/references.js';
+import { countFirstResponse } from '../teamOverview/conversationCounters.js';
 
 // A redelivered `sent` or `failed` of an attempt that Retry replaced says nothing about the current attempt.
 function isAboutReplacedAttempt(message, { externalId, deliveryStatus }) {
@@ -40,7 +41,11 @@ export function recordDeliveryStatus({ firestore, workspaceRef }, { conversation
     if (externalId !== message.externalId) {
       batch.set(getExternalMessageRef(workspaceRef, conversation.channelId, externalId), { conversationId, messageId });
     }
-    const conversationUpdate = getDeliveryUpdate(conversation, message.deliveryStatus, updatedMessage);
+    const isNewlyAccepted = isAcceptedStatus(deliveryStatus) && !isAcceptedStatus(message.deliveryStatus);
+    const conversationUpdate = {
+      ...getDeliveryUpdate(conversation, message.deliveryStatus, updatedMessage),
+      ...(isNewlyAccepted && countFirstResponse(batch, workspaceRef, conversation, message)),
+    };
     if (Object.keys(conversationUpdate).length > 0) {
       updateIfUnchanged(batch, conversationSnapshot, encodeWithUpdatedAt(conversationUpdate));
     }

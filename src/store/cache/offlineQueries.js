@@ -2,6 +2,7 @@ import { hasMinimumRole } from '@dostika/domain/roles';
 
 import { ALL_ARTICLES_QUERY } from '../articles/articleQueries';
 import { createChangedItemsQuery } from '../calendar/calendarQueries';
+import { SAVED_REPLIES_QUERY } from '../savedReplies/savedReplyQueries';
 import { createChangedThreadsQuery } from '../teamChat/teamChatQueries';
 import { createOfflineQuery } from './createOfflineQuery';
 
@@ -19,6 +20,7 @@ export function listOfflineQueries({ id: userId, role }) {
     createOfflineQuery('contactNotes'),
     createOfflineQuery('tickets'),
     ALL_ARTICLES_QUERY,
+    SAVED_REPLIES_QUERY,
     createChangedItemsQuery(userId),
     createChangedThreadsQuery(userId),
   ];

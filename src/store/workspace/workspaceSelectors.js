@@ -6,6 +6,7 @@ import { selectCollection, selectDocument } from '../documents/documentSelectors
 import { selectUserId, selectWorkspaceId } from '../session/sessionSlice';
 
 const DEFAULT_SLA_TARGET_MINUTES = 15;
+const AVAILABILITY_RANKS = { available: 0, busy: 1, offline: 2 };
 
 function sortByName(documents) {
   return documents.sort((first, second) => first.name.localeCompare(second.name));
@@ -18,6 +19,10 @@ export function selectWorkspace(state) {
 /** Returns the result of getDeploymentCapabilities, or undefined before the first one. */
 export function selectCapabilities(state) {
   return selectDocument(state, 'deployment', 'capabilities');
+}
+
+export function selectHasAi(state) {
+  return selectCapabilities(state)?.hasAi === true;
 }
 
 export function selectSlaTargetMinutes(state) {
@@ -38,6 +43,10 @@ export function selectUserName(state, userId) {
 
 export const selectActiveUsers = createSelector([selectUsersById], (usersById) =>
   sortByName(Object.values(usersById).filter(({ status }) => status === 'active')),
+);
+
+export const selectUsersByAvailability = createSelector([selectActiveUsers], (users) =>
+  [...users].sort((first, second) => AVAILABILITY_RANKS[first.availability] - AVAILABILITY_RANKS[second.availability]),
 );
 
 export const selectTeams = createSelector([(state) => selectCollection(state, 'teams')], (teamsById) =>

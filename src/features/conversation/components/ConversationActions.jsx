@@ -12,7 +12,7 @@ import { useCloseConversation } from '../../../hooks/useCloseConversation';
 import { useToast } from '../../../hooks/useToast';
 import { releaseConversation } from '../../../store/conversations/conversationThunks';
 import { selectSessionUser } from '../../../store/session/sessionSlice';
-import TransferSheet from './TransferSheet';
+import ConversationTransferSheet from './ConversationTransferSheet';
 
 /** The header's buttons and the sheets that they open. */
 export default function ConversationActions({ conversation }) {
@@ -85,7 +85,11 @@ export default function ConversationActions({ conversation }) {
       />
       {openSheet === 'menu' && <ActionSheet actions={menuActions} onClose={closeSheets} />}
       {openSheet === 'transfer' && (
-        <TransferSheet conversation={conversation} onTransferred={leaveConversation} onClose={closeSheets} />
+        <ConversationTransferSheet
+          conversation={conversation}
+          onTransferred={leaveConversation}
+          onClose={closeSheets}
+        />
       )}
       {closingConversation && <CloseConversationSheet action={closeAction} onClose={closeSheets} />}
     </>

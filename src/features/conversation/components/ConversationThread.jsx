@@ -16,6 +16,7 @@ import { useMarkRead } from '../hooks/useMarkRead';
 import { useThreadFocus } from '../hooks/useThreadFocus';
 import ConversationMessage from './ConversationMessage';
 import MessageMenu from './MessageMenu';
+import MessageTranslationSheet from './replyTools/MessageTranslationSheet';
 
 function AnchoredMessageList({ collectionPath, anchor, ...listProps }) {
   return <MessageList thread={useAnchoredThread(collectionPath, anchor.at)} focus={anchor.focus} {...listProps} />;
@@ -28,6 +29,7 @@ export default function ConversationThread({ conversation, focusedMessageId, now
   const thread = useThread(collectionPath);
   const { latestFocus, anchor, showMessage, showNewest } = useThreadFocus(collectionPath, thread, focusedMessageId);
   const [selectedMessage, setSelectedMessage] = useState(null);
+  const [translatedMessage, setTranslatedMessage] = useState(null);
   const { requestDiscard, dialogProps } = useDiscardEntry();
   const { runAction: retrySend } = useAsyncAction((message) => dispatch(retryMessage(message)));
   const { runAction: retryDownload } = useAsyncAction((message) => dispatch(retryAttachmentDownload(message)));
@@ -86,8 +88,12 @@ export default function ConversationThread({ conversation, focusedMessageId, now
           message={selectedMessage}
           canQuote={canQuote(selectedMessage)}
           actions={actions}
+          onTranslate={setTranslatedMessage}
           onClose={() => setSelectedMessage(null)}
         />
+      )}
+      {translatedMessage && (
+        <MessageTranslationSheet message={translatedMessage} onClose={() => setTranslatedMessage(null)} />
       )}
       <DiscardEntryDialog {...dialogProps} />
     </>

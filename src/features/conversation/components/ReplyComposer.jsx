@@ -1,39 +1,35 @@
 import { getChannelPolicy } from '@dostika/domain/channelPolicies';
 import { convertMarkdownToMessage } from '@dostika/domain/markdownText';
 import { getMessagesPath } from '@dostika/domain/messages';
-import { useState } from 'react';
+import { findShortcutQuery } from '@dostika/domain/savedReplies';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import IconButton from '../../../components/IconButton';
 import { useMessageDraft } from '../../../hooks/useMessageDraft';
 import { sendReply } from '../../../store/messages/messageThunks';
-import ArticlePicker from './ArticlePicker';
+import { useReplyTools } from '../hooks/useReplyTools';
 import ConversationComposer from './ConversationComposer';
 import ReplyLimitNotice from './ReplyLimitNotice';
+import ReplyToolSheet from './replyTools/ReplyToolSheet';
+import SavedReplySuggestions from './replyTools/SavedReplySuggestions';
 
 export default function ReplyComposer({ conversation, quotedMessage, onClearQuote, onChooseTemplate, onWriteNote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [isPickingArticle, setIsPickingArticle] = useState(false);
   const policy = getChannelPolicy(conversation.channelType);
   const draft = useMessageDraft({
     draftId: getMessagesPath(conversation.id),
     policy,
     onSend: (content) => dispatch(sendReply(conversation, { ...content, quotedMessage })).then(onClearQuote),
   });
+  const tools = useReplyTools({ conversationId: conversation.id, text: draft.text });
+  const shortcutQuery = findShortcutQuery(draft.text);
 
-  function appendMarkdown(markdown) {
-    const articleText = convertMarkdownToMessage(markdown, conversation.channelType);
-    draft.setText(`${draft.text.trimEnd()}\n\n${articleText}`.trimStart());
+  function appendText(text) {
+    draft.setText(`${draft.text.trimEnd()}\n\n${text}`.trimStart());
   }
 
-  const articleTile = {
-    label: t('articlePicker.tile'),
-    icon: 'book',
-    tone: 'info',
-    onPress: () => setIsPickingArticle(true),
-  };
   const templateTile = { label: t('messageTypes.template'), icon: 'flash', tone: 'accent', onPress: onChooseTemplate };
   const shortcuts = (
     <>
@@ -47,6 +43,13 @@ export default function ReplyComposer({ conversation, quotedMessage, onClearQuot
         />
       )}
       <IconButton
+        icon="bookmark-outline"
+        size={21}
+        color="textSecondary"
+        label={t('savedReplies.title')}
+        onPress={() => tools.setToolName('savedReply')}
+      />
+      <IconButton
         icon="lock-closed-outline"
         size={21}
         color="textSecondary"
@@ -55,24 +58,45 @@ export default function ReplyComposer({ conversation, quotedMessage, onClearQuot
       />
     </>
   );
+  const translateButton = tools.canTranslate && !shortcutQuery && (
+    <IconButton
+      icon="language-outline"
+      size={21}
+      color="textSecondary"
+      label={t('assistant.translateDraft')}
+      onPress={() => tools.setToolName('translation')}
+    />
+  );
   return (
     <>
       <ConversationComposer
         draft={draft}
         placeholder={t('conversation.replyPlaceholder')}
         quotedMessage={quotedMessage}
-        header={<ReplyLimitNotice conversation={conversation} text={draft.text.trim()} />}
-        extraTiles={[policy.hasTemplates && templateTile, articleTile]}
-        trailing={draft.text === '' && !draft.hasUnsentMedia && shortcuts}
+        header={
+          <>
+            {shortcutQuery && (
+              <SavedReplySuggestions
+                conversationId={conversation.id}
+                shortcutQuery={shortcutQuery}
+                onChangeText={draft.setText}
+              />
+            )}
+            <ReplyLimitNotice conversation={conversation} text={draft.text.trim()} />
+          </>
+        }
+        extraTiles={[policy.hasTemplates && templateTile, ...tools.tiles]}
+        trailing={draft.text === '' && !draft.hasUnsentMedia ? shortcuts : translateButton}
         onClearQuote={onClearQuote}
       />
-      {isPickingArticle && (
-        <ArticlePicker
-          conversationId={conversation.id}
-          onInsert={appendMarkdown}
-          onClose={() => setIsPickingArticle(false)}
-        />
-      )}
+      <ReplyToolSheet
+        tools={tools}
+        conversationId={conversation.id}
+        text={draft.text}
+        onInsertMarkdown={(markdown) => appendText(convertMarkdownToMessage(markdown, conversation.channelType))}
+        onInsertText={appendText}
+        onReplaceText={draft.setText}
+      />
     </>
   );
 }

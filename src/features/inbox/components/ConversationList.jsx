@@ -10,16 +10,14 @@ import { useCloseConversation } from '../../../hooks/useCloseConversation';
 import { useNow } from '../../../hooks/useNow';
 import { takeOverConversation } from '../../../store/conversations/conversationThunks';
 import { selectInboxView } from '../../../store/inbox/inboxSlice';
-import { useInboxConversations } from '../hooks/useInboxConversations';
 import { useInboxEmptyState } from '../hooks/useInboxEmptyState';
 import ConversationRow from './ConversationRow';
 
-export default function ConversationList() {
+export default function ConversationList({ query, selection }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const view = useSelector(selectInboxView);
-  const query = useInboxConversations();
   const emptyState = useInboxEmptyState();
   const now = useNow();
   const [closingConversation, setClosingConversation] = useState(null);
@@ -40,6 +38,9 @@ export default function ConversationList() {
         conversation={item}
         tab={view.tab}
         now={now}
+        isSelecting={selection.selectedIds.length > 0}
+        isSelected={selection.selectedIds.includes(item.id)}
+        onToggle={selection.toggleConversation}
         onOpen={openConversation}
         onTakeOver={takeOver.runAction}
         onClose={setClosingConversation}

@@ -14,13 +14,16 @@ import UserText from '../../../components/UserText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectSessionUser } from '../../../store/session/sessionSlice';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
 import AssigneeMark from './AssigneeMark';
 import MessagePreview from './MessagePreview';
+import SelectedMark from './SelectedMark';
 import SlaPill from './SlaPill';
 import SwipeAction from './SwipeAction';
 
-function ConversationRow({ conversation, tab, now, onOpen, onTakeOver, onClose }) {
+function ConversationRow({ conversation, tab, now, isSelecting, isSelected, onToggle, onOpen, onTakeOver, onClose }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatListTime } = useFormatters();
   const user = useSelector(selectSessionUser);
   const { id, status, assigneeId, unread, slaStartedAt } = conversation;
@@ -38,18 +41,31 @@ function ConversationRow({ conversation, tab, now, onOpen, onTakeOver, onClose }
     }
     return null;
   }
-  const swipeAction = getSwipeAction();
+  const swipeAction = isSelecting ? null : getSwipeAction();
+
+  const toggleSelection = () => onToggle(conversation);
+  const accessibilityActions = [
+    ...(swipeAction ? [{ name: 'swipe', label: swipeAction.label }] : []),
+    { name: 'select', label: t('selection.select') },
+  ];
+
+  function handleAccessibilityAction({ nativeEvent }) {
+    return nativeEvent.actionName === 'select' ? toggleSelection() : swipeAction?.onPerform();
+  }
 
   return (
     <SwipeAction rowId={id} action={swipeAction}>
       <Touchable
         hasHighlight
-        accessibilityActions={swipeAction ? [{ name: 'swipe', label: swipeAction.label }] : []}
-        style={styles.row}
-        onAccessibilityAction={swipeAction?.onPerform}
-        onPress={() => onOpen(conversation)}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        accessibilityActions={accessibilityActions}
+        style={[styles.row, isSelected && { backgroundColor: colors.accentContainer }]}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLongPress={toggleSelection}
+        onPress={isSelecting ? toggleSelection : () => onOpen(conversation)}
       >
-        <ConversationAvatar conversation={conversation} />
+        {isSelected ? <SelectedMark /> : <ConversationAvatar conversation={conversation} />}
         <View style={styles.lines}>
           <View style={styles.line}>
             <UserText size="title" weight="semibold" numberOfLines={1} style={styles.title}>

@@ -4,34 +4,46 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import SearchButton from '../../../components/SearchButton';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
+import BulkActions from '../components/BulkActions';
 import CommentsButton from '../components/CommentsButton';
 import ConversationList from '../components/ConversationList';
 import FailedEntriesBanner from '../components/FailedEntriesBanner';
 import InboxControls from '../components/InboxControls';
 import NewConversationButton from '../components/NewConversationButton';
 import NotificationBell from '../components/NotificationBell';
+import SelectionHeader from '../components/SelectionHeader';
+import { useInboxConversations } from '../hooks/useInboxConversations';
+import { useSelection } from '../hooks/useSelection';
 
 export default function InboxScreen() {
   const notificationPermission = useNotificationPermission();
+  const query = useInboxConversations();
+  const selection = useSelection(query.documents);
+  const isSelecting = selection.selectedIds.length > 0;
 
   return (
     <Screen>
-      <ScreenHeader
-        actions={
-          <>
-            <SearchButton />
-            <CommentsButton />
-            <NotificationBell />
-          </>
-        }
-      >
-        <Logo />
-      </ScreenHeader>
+      {isSelecting ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <ScreenHeader
+          actions={
+            <>
+              <SearchButton />
+              <CommentsButton />
+              <NotificationBell />
+            </>
+          }
+        >
+          <Logo />
+        </ScreenHeader>
+      )}
       <InboxControls />
       <NotificationsOffBanner {...notificationPermission} />
       <FailedEntriesBanner />
-      <ConversationList />
-      <NewConversationButton />
+      <ConversationList query={query} selection={selection} />
+      <BulkActions selection={selection} />
+      {!isSelecting && <NewConversationButton />}
     </Screen>
   );
 }

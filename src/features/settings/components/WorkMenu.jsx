@@ -5,12 +5,14 @@ import { useSelector } from 'react-redux';
 import CountBadge from '../../../components/CountBadge';
 import NavigationRow from '../../../components/NavigationRow';
 import SectionTitle from '../../../components/SectionTitle';
+import { selectHasRole } from '../../../store/session/sessionSlice';
 import { selectUnreadThreadCount } from '../../../store/teamChat/teamChatSelectors';
 
 export default function WorkMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadCount = useSelector(selectUnreadThreadCount);
+  const isSupervisor = useSelector((state) => selectHasRole(state, 'supervisor'));
 
   return (
     <>
@@ -31,6 +33,20 @@ export default function WorkMenu() {
         title={t('articles.title')}
         onPress={() => navigation.navigate('KnowledgeBase')}
       />
+      {isSupervisor && (
+        <>
+          <NavigationRow
+            icon="bookmark-outline"
+            title={t('savedReplies.title')}
+            onPress={() => navigation.navigate('SavedReplies')}
+          />
+          <NavigationRow
+            icon="stats-chart-outline"
+            title={t('teamOverview.title')}
+            onPress={() => navigation.navigate('TeamOverview')}
+          />
+        </>
+      )}
     </>
   );
 }

@@ -32,7 +32,14 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
   const hasDefaultHeaders = Boolean(draftOptions.defaultHeaders.to && draftOptions.defaultHeaders.subject);
   const [areHeadersExpanded, setAreHeadersExpanded] = useState(!hasDefaultHeaders);
   const [activeFormats, setActiveFormats] = useState([]);
+  const [editorContent, setEditorContent] = useState({ version: 0, html: draft.initialHtml });
   const canSend = (draft.text !== '' || files.length > 0) && !errorText && !isPicking;
+
+  // The editor reads `initialHtml` only when it mounts.
+  function replaceHtml(html) {
+    form.setValue('html', html);
+    setEditorContent({ version: editorContent.version + 1, html });
+  }
 
   const sendButton = (
     <Button
@@ -55,9 +62,10 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
             onExpand={() => setAreHeadersExpanded(true)}
           />
           <RichTextEditor
+            key={editorContent.version}
             ref={editorRef}
             label={t('email.bodyLabel')}
-            initialHtml={draft.initialHtml}
+            initialHtml={editorContent.html}
             shouldAutoFocus={hasDefaultHeaders}
             onChangeHtml={(html) => form.setValue('html', html)}
             onChangeFormats={setActiveFormats}
@@ -76,9 +84,11 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
           </View>
           <EmailToolbar
             conversationId={conversationId}
+            text={draft.text}
             editorRef={editorRef}
             activeFormats={activeFormats}
             onPickFiles={draft.pickFiles}
+            onReplaceHtml={replaceHtml}
           />
         </KeyboardAvoidingArea>
       </AttachmentProvider>

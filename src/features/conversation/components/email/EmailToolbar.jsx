@@ -1,3 +1,4 @@
+import { convertTextToHtml } from '@dostika/domain/emailHtml';
 import { convertMarkdownToEditorHtml } from '@dostika/domain/markdownHtml';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,21 +10,19 @@ import { listFileSourceTiles } from '../../../../components/attachments/listFile
 import IconButton from '../../../../components/IconButton';
 import { SPACING } from '../../../../theme/metrics';
 import { useTheme } from '../../../../theme/useTheme';
-import ArticlePicker from '../ArticlePicker';
+import { useReplyTools } from '../../hooks/useReplyTools';
+import ReplyToolSheet from '../replyTools/ReplyToolSheet';
 import FormatButton, { FORMATS } from './FormatButton';
 import LinkSheet from './LinkSheet';
 
-export default function EmailToolbar({ conversationId, editorRef, activeFormats, onPickFiles }) {
+export default function EmailToolbar({ conversationId, text, editorRef, activeFormats, onPickFiles, onReplaceHtml }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-
-  const attachTiles = [
-    ...listFileSourceTiles(t, onPickFiles),
-    { label: t('articlePicker.tile'), icon: 'book', tone: 'info', onPress: () => setOpenSheet('article') },
-  ];
+  const tools = useReplyTools({ conversationId, text });
+  const attachTiles = [...listFileSourceTiles(t, onPickFiles), ...tools.tiles];
 
   return (
     <View
@@ -45,13 +44,14 @@ export default function EmailToolbar({ conversationId, editorRef, activeFormats,
         <LinkSheet onInsert={(link) => editorRef.current.insertLink(link)} onClose={closeSheet} />
       )}
       {openSheet === 'attach' && <AttachSheet tiles={attachTiles} onClose={closeSheet} />}
-      {openSheet === 'article' && (
-        <ArticlePicker
-          conversationId={conversationId}
-          onInsert={(markdown) => editorRef.current.insertHtml(convertMarkdownToEditorHtml(markdown))}
-          onClose={closeSheet}
-        />
-      )}
+      <ReplyToolSheet
+        tools={tools}
+        conversationId={conversationId}
+        text={text}
+        onInsertMarkdown={(markdown) => editorRef.current.insertHtml(convertMarkdownToEditorHtml(markdown))}
+        onInsertText={(addedText) => editorRef.current.insertHtml(convertTextToHtml(addedText))}
+        onReplaceText={(newText) => onReplaceHtml(convertTextToHtml(newText))}
+      />
     </View>
   );
 }

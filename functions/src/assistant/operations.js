@@ -1,0 +1,2 @@
+export { suggestReply } from './suggestReply.js';
+export { translateDraft, translateMessage } from './translations.js';

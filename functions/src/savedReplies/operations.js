@@ -1,0 +1,1 @@
+export { deleteSavedReply, saveSavedReply } from './manageSavedReplies.js';

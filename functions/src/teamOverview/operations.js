@@ -1,0 +1,3 @@
+export { getTeamStatistics } from './getTeamStatistics.js';
+export { getTeamWorkload } from './getTeamWorkload.js';
+export { transferAllConversations } from './transferAllConversations.js';

@@ -1,0 +1,3 @@
+import TeamOverviewScreen from './screens/TeamOverviewScreen';
+
+export const TEAM_OVERVIEW_SCREENS = { TeamOverview: TeamOverviewScreen };
