@@ -1,3 +1,5 @@
+const permissionPrompts = require('./src/i18n/permissionPrompts.json');
+
 const FIREBASE_SETTING_NAMES = {
   apiKey: 'FIREBASE_API_KEY',
   appId: 'FIREBASE_APP_ID',
@@ -6,7 +8,7 @@ const FIREBASE_SETTING_NAMES = {
 };
 
 const BRAND_COLOR = '#028578';
-const MICROPHONE_PERMISSION = 'Dostika uses the microphone for your calls and voice messages.';
+const MICROPHONE_PERMISSION = permissionPrompts.en.NSMicrophoneUsageDescription;
 const applicationId = process.env.APPLICATION_ID ?? 'com.dostika.app';
 
 const firebase = Object.fromEntries(
@@ -23,9 +25,11 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(Object.entries(permissionPrompts).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: applicationId,
     supportsTablet: false,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: applicationId,
@@ -56,8 +60,8 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Dostika uses the camera to take photos that you send in conversations.',
-        photosPermission: 'Dostika uses the photos and videos that you choose to send in conversations.',
+        cameraPermission: permissionPrompts.en.NSCameraUsageDescription,
+        photosPermission: permissionPrompts.en.NSPhotoLibraryUsageDescription,
         microphonePermission: MICROPHONE_PERMISSION,
       },
     ],

@@ -18,6 +18,7 @@ import { PROJECT_ROOT, runCommand, runExpo } from './commands.js';
 const SCENARIO_DIRECTORY = path.join(PROJECT_ROOT, 'dev/screenshots/scenarios');
 const PREVIEW_DIRECTORY = path.join(PROJECT_ROOT, 'dev/dist');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 const STEP_TIMEOUT_MS = 20000;
 
 // One pass runs every scenario on new demo data, and saves each screen in all of its variants.
@@ -31,6 +32,7 @@ const PASSES = [
     ],
   },
   { language: 'ar', viewport: PHONE_VIEWPORT, variants: [{ name: 'arabic', colorScheme: 'light' }] },
+  { language: 'de', viewport: SMALL_PHONE_VIEWPORT, variants: [{ name: 'german-small', colorScheme: 'light' }] },
 ];
 
 // Each export of a file in the scenario directory is one scenario, which starts on a signed-out phone.

@@ -1,5 +1,10 @@
 import 'moment/locale/ar';
+import 'moment/locale/de';
+import 'moment/locale/es';
+import 'moment/locale/fr';
+import 'moment/locale/ru';
 import 'moment/locale/tr';
+import 'moment/locale/uz-latn';
 
 import moment from 'moment';
 
@@ -15,8 +20,11 @@ function countDaysAgo(time, now) {
 }
 
 export function createFormatters({ t, language, uses24HourClock }) {
+  // Moment's `uz` is the Cyrillic script.
+  const momentLocale = language === 'uz' ? 'uz-latn' : language;
+
   function formatMoment(time, format) {
-    return moment(time).locale(language).format(format);
+    return moment(time).locale(momentLocale).format(format);
   }
 
   function formatTime(time) {
@@ -69,7 +77,7 @@ export function createFormatters({ t, language, uses24HourClock }) {
     return value.toLocaleString(`${language}-u-nu-latn`, options);
   }
 
-  const startOfWeek = moment().locale(language).startOf('week');
+  const startOfWeek = moment().locale(momentLocale).startOf('week');
 
   return {
     formatTime,
