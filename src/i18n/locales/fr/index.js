@@ -8,7 +8,9 @@ import contactTools from './contactTools.json';
 import conversation from './conversation.json';
 import inbox from './inbox.json';
 import records from './records.json';
+import replyTools from './replyTools.json';
 import settings from './settings.json';
+import teamOverview from './teamOverview.json';
 import teamwork from './teamwork.json';
 import templates from './templates.json';
 
@@ -23,7 +25,9 @@ export default [
   conversation,
   inbox,
   records,
+  replyTools,
   settings,
+  teamOverview,
   teamwork,
   templates,
 ];
