@@ -33,9 +33,9 @@ export async function captureReplyTools({ t, backend, signIn, pressControl, fill
   await signIn('deniz');
   await pressControl('Elif Şahin');
   await saveScreenshot('composer-buttons');
-  await fillField(t('conversation.replyPlaceholder'), '/re');
+  await fillField(t('thread.messageInput'), '/re');
   await saveScreenshot('saved-reply-suggestions');
-  await fillField(t('conversation.replyPlaceholder'), '');
+  await fillField(t('thread.messageInput'), '');
 
   backend.fakeAi.queueAnswer({ text: 'You’re welcome, Elif! I will send the tracking link as soon as it ships.' });
   await pressControl(t('attachments.attach'));
