@@ -22,6 +22,7 @@ test.each([
   ['empty rows', '\n,\nPhone,Name\n\n , \n+905551112233,Çağla Işık\n,\n'],
   ['a title above the header', 'Customers, by city, 2027\n\nPhone;Name\n+905551112233;Çağla Işık'],
   ['a sep= line', 'sep=;\nPhone;Name\n+905551112233;Çağla Işık'],
+  ['a line break and a no-break space in a name', 'Phone,Name\n+905551112233,"Çağla\u00A0\nIşık"'],
   ['Turkish headers', 'ADI;SOYADI;CEP TELEFONU\nÇağla;Işık;0555 111 22 33'],
   ['Name as the last name', 'Name;Vorname;Telefon\nIşık;Çağla;0555 111 22 33'],
   ['a whole name beside its parts', 'Name,Given Name,Family Name,Phone 1 - Value\nÇağla Işık,Çağla,Işık,05551112233'],

@@ -78,13 +78,16 @@ function joinName({ name, firstName, lastName }) {
 
 function readContact(cells, { columnFields, defaultCountry, findCountry }) {
   const listCells = (field) => cells.filter((cell, index) => cell !== '' && columnFields[index] === field);
-  const getText = (field) => listCells(field).join(' ');
-  const contactId = getText('contactId') || null;
+  const [contactId = null] = listCells('contactId');
+  const isExported = contactId !== null;
+  // A spreadsheet cell can hold line breaks and no-break spaces. An export is read exactly as it was written.
+  const cleanText = (text) => (isExported ? text : text.replace(/\s+/g, ' '));
+  const getText = (field) => cleanText(listCells(field).join(' '));
   const countryCell = getText('country');
   const options = {
     country: countryCell ? findCountry(countryCell) : defaultCountry,
     countryCell,
-    isExported: contactId !== null,
+    isExported,
   };
 
   const phones = listCells('phones')

@@ -52,7 +52,7 @@ function findHeaderRow(sampleRows) {
     .find((row) => countKnownHeaders(row) > 0 || countFilledCells(row) >= countFilledCells(firstDataRow));
 }
 
-function assertTableSize(rowCount, columnCount) {
+function assertRowCount(rowCount) {
   if (rowCount === 0) {
     throw new CsvError('csv-empty', 'The file has no row below its header');
   }
@@ -61,6 +61,9 @@ function assertTableSize(rowCount, columnCount) {
       limit: MAX_IMPORT_ROW_COUNT,
     });
   }
+}
+
+function assertColumnCount(columnCount) {
   if (columnCount > MAX_COLUMN_COUNT) {
     throw new CsvError('csv-too-many-columns', `columnCount ${columnCount} exceeds ${MAX_COLUMN_COUNT}`, {
       limit: MAX_COLUMN_COUNT,
@@ -84,9 +87,11 @@ export function readContactTable(bytes) {
   }
 
   const sampleRows = allRows.slice(0, SAMPLE_ROW_COUNT);
+  const columnCount = Math.max(...sampleRows.map(({ cells }) => cells.length));
+  assertColumnCount(columnCount);
   const headerRow = findHeaderRow(sampleRows);
-  const headers = headerRow?.cells ?? findMaxBy(sampleRows, ({ cells }) => cells.length).cells.map(() => '');
+  const headers = headerRow?.cells ?? Array(columnCount).fill('');
   const rows = headerRow ? allRows.slice(allRows.indexOf(headerRow) + 1) : allRows;
-  assertTableSize(rows.length, headers.length);
+  assertRowCount(rows.length);
   return { headers, rows };
 }

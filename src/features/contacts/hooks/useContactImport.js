@@ -26,6 +26,8 @@ export function useContactImport() {
       while (importRef.current?.hasNextBatch()) {
         await contactImport.importNextBatch();
         setProgress(contactImport.getProgress());
+        // A batch of only refused rows makes no request, so this lets the screen render and take touches.
+        await new Promise((resolve) => setTimeout(resolve));
       }
       if (importRef.current) {
         playSuccessHaptic();
