@@ -14,8 +14,6 @@ const MINIMUM_ROLES_BY_KIND = {
 
 // Every other kind concerns the recipient's own work.
 const QUEUE_KINDS = ['newConversation'];
-// An admin who does not work the queue is always Offline, and still needs these.
-const SETUP_KINDS = ['channelError', 'templateReview'];
 
 export function listNotificationKinds(role) {
   return Object.keys(MINIMUM_ROLES_BY_KIND).filter((kind) => hasMinimumRole(role, MINIMUM_ROLES_BY_KIND[kind]));
@@ -29,8 +27,6 @@ export function shouldNotifyUser(user, { kind, actorId }) {
   if (user.id === actorId || user.status !== 'active' || getNotificationPreferences(user).mutedKinds.includes(kind)) {
     return false;
   }
-  if (SETUP_KINDS.includes(kind)) {
-    return true;
-  }
+
   return QUEUE_KINDS.includes(kind) ? user.availability === 'available' : user.availability !== 'offline';
 }

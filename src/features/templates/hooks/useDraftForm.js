@@ -40,7 +40,6 @@ export function useDraftForm(target, initialDraft) {
 
   const saving = useAsyncAction(
     async (action) => {
-      setLastAction(action);
       const values = form.getValues();
       const draft = readDraft(values);
       const languageKey = { templateId: target.templateId, languageCode: draft.code };
@@ -58,9 +57,14 @@ export function useDraftForm(target, initialDraft) {
     { isErrorInline: true },
   );
 
+  function startSaving(action) {
+    setLastAction(action);
+    return saving.runAction(action);
+  }
+
   async function saveDraft() {
     if (await form.trigger('name', { shouldFocus: true })) {
-      await saving.runAction('save');
+      await startSaving('save');
     }
   }
 
@@ -70,6 +74,6 @@ export function useDraftForm(target, initialDraft) {
     pendingAction: saving.isPending ? lastAction : null,
     errorText: isSubmitted && Object.keys(errors).length > 0 ? t('errors.invalid-template') : saving.errorText,
     saveDraft,
-    submitDraft: form.handleSubmit(() => saving.runAction('submit')),
+    submitDraft: form.handleSubmit(() => startSaving('submit')),
   };
 }
