@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TONES } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { useScreenSize } from '../theme/useScreenSize';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -11,10 +12,12 @@ import Touchable from './Touchable';
 export default function Banner({ tone = 'danger', icon = 'alert-circle-outline', title, message, action, style }) {
   const { colors } = useTheme();
   const { foreground, container } = TONES[tone];
+  const { isNarrow } = useScreenSize();
+  const hasIcon = !isNarrow || !action;
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
-      <Icon name={icon} size={22} color={foreground} />
+      {hasIcon && <Icon name={icon} size={22} color={foreground} />}
       <View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.text}>
         {title && <AppText weight="medium">{title}</AppText>}
         <AppText size={title ? 'label' : 'body'} color={title ? 'textSecondary' : 'textPrimary'}>

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { useScreenSize } from '../theme/useScreenSize';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -24,6 +25,7 @@ export default function Button({
   style,
 }) {
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
   const isText = variant === 'text';
   const disabledVariant = { background: isText ? undefined : 'surface', foreground: 'textSecondary' };
   const { background, foreground } = isDisabled ? disabledVariant : VARIANTS[variant];
@@ -33,7 +35,13 @@ export default function Button({
       aria-label={label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      style={[styles.button, isText && styles.textButton, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        isNarrow && styles.narrowButton,
+        isText && styles.textButton,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
       onPress={() => onPress()}
     >
       {isPending && <ActivityIndicator color={colors[foreground]} />}
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  narrowButton: { paddingHorizontal: SPACING.lg },
   textButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

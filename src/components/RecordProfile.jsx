@@ -5,12 +5,14 @@ import Avatar from './Avatar';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import { getTextDirection } from '../i18n/textDirection';
-import { RADII, SPACING } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { useScreenSize } from '../theme/useScreenSize';
 import { useTheme } from '../theme/useTheme';
 
 /** The avatar and name, then `children`, then a tile for each of `quickActions`: `{ label, icon, onPress }` or falsy. */
 export default function RecordProfile({ id, name, icon, quickActions, children }) {
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
 
   return (
     <View style={styles.profile}>
@@ -19,15 +21,15 @@ export default function RecordProfile({ id, name, icon, quickActions, children }
         {name}
       </AppText>
       {children}
-      <View style={styles.actions}>
+      <View style={[styles.actions, { gap: isNarrow ? SPACING.xs : SPACING.sm }]}>
         {quickActions.filter(Boolean).map((action) => (
           <Touchable
             key={action.label}
-            style={[styles.action, { backgroundColor: colors.accentContainer }]}
+            style={[styles.action, isNarrow && styles.narrowAction, { backgroundColor: colors.accentContainer }]}
             onPress={() => action.onPress()}
           >
             <Icon name={action.icon} size={22} color="accentText" />
-            <AppText size="caption" weight="medium" color="accentText" numberOfLines={1}>
+            <AppText size={isNarrow ? 'micro' : 'caption'} weight="medium" color="accentText" numberOfLines={1}>
               {action.label}
             </AppText>
           </Touchable>
@@ -43,12 +45,13 @@ const styles = StyleSheet.create({
   actions: {
     alignSelf: 'stretch',
     flexDirection: 'row',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
     marginTop: SPACING.lg,
     marginBottom: SPACING.md,
   },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 58,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     borderRadius: RADII.lg,
   },
+  narrowAction: { minWidth: MIN_TOUCH_SIZE },
 });

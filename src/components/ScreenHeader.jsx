@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
+import { useScreenSize } from '../theme/useScreenSize';
 import IconButton from './IconButton';
 import UserText from './UserText';
 
 /** Shows `title`, or `children` in its position. `actions` are icon buttons at the end. */
 export default function ScreenHeader({ title, backLabel, onBack, actions, children }) {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenSize();
 
   return (
     <View style={[styles.header, onBack && styles.headerWithBack]}>
@@ -15,7 +17,7 @@ export default function ScreenHeader({ title, backLabel, onBack, actions, childr
       <View style={styles.content}>
         {children}
         {Boolean(title) && (
-          <UserText role="heading" size="display" weight="bold" numberOfLines={1}>
+          <UserText role="heading" size={isNarrow && onBack ? 'heading' : 'display'} weight="bold" numberOfLines={2}>
             {title}
           </UserText>
         )}

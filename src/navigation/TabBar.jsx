@@ -60,7 +60,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
   iconFrame: { width: 60, height: 32, alignItems: 'center', justifyContent: 'center' },
   indicator: { position: 'absolute', width: 60, height: 32, borderRadius: RADII.lg },
   badge: { position: 'absolute', top: -3, end: 4 },

@@ -92,6 +92,6 @@ export async function captureTemplates(driver) {
   await pressControl('Order shipped');
   await fillValues(['58190', 'Ece', 'Monday', 'TR58190']);
   await saveScreenshot('template-values');
-  await pressControl(t('templatePicker.sendTo', { name: '' }).trim());
+  await pressControl(t('templatePicker.sendTo', { name: '+90 555 111 22 44' }));
   await saveScreenshot('conversation-templates');
 }

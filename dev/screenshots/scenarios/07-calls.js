@@ -29,7 +29,7 @@ export async function captureCallHistory(driver) {
   const { t, pressControl, saveScreenshot } = driver;
   await openCalls(driver);
   await saveScreenshot('calls');
-  await pressControl(/^Jonas Weber/);
+  await pressControl(/^Jonas Weber,/);
   await saveScreenshot('call-detail');
   await pressControl(t('common.edit'));
   await saveScreenshot('call-outcome');

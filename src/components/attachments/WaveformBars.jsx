@@ -30,6 +30,6 @@ export default function WaveformBars({ levels, progress, palette }) {
 }
 
 const styles = StyleSheet.create({
-  bars: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  bar: { width: 2.5, borderRadius: RADII.pill },
+  bars: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 1 },
+  bar: { width: 2.5, flexShrink: 1, borderRadius: RADII.pill },
 });

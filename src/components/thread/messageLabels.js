@@ -1,3 +1,7 @@
+import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
+
+const E164_PATTERN = /^\+\d+$/;
+
 const ICONS_BY_MESSAGE_TYPE = {
   image: 'image',
   video: 'videocam',
@@ -39,5 +43,9 @@ export function describeMessage(t, { type, body }) {
 }
 
 export function getConversationTitle(t, { contactName, isGroup }) {
+  // A customer whose name is unknown is named by their phone number.
+  if (E164_PATTERN.test(contactName)) {
+    return formatPhoneNumber(contactName);
+  }
   return contactName || (isGroup ? t('common.unnamedGroup') : t('common.unnamedCustomer'));
 }

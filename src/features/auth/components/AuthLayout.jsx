@@ -6,18 +6,21 @@ import Logo from '../../../components/Logo';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 import LanguageButton from './LanguageButton';
 
 const HORIZONTAL_PADDING = 28;
 
 /** Starts with a Back button when there is `onBack`, otherwise with the logo. */
 export default function AuthLayout({ title, message, footer, onBack, children }) {
+  const { isShort } = useScreenSize();
+
   return (
     <Screen>
       {onBack && <ScreenHeader onBack={onBack} />}
       <FormLayout footer={footer} horizontalPadding={HORIZONTAL_PADDING}>
         {!onBack && (
-          <View style={styles.logo}>
+          <View style={[styles.logo, isShort && styles.shortLogo]}>
             <Logo isLarge />
             <LanguageButton />
           </View>
@@ -42,5 +45,6 @@ const styles = StyleSheet.create({
     marginTop: 48,
     marginBottom: SPACING.xl,
   },
+  shortLogo: { marginTop: SPACING.lg, marginBottom: 0 },
   heading: { gap: SPACING.xs, marginBottom: SPACING.sm },
 });

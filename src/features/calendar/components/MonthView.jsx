@@ -8,6 +8,7 @@ import SectionTitle from '../../../components/SectionTitle';
 import SkeletonList from '../../../components/SkeletonList';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 import { useTheme } from '../../../theme/useTheme';
 import CalendarItemRow from './CalendarItemRow';
 import MonthGrid from './MonthGrid';
@@ -17,6 +18,7 @@ export default function MonthView({ query, selectedDay, now, onSelectDay, onCrea
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatFullDay } = useFormatters();
+  const { isShort } = useScreenSize();
 
   const header = (
     <>
@@ -30,7 +32,7 @@ export default function MonthView({ query, selectedDay, now, onSelectDay, onCrea
       <SkeletonList rowCount={2} />
     ) : (
       <View style={styles.empty}>
-        <IconTile icon="calendar-outline" size={56} />
+        {!isShort && <IconTile icon="calendar-outline" size={56} />}
         <AppText color="textSecondary">{t('calendar.emptyDay')}</AppText>
         <Button variant="tonal" label={t('calendar.create')} onPress={onCreate} />
       </View>

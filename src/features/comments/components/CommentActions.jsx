@@ -7,6 +7,12 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
 import { moderateComment } from '../../../store/comments/commentThunks';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
+
+function ActionButton({ icon, ...buttonProps }) {
+  const { isNarrow } = useScreenSize();
+  return <Button variant="text" icon={isNarrow ? undefined : icon} {...buttonProps} />;
+}
 
 function MoveButton({ commentId, targetStatus, ...buttonProps }) {
   const { t } = useTranslation();
@@ -17,7 +23,7 @@ function MoveButton({ commentId, targetStatus, ...buttonProps }) {
     showToast(t('comments.moved', { list: t(`comments.statuses.${targetStatus}`) }));
   });
 
-  return <Button variant="text" isPending={move.isPending} onPress={move.runAction} {...buttonProps} />;
+  return <ActionButton isPending={move.isPending} onPress={move.runAction} {...buttonProps} />;
 }
 
 export default function CommentActions({ comment: { id, status }, onReply }) {
@@ -25,7 +31,7 @@ export default function CommentActions({ comment: { id, status }, onReply }) {
 
   return (
     <View style={styles.actions}>
-      <Button variant="text" icon="arrow-undo-outline" label={t('thread.reply')} onPress={onReply} />
+      <ActionButton icon="arrow-undo-outline" label={t('thread.reply')} onPress={onReply} />
       {status === 'hidden' ? (
         <MoveButton commentId={id} targetStatus="new" icon="eye-outline" label={t('comments.unhide')} />
       ) : (
@@ -39,5 +45,5 @@ export default function CommentActions({ comment: { id, status }, onReply }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, marginStart: -SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
 });
