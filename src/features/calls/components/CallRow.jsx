@@ -50,7 +50,7 @@ function CallRow({ call, onOpen, onCall }) {
             <View style={styles.arrow}>
               <Icon name={call.direction === 'in' ? 'arrow-down' : 'arrow-up'} size={14} color={color} />
             </View>
-            <AppText size="label" color={color} numberOfLines={1} style={styles.summaryText}>
+            <AppText size="label" color={color} numberOfLines={2} style={styles.summaryText}>
               {text}
             </AppText>
           </View>
@@ -69,7 +69,7 @@ export default memo(CallRow);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg, paddingEnd: SPACING.xs },
   details: { flex: 1, minHeight: 66, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   summaryText: { flexShrink: 1 },
   arrow: { transform: [{ rotate: '45deg' }] },

@@ -11,6 +11,13 @@ import { useCallContact } from '../../../hooks/useCallContact';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useEmailChannels } from '../../../hooks/useEmailChannels';
 import { CHANNEL_APPEARANCES } from '../../../theme/colors';
+import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
+
+function AddressRow({ icon, ...rowProps }) {
+  const { isNarrow } = useScreenSize();
+  return <ListRow icon={isNarrow ? undefined : icon} {...rowProps} />;
+}
 
 /** A contact's phones and emails, and the channels on which they have written. */
 export default function ContactAddresses({ contact: { id, name, phones, emails, handles } }) {
@@ -39,7 +46,7 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
   return (
     <FieldCard>
       {phones.map((phone) => (
-        <ListRow
+        <AddressRow
           key={phone}
           icon="call-outline"
           title={formatPhoneNumber(phone)}
@@ -53,7 +60,7 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
         />
       ))}
       {emails.map((email) => (
-        <ListRow
+        <AddressRow
           key={email}
           icon="mail-outline"
           title={email}
@@ -75,7 +82,7 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
         />
       ))}
       {channelTypes.length > 0 && (
-        <ListRow
+        <AddressRow
           icon={channelTypes.length === 1 ? CHANNEL_APPEARANCES[channelTypes[0]].icon : 'chatbubbles-outline'}
           title={channelTypes.map((channelType) => t(`channelTypes.${channelType}`)).join(' · ')}
           subtitle={t('contacts.channels')}
@@ -86,5 +93,5 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', marginHorizontal: -SPACING.md },
 });

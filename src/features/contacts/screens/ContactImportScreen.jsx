@@ -10,6 +10,7 @@ import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { pickContactTable } from '../../../store/contacts/contactFileThunks';
 import { SPACING } from '../../../theme/metrics';
 import ImportProgress from '../components/ImportProgress';
@@ -20,6 +21,7 @@ import { useContactImport } from '../hooks/useContactImport';
 function FileChoice({ onPick }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { formatNumber } = useFormatters();
   const picking = useAsyncAction(async () => onPick(await dispatch(pickContactTable())), { isErrorInline: true });
 
   return (
@@ -28,7 +30,10 @@ function FileChoice({ onPick }) {
       <EmptyState
         icon="document-text-outline"
         title={t('contactImport.introTitle')}
-        message={t('contactImport.introMessage', { rowLimit: MAX_IMPORT_ROW_COUNT, sizeLimit: MAX_CSV_MEGABYTES })}
+        message={t('contactImport.introMessage', {
+          rowLimit: formatNumber(MAX_IMPORT_ROW_COUNT),
+          sizeLimit: MAX_CSV_MEGABYTES,
+        })}
         action={{ label: t('contactImport.chooseFile'), isPending: picking.isPending, onPress: picking.runAction }}
       />
     </>

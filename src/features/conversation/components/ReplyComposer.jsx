@@ -8,6 +8,7 @@ import { useDispatch } from 'react-redux';
 import IconButton from '../../../components/IconButton';
 import { useMessageDraft } from '../../../hooks/useMessageDraft';
 import { sendReply } from '../../../store/messages/messageThunks';
+import { useScreenSize } from '../../../theme/useScreenSize';
 import { useReplyTools } from '../hooks/useReplyTools';
 import ConversationComposer from './ConversationComposer';
 import ReplyLimitNotice from './ReplyLimitNotice';
@@ -17,6 +18,7 @@ import SavedReplySuggestions from './replyTools/SavedReplySuggestions';
 export default function ReplyComposer({ conversation, quotedMessage, onClearQuote, onChooseTemplate, onWriteNote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { isNarrow } = useScreenSize();
   const policy = getChannelPolicy(conversation.channelType);
   const draft = useMessageDraft({
     draftId: getMessagesPath(conversation.id),
@@ -31,9 +33,10 @@ export default function ReplyComposer({ conversation, quotedMessage, onClearQuot
   }
 
   const templateTile = { label: t('messageTypes.template'), icon: 'flash', tone: 'accent', onPress: onChooseTemplate };
+  // A narrow screen fits two shortcuts, so it offers templates only in the attach sheet.
   const shortcuts = (
     <>
-      {policy.hasTemplates && (
+      {policy.hasTemplates && !isNarrow && (
         <IconButton
           icon="flash-outline"
           size={21}

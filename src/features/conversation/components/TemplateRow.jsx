@@ -25,7 +25,7 @@ export default function TemplateRow({ template, languages, target, onPress }) {
       <IconTile size={48} {...APPEARANCES_BY_CATEGORY[language.category]} />
       <View style={styles.lines}>
         <View style={styles.heading}>
-          <UserText size="title" weight="semibold" numberOfLines={1}>
+          <UserText size="title" weight="semibold" numberOfLines={2}>
             {getTemplateTitle(template)}
           </UserText>
           <StatusPill label={t(`templateCategories.${language.category}`)} />
