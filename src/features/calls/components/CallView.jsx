@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
@@ -22,13 +22,15 @@ import OpenTicketCard from './OpenTicketCard';
 import RoundButton from './RoundButton';
 import TransferPanel from './TransferPanel';
 
+const MIN_AVATAR_SIZE = 48;
 const MAX_AVATAR_SIZE = 170;
 
 export default function CallView({ call, onMinimize, onOpenRoute }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const avatarSize = Math.min(MAX_AVATAR_SIZE, useWindowDimensions().height / 5);
+  const [centerHeight, setCenterHeight] = useState(0);
+  const avatarSize = Math.min(MAX_AVATAR_SIZE, centerHeight - SPACING.lg);
   const [panel, setPanel] = useState('controls');
   const showControls = () => setPanel('controls');
   const transfer = useAsyncAction(
@@ -71,13 +73,13 @@ export default function CallView({ call, onMinimize, onOpenRoute }) {
       </View>
 
       {panel !== 'transfer' && (
-        <View style={styles.center}>
+        <View style={styles.center} onLayout={({ nativeEvent }) => setCenterHeight(nativeEvent.layout.height)}>
           {panel === 'keypad' ? (
             <AppText size="display" textDirection="ltr" numberOfLines={1} ellipsizeMode="head">
               {call.sentDigits}
             </AppText>
           ) : (
-            <CallerAvatar call={call} size={avatarSize} />
+            avatarSize >= MIN_AVATAR_SIZE && <CallerAvatar call={call} size={avatarSize} />
           )}
         </View>
       )}
