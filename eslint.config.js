@@ -89,4 +89,17 @@ module.exports = defineConfig([
     files: ['**/*.{test,bench}.{js,jsx}', 'tests/**/*.{js,jsx}'],
     ...jestPlugin.configs['flat/recommended'],
   },
+  {
+    files: ['tests/**/*.{js,jsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name="toBeNull"][object.arguments.0.callee.property.name=/^queryBy/]',
+          message:
+            'Use not.toBeOnTheScreen(). A failing toBeNull() prints the fiber tree, which blocks the app in waitFor.',
+        },
+      ],
+    },
+  },
 ]);

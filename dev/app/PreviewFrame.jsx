@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 // The sheet library calls this React Native method, which react-native-web has under its former name.
@@ -8,6 +8,11 @@ TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
 export default function PreviewFrame({ layoutDirection, children }) {
   const { subscribeToDirection, getDirection } = layoutDirection.controls;
   const direction = useSyncExternalStore(subscribeToDirection, getDirection);
+
+  // A Modal renders into the body, outside this frame.
+  useEffect(() => {
+    document.body.dir = direction;
+  }, [direction]);
 
   return (
     <View dir={direction} style={styles.frame}>

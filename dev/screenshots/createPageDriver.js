@@ -3,6 +3,7 @@ import path from 'node:path';
 import { getMfaCredentialRef, getWorkspaceRef } from '../../functions/src/database/references.js';
 import { PROJECT_ROOT } from '../scripts/commands.js';
 import { generateTotpCode } from '../seed/generateTotpCode.js';
+import { STACK_ROUTES_BY_SCREENSHOT } from './routeScreenshots.js';
 
 const TRANSITION_MS = 500;
 const THEME_CHANGE_MS = 250;
@@ -40,8 +41,18 @@ export function createPageDriver({ page, t, backend, variants }) {
     }
   }
 
+  // React Navigation sets the page title to the name of a stack's route.
+  async function assertRoute(screenName) {
+    const expectedRouteName = STACK_ROUTES_BY_SCREENSHOT[screenName];
+    const routeName = await page.title();
+    if (expectedRouteName && routeName !== expectedRouteName) {
+      throw new Error(`Screenshot ${screenName} shows route ${routeName}; expected ${expectedRouteName}`);
+    }
+  }
+
   async function saveScreenshot(screenName) {
     await page.waitForTimeout(TRANSITION_MS);
+    await assertRoute(screenName);
     for (const [index, { name }] of variants.entries()) {
       await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', name, `${screenName}.png`) });
       await page.emulateMedia({ colorScheme: variants[(index + 1) % variants.length].colorScheme });

@@ -69,7 +69,7 @@ test('outside the 24-hour window the reason replaces the composer', async () => 
   await openOwnConversation({ at: Date.now() - 25 * 3600000 });
 
   expect(screen.getByText(/last wrote over 24 hours ago/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
 test('text over the limit names the limit and cannot be sent', async () => {

@@ -67,7 +67,7 @@ test('an agent has no All tab', async () => {
 
   await launchSignedIn(agent);
 
-  expect(screen.queryByRole('tab', { name: 'All' })).toBeNull();
+  expect(screen.queryByRole('tab', { name: 'All' })).not.toBeOnTheScreen();
 });
 
 test("a supervisor sees an agent's conversation in All", async () => {

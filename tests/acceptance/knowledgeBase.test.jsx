@@ -29,7 +29,7 @@ test('after a restart offline, a search finds titles before bodies', async () =>
 
   await fillField('Search articles', 'delivery late');
 
-  await waitFor(() => expect(screen.queryByText('Returns and exchanges')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Returns and exchanges')).not.toBeOnTheScreen());
   const [firstTitle, secondTitle] = screen.getAllByText(/^(Delivery times and costs|Goodwill discounts)$/);
   expect(firstTitle).toHaveTextContent('Delivery times and costs');
   expect(secondTitle).toHaveTextContent('Goodwill discounts');
@@ -42,7 +42,7 @@ test('the language filter hides the articles of other languages', async () => {
   await pressControl('Language: All languages');
   await pressControl('Türkçe', 'radio');
 
-  await waitFor(() => expect(screen.queryByText('Returns and exchanges')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Returns and exchanges')).not.toBeOnTheScreen());
   expect(await screen.findByText('İade ve değişim')).toBeOnTheScreen();
 });
 
@@ -54,7 +54,7 @@ test("an agent copies an article's link, but cannot edit it", async () => {
   await pressControl('Copy link');
 
   expect(setStringAsync).toHaveBeenLastCalledWith((await readDocument('articles/returns')).publicUrl);
-  expect(screen.queryByLabelText('Edit')).toBeNull();
+  expect(screen.queryByLabelText('Edit')).not.toBeOnTheScreen();
 });
 
 test('an admin previews and saves a new article, which is internal', async () => {
@@ -96,7 +96,7 @@ test('an article that was deleted while the app was closed leaves the list', asy
   await openFromMore('Knowledge base');
 
   await screen.findByText('Returns and exchanges');
-  await waitFor(() => expect(screen.queryByText('Goodwill discounts')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Goodwill discounts')).not.toBeOnTheScreen());
 });
 
 async function expandArticleInPicker(title) {
@@ -123,7 +123,7 @@ test('an internal article cannot be inserted as a link', async () => {
 
   await screen.findByLabelText('Insert text');
 
-  expect(screen.queryByLabelText('Insert link')).toBeNull();
+  expect(screen.queryByLabelText('Insert link')).not.toBeOnTheScreen();
 });
 
 test('an article is inserted into an email as HTML', async () => {

@@ -70,7 +70,7 @@ test('a push about the open conversation is marked read without a banner', async
   });
   await waitUntil(async () => (await readDocument(`users/${agent.id}/notifications/record`)).isRead);
 
-  expect(screen.queryByLabelText(/^Notification from/)).toBeNull();
+  expect(screen.queryByLabelText(/^Notification from/)).not.toBeOnTheScreen();
 });
 
 test('in the background, two messages of one conversation leave one system notification', async () => {

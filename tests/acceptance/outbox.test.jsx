@@ -140,7 +140,7 @@ describe('a reply refused because the conversation moved', () => {
     await pressControl('Discard');
     await pressControl('Yes, discard');
 
-    await waitFor(() => expect(screen.queryByText('On its way')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('On its way')).not.toBeOnTheScreen());
   });
 });
 

@@ -37,7 +37,7 @@ describe('an Instagram conversation', () => {
     await openThread({ hoursAgo: 170 });
 
     expect(await screen.findByText(/over 7 days ago/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Message')).toBeNull();
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 
   test('refuses a text over the byte limit', async () => {

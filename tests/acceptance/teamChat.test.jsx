@@ -51,7 +51,7 @@ test('a message shows a badge on the More tab until its notification is opened',
   await pressControl(/Stand-up in five/, 'alert');
   await screen.findByRole('article', { name: /Stand-up in five/ });
   await pressControl('Back');
-  await waitFor(() => expect(findBadge()).toBeNull());
+  await waitFor(() => expect(findBadge()).not.toBeOnTheScreen());
 });
 
 test('messages that are written offline are sent in order on reconnect', async () => {
@@ -132,5 +132,5 @@ test('a member who is removed loses the open thread at once', async () => {
   await removeAgent();
 
   expect(await screen.findByText('You’re no longer a member of this chat.')).toBeOnTheScreen();
-  expect(screen.queryByRole('article')).toBeNull();
+  expect(screen.queryByRole('article')).not.toBeOnTheScreen();
 });

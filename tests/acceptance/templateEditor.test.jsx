@@ -48,7 +48,7 @@ test('a missing sample is reported at its field until it is typed, and then appe
 
   await fillField('Sample for {{1}}', 'Ece');
 
-  await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('alert').length).toBe(0));
   expect(screen.getByLabelText('Preview')).toHaveTextContent('Hello Ece, welcome.');
 });
 

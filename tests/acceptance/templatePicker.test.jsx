@@ -14,7 +14,7 @@ async function openExpiredConversation() {
 
 test('acceptance 3: 25 hours after the last inbound message, free text is disabled and templates are offered', async () => {
   await openExpiredConversation();
-  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 
   await pressControl('Choose a template');
 

@@ -15,7 +15,7 @@ export async function captureInbox({ page, t, signIn, pressControl, findControl,
   await page.reload();
   await page.mouse.up();
 
-  await pressControl(t('inbox.tabs.all'), 'tab');
+  await pressControl(new RegExp(`^${t('inbox.tabs.all')}`), 'tab');
   await saveScreenshot('inbox-all');
   await pressControl(t('inbox.allChannels'));
   await saveScreenshot('inbox-channel-filter');

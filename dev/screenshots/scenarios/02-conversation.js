@@ -25,7 +25,7 @@ export async function captureConversationStates({ t, signIn, pressControl, saveS
   await captureThread('Mateo Álvarez', 'conversation-message-kinds');
   await captureThread('Ирина Соколова', 'conversation-failed');
   await captureThread('Burak Öztürk', 'conversation-window-closed');
-  await pressControl(t('inbox.tabs.all'), 'tab');
+  await pressControl(new RegExp(`^${t('inbox.tabs.all')}`), 'tab');
   await captureThread('Murat Şahinoğlu', 'conversation-unassigned-group');
   await pressControl('Oʻktam Yusupov');
   await saveScreenshot('conversation-assigned-to-teammate');

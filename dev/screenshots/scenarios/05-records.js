@@ -1,3 +1,27 @@
+import { getDocument } from '../../../functions/src/database/documents.js';
+import { getUserRef, getWorkspaceRef } from '../../../functions/src/database/references.js';
+import { runOperationInProcess } from '../../seed/inProcessCalls.js';
+
+export async function captureLargeCompany({ t, backend, signIn, pressControl, saveScreenshot }) {
+  const { workspaceId } = backend.demoData;
+  const admin = await getDocument(getUserRef(getWorkspaceRef(backend.services.firestore, workspaceId), 'deniz'));
+  for (const [index, name] of ['Yasemin Koç', 'Yusuf Polat', 'Zafer Güneş'].entries()) {
+    const contact = {
+      contactId: `employee-${index}`,
+      name,
+      emails: [`employee${index}@marmara.example`],
+      companyId: 'marmara',
+    };
+    await runOperationInProcess(backend.services, { ...admin, workspaceId }, 'createContact', contact);
+  }
+  await signIn('deniz');
+  await pressControl(t('contacts.title'), 'tab');
+  await pressControl('Elif Şahin');
+  await pressControl('Marmara Tekstil');
+  await pressControl(t('companies.allContacts'));
+  await saveScreenshot('company-contacts');
+}
+
 export async function captureContacts({ t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
   await signIn('deniz');
   await pressControl(t('contacts.title'), 'tab');

@@ -21,6 +21,9 @@ export async function captureChannelConnection({
   await pressControl(t('channelSetup.typeHints.email'));
   await saveScreenshot('channel-mail-account');
   await pressControl(t('common.back'));
+  await pressControl(t('channelSetup.typeHints.livechat'));
+  await saveScreenshot('channel-connect-live-chat');
+  await pressControl(t('common.back'));
 
   const [popup] = await Promise.all([page.waitForEvent('popup'), pressControl(t('channelSetup.typeHints.whatsapp'))]);
   await popup.getByRole('button', { name: 'Allow' }).click({ noWaitAfter: true });
@@ -55,6 +58,7 @@ export async function captureChannelSettings({ t, backend, signIn, pressControl,
   await captureSetting(t('channelSettings.commentFilter'), 'channel-comment-filter');
   await captureSetting(t('channelSettings.messages'), 'channel-messages');
   await captureSetting(t('channelSettings.ai'), 'channel-ai');
+  await captureSetting('@kumsal.store', 'channel-details');
   await pressControl(t('common.back'));
   await pressControl(t('channelTypes.livechat'));
   await captureSetting(t('chatWidget.summary'), 'channel-widget');

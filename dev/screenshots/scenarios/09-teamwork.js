@@ -28,6 +28,9 @@ export async function captureCalendar(driver) {
   await openFromMore(driver, 'calendar.title');
   await waitForText('Spring collection review');
   await saveScreenshot('calendar-month');
+  await pressControl(new RegExp(`^${t('unsent.review')}$`));
+  await saveScreenshot('calendar-overdue');
+  await pressControl(t('common.back'));
   await pressControl('Call back about the invoice');
   await saveScreenshot('calendar-item');
   await pressControl(t('common.back'));

@@ -9,8 +9,8 @@ import CommentFilterScreen from './screens/CommentFilterScreen';
 import ConnectChannelScreen from './screens/ConnectChannelScreen';
 import ConnectLiveChatScreen from './screens/ConnectLiveChatScreen';
 import MailAccountScreen from './screens/MailAccountScreen';
-import QrCodeScreen from './screens/QrCodeScreen';
-import WidgetScreen from './screens/WidgetScreen';
+import ChannelQrCodeScreen from './screens/ChannelQrCodeScreen';
+import ChannelWidgetScreen from './screens/ChannelWidgetScreen';
 import WorkingHoursScreen from './screens/WorkingHoursScreen';
 
 export const CHANNEL_SCREENS = {
@@ -25,6 +25,6 @@ export const CHANNEL_SCREENS = {
   AutomaticMessages: createChannelScreen(AutomaticMessagesScreen),
   AiReplies: createChannelScreen(AiRepliesScreen),
   CommentFilter: createChannelScreen(CommentFilterScreen),
-  ChannelQrCode: createChannelScreen(QrCodeScreen),
-  ChannelWidget: createChannelScreen(WidgetScreen),
+  ChannelQrCode: createChannelScreen(ChannelQrCodeScreen),
+  ChannelWidget: createChannelScreen(ChannelWidgetScreen),
 };

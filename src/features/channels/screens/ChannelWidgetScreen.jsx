@@ -14,7 +14,7 @@ import OriginsField from '../components/OriginsField';
 import { useSettingsForm } from '../hooks/useSettingsForm';
 import { originsFormSchema } from '../originsFormSchema';
 
-export default function WidgetScreen({ channel }) {
+export default function ChannelWidgetScreen({ channel }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { firebaseClient } = usePlatformAdapters();

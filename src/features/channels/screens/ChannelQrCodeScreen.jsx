@@ -21,7 +21,7 @@ import { SPACING } from '../../../theme/metrics';
 
 const formSchema = z.object({ message: qrMessageSchema });
 
-export default function QrCodeScreen({ channel: { id: channelId, qrCode } }) {
+export default function ChannelQrCodeScreen({ channel: { id: channelId, qrCode } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const copyText = useCopyText();
