@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { documentIdSchema } from './schemas.js';
+import { createRequiredTextSchema, createTextSchema, documentIdSchema } from './schemas.js';
 
 // An attachment is `{ id, url, mime, name, size, status }`, with `width` and `height` or `durationMs` and `waveform`
 // when its sender knew them. `status` is `ready`, or for a customer's file also `downloading`, `failed` or `tooLarge`.
@@ -12,6 +12,7 @@ export const MAX_FILE_NAME_LENGTH = 255;
 export const WAVEFORM_LENGTH = 32;
 export const MAX_WAVEFORM_LEVEL = 100;
 
+const MAX_MIME_LENGTH = 255;
 const FALLBACK_MIME = 'application/octet-stream';
 // At 4 bytes a character, this stays within the 255 bytes that file systems allow.
 const MAX_STORED_NAME_LENGTH = 60;
@@ -31,6 +32,12 @@ const EXTENSIONS_BY_MIME = {
 };
 
 const measurementSchema = z.optional(z.int().check(z.nonnegative()));
+
+/** The query parameters of an upload. `mime` is empty when the sender does not know the type. */
+export const UPLOAD_FIELD_SCHEMAS = {
+  name: createRequiredTextSchema(MAX_FILE_NAME_LENGTH),
+  mime: createTextSchema(MAX_MIME_LENGTH),
+};
 
 /** How an operation refers to files that the phone has uploaded. */
 export const attachmentReferencesSchema = z._default(

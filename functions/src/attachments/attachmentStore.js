@@ -13,7 +13,7 @@ const CHUNK_CONCURRENCY = 4;
 const INCOMPLETE_RETENTION_MS = 60 * 60 * 1000;
 const EXPIRED_CONTENT_LIMIT = 20;
 
-function getAttachmentRef(workspaceRef, attachmentId) {
+export function getAttachmentRef(workspaceRef, attachmentId) {
   return workspaceRef.collection('attachments').doc(attachmentId);
 }
 
@@ -41,8 +41,11 @@ export function findStoredFile({ workspaceRef }, attachmentId) {
   return getDocument(getAttachmentRef(workspaceRef, attachmentId));
 }
 
-/** Stores the Buffer `bytes` and returns the stored file. A file is immutable: a known `id` returns the earlier one. */
-export async function storeFile(context, { id, bytes, mime, name = null, uploadedById = null }) {
+/**
+ * Stores the Buffer `bytes` and returns the stored file. A file is immutable: a known `id` returns the earlier one.
+ * At `expiresAt`, `deleteUnusedUploads` deletes it unless something refers to it.
+ */
+export async function storeFile(context, { id, bytes, mime, name = null, uploadedById = null, expiresAt = null }) {
   const { firestore, workspaceRef, getNow } = context;
   if (bytes.length > MAX_ATTACHMENT_BYTES) {
     throw new RangeError(`Attachment ${id} has ${bytes.length} bytes; the limit is ${MAX_ATTACHMENT_BYTES}`);
@@ -64,7 +67,7 @@ export async function storeFile(context, { id, bytes, mime, name = null, uploade
       return concurrentFile;
     }
     const file = { contentId: contentRef.id, mime: normalizeMime(mime), name, size: bytes.length, uploadedById };
-    batch.create(getAttachmentRef(workspaceRef, id), encodeFields({ ...file, createdAt: getNow() }));
+    batch.create(getAttachmentRef(workspaceRef, id), encodeFields({ ...file, createdAt: getNow(), expiresAt }));
     batch.update(contentRef, { expiresAt: null });
     return { ...file, id };
   });
@@ -79,13 +82,13 @@ export async function readFileBytes({ workspaceRef }, file, { start = 0, end = f
   return Buffer.concat(chunks).subarray(offset, offset + end - start + 1);
 }
 
-export async function deleteStoredFile(context, attachmentId) {
+export async function deleteStoredFile(context, attachmentId, precondition = {}) {
   const { firestore, workspaceRef, getNow } = context;
   const file = await findStoredFile(context, attachmentId);
   if (file) {
     await firestore
       .batch()
-      .delete(getAttachmentRef(workspaceRef, attachmentId))
+      .delete(getAttachmentRef(workspaceRef, attachmentId), precondition)
       .update(getContentsRef(workspaceRef).doc(file.contentId), encodeFields({ expiresAt: getNow() }))
       .commit();
   }

@@ -11,6 +11,6 @@ export const createAttachmentLink = {
 
   async handleRequest({ attachmentId }, context) {
     await getRequiredFile(context, attachmentId);
-    return { url: createSignedAttachmentUrl(context, attachmentId) };
+    return { url: createSignedAttachmentUrl(context, attachmentId, context.user) };
   },
 };

@@ -1,19 +1,21 @@
-import { MAX_FILE_NAME_LENGTH } from '@dostika/domain/attachments';
+import { MAX_FILE_NAME_LENGTH, UPLOAD_FIELD_SCHEMAS } from '@dostika/domain/attachments';
 import { INTERNAL_POLICY } from '@dostika/domain/channelPolicies';
 import { findFileViolation } from '@dostika/domain/messageLimits';
-import { createRequiredTextSchema, documentIdSchema } from '@dostika/domain/schemas';
+import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
-import { authenticateMember } from '../auth/sessions.js';
-import { getWorkspaceRef } from '../database/references.js';
+import { authenticateMember, isCurrentSession } from '../auth/sessions.js';
+import { getDocument } from '../database/documents.js';
+import { getUserRef, getWorkspaceRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
 import { storeFile } from './attachmentStore.js';
 import { isValidAttachmentSignature } from './attachmentUrls.js';
 import { createReadyAttachment, getRequiredFile } from './resolveAttachments.js';
 import { sendFileResponse } from './sendFileResponse.js';
+import { UPLOAD_RETENTION_MS } from './uploadRetention.js';
 
 const pathSchema = z.tuple([z.literal(''), documentIdSchema, documentIdSchema]);
-const uploadQuerySchema = z.object({ name: createRequiredTextSchema(MAX_FILE_NAME_LENGTH), mime: z.string() });
+const uploadQuerySchema = z.object(UPLOAD_FIELD_SCHEMAS);
 
 async function authenticateRequest(context, request) {
   const idToken = /^Bearer (.+)$/.exec(request.get('Authorization'))?.[1] ?? '';
@@ -38,11 +40,24 @@ async function handleUpload(context, attachmentId, { request, response }) {
   if (violation) {
     throw new OperationError(violation.reason, `The body has ${bytes.length} bytes`, violation.details);
   }
-  const file = await storeFile(context, { ...query, id: attachmentId, bytes, uploadedById: user.id });
+  const expiresAt = context.getNow() + UPLOAD_RETENTION_MS;
+  const file = await storeFile(context, { ...query, id: attachmentId, bytes, uploadedById: user.id, expiresAt });
   if (file.uploadedById !== user.id) {
     throw new OperationError('invalid-input', `Attachment id ${attachmentId} is already in use`);
   }
   response.json(createReadyAttachment(context, file));
+}
+
+// Returns null for a link that was signed for a provider or a visitor.
+async function authenticateSignedLink({ workspaceRef }, { userId, sessionVersion }) {
+  if (!userId) {
+    return null;
+  }
+  const user = await getDocument(getUserRef(workspaceRef, userId));
+  if (!isCurrentSession({ token: { sessionVersion: Number(sessionVersion) } }, user)) {
+    throw new OperationError('session-revoked', `sessionVersion ${sessionVersion} of user ${userId} is revoked`);
+  }
+  return user;
 }
 
 async function handleDownload(context, attachmentId, { request, response }) {
@@ -51,8 +66,10 @@ async function handleDownload(context, attachmentId, { request, response }) {
     response.sendStatus(403);
     return;
   }
-  const user = isSigned ? null : await authenticateRequest(context, request);
-  const file = await getRequiredFile({ ...context, user }, attachmentId, { hasValidSignature: isSigned });
+  const user = await (isSigned
+    ? authenticateSignedLink(context, request.query)
+    : authenticateRequest(context, request));
+  const file = await getRequiredFile({ ...context, user }, attachmentId);
   await sendFileResponse(context, file, { request, response });
 }
 

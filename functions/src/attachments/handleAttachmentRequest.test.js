@@ -78,6 +78,23 @@ describe('access', () => {
     expect((await fetch(signedUrl)).status).toBe(403);
   });
 
+  test("a signature is refused once its member's session is revoked", async () => {
+    const { agent, workspaceRef, createLink } = await uploadAsAgent();
+    const signedUrl = await createLink();
+
+    await workspaceRef.collection('users').doc(agent.id).update({ sessionVersion: 2 });
+
+    expect((await fetch(signedUrl)).status).toBe(403);
+  });
+
+  test('a signature is refused without its userId', async () => {
+    const signedUrl = new URL(await (await uploadAsAgent()).createLink());
+
+    signedUrl.searchParams.delete('userId');
+
+    expect((await fetch(signedUrl)).status).toBe(403);
+  });
+
   test('a signature is refused for another file', async () => {
     const { id, createLink, uploadFile } = await uploadAsAgent();
     const otherFile = await uploadFile();

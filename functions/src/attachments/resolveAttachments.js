@@ -4,13 +4,13 @@ import { assertThreadMember, getTeamThreadRef } from '../teamChat/teamThreads.js
 import { findStoredFile } from './attachmentStore.js';
 import { getAttachmentUrl } from './attachmentUrls.js';
 
-/** A team thread's file needs a `context.user` who is its member, or the signature that such a member obtained. */
-export async function getRequiredFile(context, attachmentId, { hasValidSignature = false } = {}) {
+/** A team thread's file needs a `context.user` who is its member. */
+export async function getRequiredFile(context, attachmentId) {
   const file = await findStoredFile(context, attachmentId);
   if (!file) {
-    throw new OperationError('not-found', `Attachment ${attachmentId} does not exist`);
+    throw new OperationError('not-found', `Attachment ${attachmentId} does not exist`, { attachmentId });
   }
-  if (file.teamThreadId && !hasValidSignature) {
+  if (file.teamThreadId) {
     assertThreadMember(await getDocument(getTeamThreadRef(context.workspaceRef, file.teamThreadId)), context.user?.id);
   }
   return file;

@@ -5,6 +5,7 @@ import { createMessage, getMessagesPath } from '@dostika/domain/messages';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { addFileReferences } from '../attachments/uploadRetention.js';
 import { commitWithRetry } from '../database/commitWithRetry.js';
 import { decodeRequiredSnapshot, getDocument } from '../database/documents.js';
 import { getConversationRef, getMessageRef, getUserRef } from '../database/references.js';
@@ -45,6 +46,7 @@ export const addConversationNote = {
       }
       const note = createMessage({ ...content, conversationId, direction, mentions, sentById: user.id, at: getNow() });
       batch.create(messageRef, encodeFields(note));
+      addFileReferences(context, batch, note.attachments, messageRef);
       addJob(batch, context, 'messageStored', { conversationId, messageId, direction });
       return { ...note, id: messageId };
     });

@@ -5,6 +5,7 @@ import { createRequiredTextSchema, documentIdSchema } from '@dostika/domain/sche
 import { MAX_TEMPLATE_VALUE_LENGTH } from '@dostika/domain/templateValues';
 import * as z from 'zod/mini';
 
+import { addFileReferences } from '../attachments/uploadRetention.js';
 import { assertOwnMessage, WRITTEN_MESSAGE_FIELDS } from '../conversations/writtenContent.js';
 import { commitWithRetry } from '../database/commitWithRetry.js';
 import { decodeRequiredSnapshot, decodeSnapshot } from '../database/documents.js';
@@ -48,6 +49,7 @@ function claimNewMessage(context, input) {
     });
 
     batch.create(messageRef, encodeFields(message));
+    addFileReferences(context, batch, message.attachments, messageRef);
     // Lets a status that arrives before the provider's response find the message by its correlation id.
     batch.set(getExternalMessageRef(workspaceRef, channel.id, messageId), { conversationId, messageId });
     addJob(batch, context, 'messageStored', { conversationId, messageId, direction: 'out' });

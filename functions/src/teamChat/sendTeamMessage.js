@@ -11,6 +11,7 @@ import * as z from 'zod/mini';
 
 import { restrictFileToThread } from '../attachments/attachmentStore.js';
 import { getRequiredFile } from '../attachments/resolveAttachments.js';
+import { addFileReferences } from '../attachments/uploadRetention.js';
 import { resolveWrittenContent, WRITTEN_MESSAGE_FIELDS } from '../conversations/writtenContent.js';
 import { getDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
@@ -67,6 +68,7 @@ export const sendTeamMessage = {
         restrictAttachments(context, batch, input),
       ]);
       const changes = addTeamMessage(context, batch, thread, { ...content, id: messageId, mentions, quotedMessage });
+      addFileReferences(context, batch, attachments, messageRef);
       addJob(batch, context, 'teamMessageStored', { threadId, messageId });
       return { ...changes, memberStates: countUnreadMessage(thread, { authorId, at: changes.lastMessageAt }) };
     });

@@ -168,6 +168,15 @@ describe('attachments', () => {
     expect((await fetch(url)).status).toBe(200);
   });
 
+  test('a link stops working when its member is removed', async () => {
+    const { agent, file, removeAgent, runOperationAs } = await createGroupWithFile();
+    const { url } = await runOperationAs(agent, 'createAttachmentLink', { attachmentId: file.id });
+
+    await removeAgent();
+
+    expect(await (await fetch(url)).json()).toMatchObject(NOT_MEMBER);
+  });
+
   test("another user's upload cannot be attached", async () => {
     const { admin, owner, sendAs } = await createGroup();
     const { id } = await createAttachmentClient(backend, admin).uploadFile();

@@ -1,14 +1,16 @@
 import { documentIdSchema } from '@dostika/domain/schemas';
-import { convertDraftToContent, templateDraftSchema } from '@dostika/domain/templateDrafts';
+import { convertDraftToContent, listDraftFiles, templateDraftSchema } from '@dostika/domain/templateDrafts';
 import { isSubmittedTemplate } from '@dostika/domain/templateEditing';
 import { createTemplateLanguage } from '@dostika/domain/templates';
 import { findNameViolation } from '@dostika/domain/templateValidation';
 import * as z from 'zod/mini';
 
+import { resolveAttachments } from '../attachments/resolveAttachments.js';
+import { addFileReferences } from '../attachments/uploadRetention.js';
 import { getChannelOfType } from '../channelSetup/providerRequests.js';
 import { OperationError } from '../operations/OperationError.js';
 import { assertEditable, createViolationError } from './draftGuards.js';
-import { findLanguage, listStoredTemplates, replaceLanguage, updateTemplate } from './templateStore.js';
+import { findLanguage, getTemplateRef, listStoredTemplates, replaceLanguage, updateTemplate } from './templateStore.js';
 
 // Leaves room for Meta's fields within Firestore's document limit of 1 MiB.
 const MAX_TEMPLATE_BYTES = 800 * 1024;
@@ -60,8 +62,9 @@ export const saveTemplateDraft = {
     const { channelId, templateId, draft } = input;
     await getChannelOfType(context, channelId, 'whatsapp');
     await assertNameAvailable(context, input);
+    const sampleFiles = await resolveAttachments(context, listDraftFiles(draft));
 
-    await updateTemplate(context, templateId, (template) => {
+    await updateTemplate(context, templateId, (template, batch) => {
       if (template) {
         assertSameIdentity(template, input);
       }
@@ -73,6 +76,7 @@ export const saveTemplateDraft = {
       if (Buffer.byteLength(JSON.stringify(nextTemplate)) > MAX_TEMPLATE_BYTES) {
         throw new OperationError('template-too-large', `Template ${templateId} exceeds ${MAX_TEMPLATE_BYTES} bytes`);
       }
+      addFileReferences(context, batch, sampleFiles, getTemplateRef(context.workspaceRef, templateId));
       return nextTemplate;
     });
   },

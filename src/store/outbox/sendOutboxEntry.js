@@ -5,14 +5,34 @@ import { getWorkspace } from '../documents/documentThunks';
 import { runOperation } from '../operations/runOperation';
 import { verifySession } from '../session/sessionEndThunks';
 import { uploadEntryAttachments } from './entryUploads';
+import { uploadProgressed } from './outboxSlice';
+
+// The server deletes an upload that stays unsent for a week, so a file that it no longer has is uploaded again.
+function runOperationWithUploads(entry) {
+  return async (dispatch) => {
+    async function uploadAndRun() {
+      await dispatch(uploadEntryAttachments(entry));
+      return dispatch(runOperation(entry.operationName, entry.input));
+    }
+
+    try {
+      return await uploadAndRun();
+    } catch (error) {
+      if (error.reason !== 'not-found' || !error.details.attachmentId) {
+        throw error;
+      }
+      dispatch(uploadProgressed({ entryId: entry.id, percentage: 0 }));
+      return uploadAndRun();
+    }
+  };
+}
 
 // Each sender stores its result, which closes the gap between the entry's removal and the listener's snapshot.
 
 function sendOperation(entry) {
   return async (dispatch, getState) => {
     const { session } = getState();
-    await dispatch(uploadEntryAttachments(entry));
-    const { collectionPath, document } = await dispatch(runOperation(entry.operationName, entry.input));
+    const { collectionPath, document } = await dispatch(runOperationWithUploads(entry));
 
     const storedDocument = selectStoredCollection(getState(), collectionPath)[document.id];
     const isListenerBehind = !storedDocument || storedDocument.deliveryStatus === 'pending';

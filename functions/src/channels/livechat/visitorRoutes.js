@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { MAX_FILE_NAME_LENGTH } from '@dostika/domain/attachments';
+import { UPLOAD_FIELD_SCHEMAS } from '@dostika/domain/attachments';
 import { mailboxSchema } from '@dostika/domain/emails';
 import { createRequiredTextSchema, createTextSchema, documentIdSchema } from '@dostika/domain/schemas';
 import { isWithinWorkingHours } from '@dostika/domain/workingHours';
@@ -60,11 +60,7 @@ export const VISITOR_ROUTES = {
     visitorRate: { limit: 20, windowMs: HOUR_MS },
     addressRate: { limit: 40, windowMs: HOUR_MS },
     hasFileBody: true,
-    inputSchema: z.object({
-      clientId: documentIdSchema,
-      name: createRequiredTextSchema(MAX_FILE_NAME_LENGTH),
-      mime: z.string(),
-    }),
+    inputSchema: z.object({ ...UPLOAD_FIELD_SCHEMAS, clientId: documentIdSchema }),
     async handleRequest({ clientId, name, mime }, context) {
       const bytes = context.rawBody ?? [];
       if (bytes.length === 0 || bytes.length > MAX_FILE_BYTES) {
