@@ -45,6 +45,8 @@ module.exports = {
     },
   },
   plugins: [
+    // expo-callkit-telecom uses Android 8 APIs at launch, and does not raise React Native's default of 24.
+    ['./plugins/withAndroidMinSdk', { minSdkVersion: 26 }],
     '@react-native-community/datetimepicker',
     [
       'expo-callkit-telecom',

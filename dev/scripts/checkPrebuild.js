@@ -49,6 +49,7 @@ function listAndroidRequirements(readText) {
       "expo-notifications' messaging service is removed, so that call pushes reach the call library's",
       /ExpoFirebaseMessagingService"[^>]*tools:node="remove"/.test(appManifest),
     ],
+    ['minSdkVersion is 26', /^android\.minSdkVersion=26$/m.test(readText('android/gradle.properties'))],
     ['No activity of the app shows over the lock screen', !appManifest.includes('showWhenLocked')],
   ];
 }

@@ -21,7 +21,7 @@ const MAX_DURATION_MS = 15 * 60 * 1000;
 const METERING_INTERVAL_MS = 150;
 const RECENT_LEVEL_COUNT = 32;
 
-// While recording is allowed, iOS plays audio through the earpiece.
+// While recording is allowed, iOS uses a Bluetooth headset's low-quality call profile.
 function setRecordingAllowed(allowsRecording) {
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 }
@@ -37,6 +37,7 @@ export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
   const isInCall = useSelector(selectIsInCall);
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const levelsRef = useRef([]);
+  const isStoppingRef = useRef(false);
   const [recording, setRecording] = useState(null);
   const isRecording = recording !== null;
 
@@ -57,10 +58,12 @@ export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
       throw new RequestError('recording-failed', { cause });
     }
     levelsRef.current = [];
+    isStoppingRef.current = false;
     setRecording({ durationMs: 0, recentLevels: Array(RECENT_LEVEL_COUNT).fill(0) });
   });
 
   const { runAction: stopRecording } = useAsyncAction(async ({ shouldDiscard = false } = {}) => {
+    isStoppingRef.current = true;
     await recorder.stop().finally(() => setRecording(null));
     if (!shouldDiscard) {
       const file = { uri: recorder.uri, name: 'voice-message.m4a', mime: 'audio/mp4' };
@@ -70,7 +73,10 @@ export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
   });
 
   const sampleRecording = useEffectEvent(() => {
-    const { durationMillis, metering } = recorder.getStatus();
+    if (isStoppingRef.current) {
+      return;
+    }
+    const { durationMillis, metering, isRecording: isRecorderRunning } = recorder.getStatus();
     const level = convertDecibelsToLevel(metering);
     levelsRef.current.push(level);
     setRecording(
@@ -80,7 +86,8 @@ export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
           recentLevels: [...current.recentLevels.slice(1), level],
         },
     );
-    if (durationMillis >= MAX_DURATION_MS || !isInForeground || isInCall) {
+    // iOS halts the recorder for a mobile call, and when a voice message starts to play.
+    if (!isRecorderRunning || durationMillis >= MAX_DURATION_MS || !isInForeground || isInCall) {
       stopRecording();
     }
   });

@@ -4,6 +4,7 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { Linking } from 'react-native';
 
 import { SAMPLE_MEDIA } from '../../dev/seed/media/sampleMedia';
+import { EXPO_AUDIO_MOCK } from '../support/app/expoAudioMock';
 import { openOwnConversation } from '../support/app/openOwnConversation';
 import { fillField, pressControl, sendReply, signOut } from '../support/app/userActions';
 
@@ -37,6 +38,25 @@ test('files that were queued offline are sent in order after a restart, the firs
       { image: { caption: 'Here you are' } },
       { document: { filename: INVOICE.name } },
     ]),
+  );
+});
+
+test('Retry uploads a file again that the server has deleted', async () => {
+  const { phone, channel, workspaceRef, listDeliveredMessages } = await openOwnConversation();
+  const channelRef = workspaceRef.collection('channels').doc(channel.id);
+  await phone.setOnline(false);
+  await attachFiles(phone, [INVOICE]);
+  await pressControl('Send');
+  await channelRef.update({ status: 'disconnected' });
+  await phone.setOnline(true);
+  await screen.findByRole('button', { name: 'Retry' });
+  const [uploadRef] = await workspaceRef.collection('attachments').listDocuments();
+  await Promise.all([uploadRef.delete(), channelRef.update({ status: 'connected' })]);
+
+  await pressControl('Retry');
+
+  await waitFor(async () =>
+    expect(await listDeliveredMessages()).toMatchObject([{ document: { filename: INVOICE.name } }]),
   );
 });
 
@@ -94,6 +114,15 @@ test('a voice note is recorded, reviewed and sent', async () => {
   await pressControl('Send');
 
   await waitFor(async () => expect(await listDeliveredMessages()).toMatchObject([{ type: 'audio' }]));
+});
+
+test('a recording that the system halts is kept for review', async () => {
+  await openOwnConversation();
+  await pressControl('Record a voice message');
+
+  EXPO_AUDIO_MOCK.useAudioRecorder().getStatus.mockReturnValueOnce({ isRecording: false, durationMillis: 0 });
+
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
 test('audio that the system cannot decode says so and offers the share sheet', async () => {

@@ -138,11 +138,17 @@ export function createSystemCalls() {
 
   async function reportConnected(callId) {
     const call = callsById.get(callId);
-    if (call?.answerRequestId) {
+    if (!call) {
+      return;
+    }
+    // On iOS, the category that was set for the ring may be gone: the library restores the earlier one when CallKit
+    // refuses a second report of the call, and a player or recorder that stops sets a category without a microphone.
+    Telecom.prepareAudioSessionForCall(false);
+    if (call.answerRequestId) {
       const { answerRequestId } = call;
       call.answerRequestId = null;
       await Telecom.fulfillIncomingCallConnected(answerRequestId);
-    } else if (call) {
+    } else {
       await Telecom.reportOutgoingCallConnected(call.sessionId);
     }
   }

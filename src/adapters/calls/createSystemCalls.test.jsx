@@ -40,6 +40,17 @@ test('a connected call fulfils the answer request', async () => {
   expect(Telecom.fulfillIncomingCallConnected).toHaveBeenCalledWith('request-1');
 });
 
+test('the audio session is configured for a voice call before the answer is fulfilled', async () => {
+  const systemCalls = await answerBeforeLaunch();
+  const nativeCalls = [];
+  Telecom.prepareAudioSessionForCall.mockImplementationOnce((hasVideo) => nativeCalls.push({ hasVideo }));
+  Telecom.fulfillIncomingCallConnected.mockImplementationOnce((requestId) => nativeCalls.push({ requestId }));
+
+  await systemCalls.reportConnected('c1');
+
+  expect(nativeCalls).toEqual([{ hasVideo: false }, { requestId: 'request-1' }]);
+});
+
 test('a call that ends before it connects fails the answer request', async () => {
   const systemCalls = await answerBeforeLaunch();
 

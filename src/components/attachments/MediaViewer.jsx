@@ -2,7 +2,6 @@ import { getAttachmentKind } from '@dostika/domain/attachments';
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useVideoPlayer, VideoView } from 'expo-video';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
@@ -18,13 +17,9 @@ import UserText from '../UserText';
 import { AttachmentContext } from './AttachmentContext';
 import { getAttachmentTitle } from './attachmentLabels';
 import { useAttachmentUri } from './useAttachmentUri';
+import VideoPlayer from './VideoPlayer';
 
-function VideoPlayer({ uri }) {
-  const player = useVideoPlayer(uri, (newPlayer) => newPlayer.play());
-  return <VideoView nativeControls player={player} contentFit="contain" style={styles.media} />;
-}
-
-function ViewerContent({ attachment }) {
+function ViewerContent({ attachment, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { uri, isLoading, hasFailed, retryLoad } = useAttachmentUri(attachment);
@@ -46,7 +41,7 @@ function ViewerContent({ attachment }) {
     );
   }
   if (getAttachmentKind(attachment) === 'video') {
-    return <VideoPlayer uri={uri} />;
+    return <VideoPlayer attachment={attachment} uri={uri} onClose={onClose} />;
   }
   return (
     <Zoomable isDoubleTapEnabled style={styles.fill}>
@@ -86,7 +81,7 @@ export default function MediaViewer({ attachment, onClose }) {
               </UserText>
             </ScreenHeader>
             <View style={[styles.content, { marginBottom: insets.bottom }]}>
-              <ViewerContent attachment={attachment} />
+              <ViewerContent attachment={attachment} onClose={onClose} />
             </View>
           </Screen>
         </GestureHandlerRootView>

@@ -4,7 +4,8 @@ import { useContext, useEffect, useState } from 'react';
 import { AttachmentContext } from './AttachmentContext';
 
 const PLAYBACK_RATES = [1, 1.5, 2];
-const PLAYER_OPTIONS = { updateInterval: 150 };
+// By default, a pause on iOS deactivates the audio session, also under a call or a recording that has just started.
+const PLAYER_OPTIONS = { updateInterval: 150, keepAudioSessionActive: true };
 // The player reports no error for some files that the system cannot decode; they only never load.
 const LOAD_TIMEOUT_MS = 4000;
 const END_TOLERANCE_SECONDS = 0.2;

@@ -29,7 +29,7 @@ const recorder = {
   prepareToRecordAsync: jest.fn(async () => undefined),
   record: jest.fn(),
   stop: jest.fn(async () => undefined),
-  getStatus: () => ({ durationMillis: DURATION_SECONDS * 1000, metering: -20 }),
+  getStatus: jest.fn(() => ({ isRecording: true, durationMillis: DURATION_SECONDS * 1000, metering: -20 })),
 };
 
 export const EXPO_AUDIO_MOCK = {

@@ -13,6 +13,7 @@ jest.mock('expo-callkit-telecom', () => ({
   failIncomingCallConnected: jest.fn(),
   fulfillIncomingCallConnected: jest.fn(),
   getActiveCallSession: jest.fn(async () => null),
+  prepareAudioSessionForCall: jest.fn(),
   reportCallEnded: jest.fn(async () => undefined),
   reportIncomingCall: jest.fn(),
   startOutgoingCall: jest.fn(),
