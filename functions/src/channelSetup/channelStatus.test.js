@@ -21,6 +21,25 @@ test('a refused token notifies only the admins, once', async () => {
   ]);
 });
 
+test.each([
+  [131042, 'payment'],
+  [131048, 'restricted'],
+])('sends that fail with code %i notify the admins once, with the cause', async (errorCode, expectedWord) => {
+  const { admin, injectFault, sendReply, runPendingJobs, listPushes } = await createReplyFixture(backend);
+
+  for (const messageId of ['first', 'second']) {
+    injectFault({ errorCode });
+    await sendReply({ messageId });
+  }
+  // Both jobs must see the same date.
+  jest.spyOn(backend.services, 'getNow').mockReturnValue(Date.now());
+  await runPendingJobs();
+
+  expect((await listPushes()).filter(({ payload }) => payload.kind === 'channelError')).toMatchObject([
+    { userId: admin.id, payload: { body: expect.stringContaining(expectedWord) } },
+  ]);
+});
+
 test('the schedule sets the status error when a token reaches its expiry', async () => {
   const { connectAccount, readDocument } = await createOAuthFixture(backend);
   const { id } = await connectAccount();

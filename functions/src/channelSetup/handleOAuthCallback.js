@@ -11,6 +11,7 @@ async function exchangeCode(services, code) {
     method: 'GET',
     pathSegments: ['oauth', 'access_token'],
     query: { client_id: appId, client_secret: appSecret, redirect_uri: redirectUri, code },
+    requiredField: 'access_token',
   });
   return accessToken;
 }

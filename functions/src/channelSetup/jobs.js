@@ -1,1 +1,4 @@
-export { notifyOfChannelFailure as channelFailed } from './notifyOfChannelFailure.js';
+export {
+  notifyOfAccountProblem as accountRefusedSend,
+  notifyOfChannelFailure as channelFailed,
+} from './notifyOfChannelFailure.js';

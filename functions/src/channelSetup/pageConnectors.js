@@ -32,6 +32,7 @@ async function listPages(services, userToken, fields) {
       client_secret: appSecret,
       fb_exchange_token: userToken,
     },
+    requiredField: 'access_token',
   });
   const pages = await listGraphPages(graphApi, { pathSegments: ['me', 'accounts'], query: { fields }, accessToken });
   return pages.filter((page) => page.access_token);

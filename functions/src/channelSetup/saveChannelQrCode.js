@@ -19,6 +19,7 @@ export const saveChannelQrCode = {
         pathSegments: [channel.externalAccountId, 'message_qrdls'],
         accessToken,
         body: { prefilled_message: message, code: channel.qrCode?.code },
+        requiredField: 'deep_link_url',
       }),
     );
     await getChannelRef(context.workspaceRef, channelId).update(

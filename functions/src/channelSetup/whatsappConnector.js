@@ -21,6 +21,7 @@ async function listAccounts(services, accessToken) {
     pathSegments: ['debug_token'],
     query: { input_token: accessToken },
     accessToken: `${appId}|${appSecret}`,
+    requiredField: 'data',
   });
   const managementScope = token.granular_scopes?.find(({ scope }) => scope === 'whatsapp_business_management');
 

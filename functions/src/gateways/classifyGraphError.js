@@ -39,11 +39,11 @@ function getRejectionReason(code, subcode) {
 }
 
 /** Returns the `{ outcome, reason }` of a Graph API error object, from a response or a status webhook. */
-export function classifyGraphError({ code, error_subcode: subcode }) {
+export function classifyGraphError({ code, error_subcode: subcode, is_transient: isTransient }) {
   if (subcode === SENT_DESPITE_ERROR_SUBCODE) {
     return UNKNOWN_OUTCOME;
   }
-  return RETRYABLE_CODES.includes(code)
-    ? RETRYABLE_FAILURE
-    : { outcome: 'rejected', reason: getRejectionReason(code, subcode) };
+  const reason = getRejectionReason(code, subcode);
+  const isRetryable = RETRYABLE_CODES.includes(code) || (isTransient && reason === 'provider-rejected');
+  return isRetryable ? RETRYABLE_FAILURE : { outcome: 'rejected', reason };
 }

@@ -21,7 +21,9 @@ async function fetchJson(url, options, description) {
  * Public media also comes from the subdomains of `cdnDomains`. Every failure is a ProviderError.
  */
 export function createGraphApiClient({ baseUrl, mediaOrigins = [], cdnDomains = [], timeoutMs = DEFAULT_TIMEOUT_MS }) {
-  async function requestJson(pathAndQuery, requestOptions) {
+  const baseOrigin = new URL(baseUrl).origin;
+
+  async function requestJson(pathAndQuery, { requiredField, ...requestOptions }) {
     // A query can hold a secret, so errors name only the path.
     const description = `Graph API ${requestOptions.method} /${pathAndQuery.split('?')[0]}`;
     const options = {
@@ -39,24 +41,31 @@ export function createGraphApiClient({ baseUrl, mediaOrigins = [], cdnDomains = 
         explanation: graphError?.error_user_msg ?? graphError?.error_data?.details ?? graphError?.message,
       });
     }
+    if (requiredField && !responseBody?.[requiredField]) {
+      throw new ProviderError({ ...UNKNOWN_OUTCOME, message: `${description} returned no ${requiredField}` });
+    }
     return responseBody;
   }
 
   return {
     downloadMedia({ url, accessToken, maxBytes }) {
-      const allowedOrigins = [new URL(baseUrl).origin, ...mediaOrigins];
-      return downloadFile({ url, allowedOrigins, headers: { Authorization: `Bearer ${accessToken}` }, maxBytes });
+      const isAllowedOrigin = (origin) => origin === baseOrigin || mediaOrigins.includes(origin);
+      return downloadFile({ url, isAllowedOrigin, headers: { Authorization: `Bearer ${accessToken}` }, maxBytes });
     },
 
     /** Messenger and Instagram link to signed URLs, which need no token. */
     downloadPublicMedia({ url, maxBytes }) {
-      const { hostname } = URL.canParse(url) ? new URL(url) : {};
-      const cdnOrigins = cdnDomains.some((domain) => hostname?.endsWith(`.${domain}`)) ? [`https://${hostname}`] : [];
-      return downloadFile({ url, allowedOrigins: [new URL(baseUrl).origin, ...cdnOrigins], maxBytes });
+      const isAllowedOrigin = (origin) =>
+        origin === baseOrigin ||
+        (origin.startsWith('https://') && cdnDomains.some((domain) => origin.endsWith(`.${domain}`)));
+      return downloadFile({ url, isAllowedOrigin, maxBytes });
     },
 
-    /** `query` holds the URL's parameters. `body` is a JSON value or a FormData. `signal` replaces the timeout. */
-    sendRequest({ method, pathSegments, query, accessToken, body, signal }) {
+    /**
+     * `query` holds the URL's parameters. `body` is a JSON value or a FormData. `signal` replaces the timeout.
+     * A response without `requiredField` has an unknown outcome.
+     */
+    sendRequest({ method, pathSegments, query, accessToken, body, signal, requiredField }) {
       const path = pathSegments.map(encodeURIComponent).join('/');
       const isForm = body instanceof FormData;
       return requestJson(query ? `${path}?${new URLSearchParams(query)}` : path, {
@@ -67,13 +76,14 @@ export function createGraphApiClient({ baseUrl, mediaOrigins = [], cdnDomains = 
         },
         body: isForm ? body : JSON.stringify(body),
         signal,
+        requiredField,
       });
     },
 
     /** Sends a whole file to a Resumable Upload session. `sessionId` ends in a signed query, so it is not encoded. */
     uploadBytes({ sessionId, accessToken, bytes }) {
       const headers = { Authorization: `OAuth ${accessToken}`, file_offset: '0' };
-      return requestJson(sessionId, { method: 'POST', headers, body: bytes });
+      return requestJson(sessionId, { method: 'POST', headers, body: bytes, requiredField: 'h' });
     },
   };
 }

@@ -29,6 +29,21 @@ test.each([
   await expect(result).rejects.toMatchObject({ outcome, reason });
 });
 
+test('an unlisted code that Meta marks as transient is retryable', async () => {
+  const error = { code: 80002, is_transient: true };
+  const result = sendRequestTo((request, response) => response.writeHead(400).end(JSON.stringify({ error })));
+
+  await expect(result).rejects.toMatchObject({ outcome: 'retryable' });
+});
+
+test.each(['{}', 'null', ''])('the response "%s" without requiredField has an unknown outcome', async (body) => {
+  const result = sendRequestTo((request, response) => response.end(body), {
+    request: { ...REQUEST, requiredField: 'id' },
+  });
+
+  await expect(result).rejects.toMatchObject({ outcome: 'unknown' });
+});
+
 test('a timeout has an unknown outcome', async () => {
   const result = sendRequestTo((request) => request.resume(), { timeoutMs: 50 });
 

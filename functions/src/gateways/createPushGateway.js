@@ -5,6 +5,7 @@ import { getUserRef, getWorkspaceRef } from '../database/references.js';
 import { createRelayEntry } from './createRelayEntry.js';
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_DEVICE_COUNT = 10;
 
 // Returns false when this event is already stored.
 function storeNotification(userRef, payload, isRelayed) {
@@ -33,7 +34,10 @@ function storeNotification(userRef, payload, isRelayed) {
 // A phone whose session was revoked can no longer delete its own registration.
 async function listCurrentDevices(userRef) {
   const [user, devices] = await Promise.all([userRef.get(), userRef.collection('devices').get()]);
-  return devices.docs.filter((device) => device.get('sessionVersion') === user.get('sessionVersion'));
+  return devices.docs
+    .filter((device) => device.get('sessionVersion') === user.get('sessionVersion'))
+    .sort((first, second) => second.updateTime.toMillis() - first.updateTime.toMillis())
+    .slice(0, MAX_DEVICE_COUNT);
 }
 
 /** The server's side of PushGateway. `pushRelay` is null when the deployment has none. */

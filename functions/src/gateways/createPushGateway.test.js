@@ -23,11 +23,13 @@ function answerWithLogs(logs) {
   return (response) => response.json({ success: 'ok', counts: 1, logs });
 }
 
-async function sendThroughRelay({ device, payload, answerRequest = answerWithLogs([]), timeoutMs }) {
+async function sendThroughRelay({ device, deviceCount = 1, payload, answerRequest = answerWithLogs([]), timeoutMs }) {
   const { agent, workspaceRef, listDocuments } = await backend.createWorkspace();
-  await workspaceRef
-    .collection(`users/${agent.id}/devices`)
-    .add({ platform: 'ios', pushToken: 'token', sessionVersion: 1, ...device });
+  const addDevice = () =>
+    workspaceRef
+      .collection(`users/${agent.id}/devices`)
+      .add({ platform: 'ios', pushToken: 'token', sessionVersion: 1, ...device });
+  await Promise.all(Array.from({ length: deviceCount }, addDevice));
   const requests = [];
   const relay = await startHttpServer(
     express().post('/api/push', express.json(), (request, response) => {
@@ -46,6 +48,10 @@ async function sendThroughRelay({ device, payload, answerRequest = answerWithLog
     notifications: await listDocuments(`users/${agent.id}/notifications`),
   };
 }
+
+test("relays to at most 10 of a user's devices", async () => {
+  expect((await sendThroughRelay({ deviceCount: 11 })).requests).toHaveLength(10);
+});
 
 test('posts an iOS alert with the bearer secret', async () => {
   const { requests } = await sendThroughRelay({});

@@ -1,12 +1,10 @@
+import { truncateText } from '@dostika/domain/truncateText';
+
 const IOS_PLATFORM = 1;
 const ANDROID_PLATFORM = 2;
 // At 4 bytes a character, these keep an entry below the push networks' 4,096 bytes.
 const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 300;
-
-function truncateText(text, maxLength) {
-  return [...text].slice(0, maxLength).join('');
-}
 
 function createCallEntry(device, incomingCall, bundleId) {
   if (device.platform === 'android') {

@@ -4,7 +4,10 @@ import { isAcceptedStatus, shouldApplyDeliveryStatus } from '@dostika/domain/del
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
 import { getConversationRef, getExternalMessageRef, getMessageRef } from '../database/references.js';
+import { addJob } from '../jobs/addJob.js';
 import { countFirstResponse } from '../teamOverview/conversationCounters.js';
+
+const ACCOUNT_FAILURE_REASONS = ['payment-required', 'account-restricted'];
 
 // A redelivered `sent` or `failed` of an attempt that Retry replaced says nothing about the current attempt.
 function isAboutReplacedAttempt(message, { externalId, deliveryStatus }) {
@@ -16,8 +19,19 @@ function isSupersededUncertainty(message, { failureReason }) {
   return failureReason === 'outcome-unknown' && message.deliveryStatus !== 'pending';
 }
 
+// These failures would repeat for every agent.
+function addFailureJob(batch, context, { channelId }, { failureReason, type, details }) {
+  if (ACCOUNT_FAILURE_REASONS.includes(failureReason)) {
+    addJob(batch, context, 'accountRefusedSend', { channelId, failureReason });
+  } else if (failureReason === 'template-unavailable' && type === 'template') {
+    addJob(batch, context, 'templatesOutdated', { channelId, name: details.name });
+  }
+}
+
 /** Applies `report` to an outbound message and its Inbox row, and returns the resulting message. */
-export function recordDeliveryStatus({ firestore, workspaceRef }, { conversationId, messageId }, report) {
+export function recordDeliveryStatus(context, { conversationId, messageId }, report) {
+  const { firestore, workspaceRef } = context;
+
   return commitWithRetry(firestore, async (batch) => {
     const [conversationSnapshot, messageSnapshot] = await firestore.getAll(
       getConversationRef(workspaceRef, conversationId),
@@ -38,6 +52,7 @@ export function recordDeliveryStatus({ firestore, workspaceRef }, { conversation
     const messageUpdate = { deliveryStatus, failureReason, externalId, leaseExpiresAt: null };
     const updatedMessage = { ...message, ...messageUpdate };
     updateIfUnchanged(batch, messageSnapshot, messageUpdate);
+    addFailureJob(batch, context, conversation, updatedMessage);
     if (externalId !== message.externalId) {
       batch.set(getExternalMessageRef(workspaceRef, conversation.channelId, externalId), { conversationId, messageId });
     }

@@ -35,6 +35,16 @@ test('the header, the body and a URL button each send their own {{1}}', async ()
   ]);
 });
 
+test('a template that Meta no longer has is removed after its send fails', async () => {
+  const fixture = await createTemplateFixture(DEMO_TEMPLATES.orderShipped);
+  fixture.injectFault({ errorCode: 132001 });
+
+  await fixture.sendTemplate(SHIPPING_VALUES);
+  await fixture.runPendingJobs();
+
+  expect(await fixture.listDocuments('templates')).toEqual([]);
+});
+
 test('a named header value is sent by name', async () => {
   const languages = [{ code: 'en', header: { type: 'text', text: 'Sipariş {{order_no}}' }, body: 'Hazır' }];
   const { sendTemplate, getSentComponents } = await createTemplateFixture({ ...DEMO_TEMPLATES.followUp, languages });

@@ -26,6 +26,7 @@ async function uploadSampleFile(context, accessToken, attachmentId) {
     pathSegments: [getMetaApp(context).appId, 'uploads'],
     query: { file_name: getSafeFileName(file), file_length: file.size, file_type: file.mime },
     accessToken,
+    requiredField: 'id',
   });
   const upload = await graphApi.uploadBytes({
     sessionId: session.id,
@@ -50,7 +51,13 @@ async function sendDefinition(context, { channel, accessToken, name, language, c
 
   if (!language.externalId) {
     const pathSegments = [channel.businessAccountId, 'message_templates'];
-    const { id } = await graphApi.sendRequest({ method: 'POST', pathSegments, accessToken, body: definition });
+    const { id } = await graphApi.sendRequest({
+      method: 'POST',
+      pathSegments,
+      accessToken,
+      body: definition,
+      requiredField: 'id',
+    });
     return String(id);
   }
   const { category, components } = definition;

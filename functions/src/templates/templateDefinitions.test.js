@@ -6,6 +6,7 @@ import {
 } from '@dostika/domain/templateDrafts';
 import { getEditRefusalReason } from '@dostika/domain/templateEditing';
 import { listSendableLanguages } from '@dostika/domain/templates';
+import { listDraftViolations } from '@dostika/domain/templateValidation';
 
 import { createTemplateDefinition } from './createTemplateDefinition.js';
 import { parseTemplateDefinition } from './parseTemplateDefinition.js';
@@ -95,11 +96,63 @@ test('reads the sample of a named header variable in a lower-case component', ()
 test.each([
   ['a location header', [{ type: 'HEADER', format: 'LOCATION' }, BODY]],
   ['a catalogue button', [BODY, { type: 'BUTTONS', buttons: [{ type: 'CATALOG', text: 'View' }] }]],
+  ['a product header', [{ type: 'HEADER', format: 'PRODUCT' }, BODY]],
+  ['a multi-product button', [BODY, { type: 'BUTTONS', buttons: [{ type: 'MPM', text: 'View' }] }]],
   ['four buttons', [BODY, { type: 'BUTTONS', buttons: Array(4).fill({ type: 'QUICK_REPLY', text: 'Yes' }) }]],
   ['a named variable', [{ type: 'BODY', text: 'Hi {{name}}.' }]],
   ['an unknown component', [BODY, { type: 'LIMITED_TIME_OFFER' }]],
 ])('a template with %s is read-only', (description, components) => {
   expect(getEditRefusalReason(parseApproved({ components }))).toBe('template-read-only');
+});
+
+test.each(['ONE_TAP', 'ZERO_TAP'])('an authentication template with otp_type %s is read-only', (otpType) => {
+  const components = [{ type: 'BODY' }, { type: 'BUTTONS', buttons: [{ type: 'OTP', otp_type: otpType }] }];
+
+  expect(getEditRefusalReason(parseApproved({ category: 'AUTHENTICATION', components }))).toBe('template-read-only');
+});
+
+describe('an imported template', () => {
+  const createButtons = (...buttons) => ({ type: 'BUTTONS', buttons });
+  const createMediaHeader = (format) => ({ type: 'HEADER', format, example: { header_handle: ['4::sample'] } });
+  const textHeader = { type: 'HEADER', format: 'TEXT', text: 'News from {{1}}', example: { header_text: ['Kumsal'] } };
+  const body = { type: 'BODY', text: 'Hi {{1}}, towels are {{2}} off 🌊', example: { body_text: [['Ece', '15%']] } };
+  const footer = { type: 'FOOTER', text: 'Kumsal Tekstil' };
+  const reply = { type: 'QUICK_REPLY', text: 'Tell me more' };
+  const phone = { type: 'PHONE_NUMBER', text: 'Call us', phone_number: '905551112233' };
+  const link = { type: 'URL', text: 'Shop', url: 'https://shop.example/{{1}}', example: ['https://shop.example/sale'] };
+  const card = { components: [createMediaHeader('IMAGE'), body, createButtons(reply, link)] };
+  const codeComponents = [
+    { type: 'BODY', add_security_recommendation: true },
+    { type: 'FOOTER', code_expiration_minutes: 5 },
+    createButtons({ type: 'OTP', otp_type: 'COPY_CODE', text: 'Copy' }),
+  ];
+
+  // Meta does not return sample files, so those are the only fields that an edit must fill again.
+  describe.each([
+    ['a coupon', 'MARKETING', [textHeader, body, createButtons(reply, { type: 'COPY_CODE', example: 'SEA15' })], []],
+    ['an image', 'MARKETING', [createMediaHeader('IMAGE'), body, footer, createButtons(phone, link)], ['headerFile']],
+    ['a video', 'MARKETING', [createMediaHeader('VIDEO'), body], ['headerFile']],
+    ['a document', 'UTILITY', [createMediaHeader('DOCUMENT'), body, createButtons(phone, link)], ['headerFile']],
+    [
+      'a carousel',
+      'MARKETING',
+      [body, { type: 'CAROUSEL', cards: [card, card] }],
+      ['cards.0.headerFile', 'cards.1.headerFile'],
+    ],
+    ['a verification code', 'AUTHENTICATION', codeComponents, []],
+  ])('with %s', (description, category, components, expectedPaths) => {
+    const language = parseApproved({ category, components });
+
+    test('is sendable', () => {
+      expect(listSendableLanguages({ languages: [language] })).toEqual([language]);
+    });
+
+    test('is valid apart from its sample files', () => {
+      const violations = listDraftViolations(getLanguageDraft({ name: 'imported' }, language));
+
+      expect(violations.map(({ path }) => path)).toEqual(expectedPaths);
+    });
+  });
 });
 
 test('a template with an unknown component is not offered for sending', () => {

@@ -2,7 +2,6 @@ import { getAttachmentKind } from '@dostika/domain/attachments';
 import { isWithinStandardWindow } from '@dostika/domain/channelPolicies';
 
 import { createSignedAttachmentUrl } from '../../attachments/attachmentUrls.js';
-import { ProviderError, UNKNOWN_OUTCOME } from '../../gateways/ProviderError.js';
 import { getChannelAccessToken } from '../getChannelAccessToken.js';
 
 function createContentFields(context, { body, attachments: [attachment] }) {
@@ -27,13 +26,8 @@ export async function postSendRequest(context, channel, body) {
     pathSegments: [channel.pageId ?? channel.externalAccountId, 'messages'],
     accessToken: await getChannelAccessToken(context, channel.id),
     body,
+    requiredField: 'message_id',
   });
-  if (!response?.message_id) {
-    throw new ProviderError({
-      ...UNKNOWN_OUTCOME,
-      message: `The response for channel ${channel.id} has no message_id`,
-    });
-  }
   return { externalId: response.message_id, recipientId: response.recipient_id };
 }
 

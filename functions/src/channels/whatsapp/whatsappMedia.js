@@ -20,6 +20,7 @@ export async function uploadWhatsappMedia(context, { channel, accessToken, attac
       pathSegments,
       accessToken,
       body: form,
+      requiredField: 'id',
     });
     return id;
   } catch (error) {
@@ -34,7 +35,12 @@ export async function uploadWhatsappMedia(context, { channel, accessToken, attac
 export async function downloadWhatsappMedia(context, { channelId, attachment }) {
   const { graphApi } = context.gateways;
   const accessToken = await getChannelAccessToken(context, channelId);
-  const media = await graphApi.sendRequest({ method: 'GET', pathSegments: [attachment.externalMediaId], accessToken });
+  const media = await graphApi.sendRequest({
+    method: 'GET',
+    pathSegments: [attachment.externalMediaId],
+    accessToken,
+    requiredField: 'url',
+  });
   const size = Number(media.file_size);
   if (size > MAX_ATTACHMENT_BYTES) {
     return { bytes: null, size };

@@ -2,6 +2,8 @@ import { ProviderError, RETRYABLE_FAILURE } from '../ProviderError.js';
 
 // Nodemailer replaces the code of a certificate error, so only its message identifies it.
 const TLS_ERROR_PATTERN = /certificate|SSL|TLS/i;
+// Node's message for a connection that drops during the handshake also names TLS.
+const DROPPED_HANDSHAKE_PATTERN = /socket disconnected/i;
 const PERMANENT_SMTP_CODE = 500;
 
 function classifyConnectionError(error) {
@@ -10,7 +12,10 @@ function classifyConnectionError(error) {
   if (isSmtpLoginRefused || isImapLoginRefused) {
     return { outcome: 'rejected', reason: 'channel-unauthorized' };
   }
-  return TLS_ERROR_PATTERN.test(error.message) ? { outcome: 'rejected', reason: 'mail-tls-failed' } : RETRYABLE_FAILURE;
+  const isTemporary = error.responseCode < PERMANENT_SMTP_CODE || DROPPED_HANDSHAKE_PATTERN.test(error.message);
+  return !isTemporary && TLS_ERROR_PATTERN.test(error.message)
+    ? { outcome: 'rejected', reason: 'mail-tls-failed' }
+    : RETRYABLE_FAILURE;
 }
 
 /** Converts an error from connecting or logging in, before any mail was transferred. */
