@@ -44,6 +44,10 @@ service cloud.firestore {
         return value == null || isText(value, maxLength);
       }
 
+      function isDocumentId(value) {
+        return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+      }
+
       allow get: if isMember();
 
       match /users/{userId} {
@@ -65,6 +69,7 @@ service cloud.firestore {
         match /devices/{deviceId} {
           allow read, delete: if isOwner(userId);
           allow create, update: if isOwner(userId)
+            && isDocumentId(deviceId)
             && hasOnlyFields(['deviceId', 'platform', 'pushToken', 'voipToken', 'sessionVersion'])
             && request.resource.data.deviceId == deviceId
             && request.resource.data.platform in ['ios', 'android']
@@ -110,7 +115,7 @@ service cloud.firestore {
 
         allow read: if isMember();
         allow create: if isOwner(request.resource.data.authorId)
-          && noteId.matches('[A-Za-z0-9_-]{1,128}')
+          && isDocumentId(noteId)
           && hasOnlyFields(['contactId', 'authorId', 'body', 'createdAt'])
           && isValidNote(request.resource.data)
           && isText(request.resource.data.contactId, 128)
@@ -170,6 +175,7 @@ service cloud.firestore {
         allow get, delete: if resource == null ? isMember() : isOwner(resource.data.ownerId);
         allow list: if isOwner(resource.data.ownerId);
         allow create: if isOwner(request.resource.data.ownerId)
+          && isDocumentId(itemId)
           && hasOnlyFields(listItemFields().concat(['ownerId']))
           && isValidItem(request.resource.data);
         allow update: if isOwner(resource.data.ownerId)
@@ -207,8 +213,7 @@ service cloud.firestore {
         }
 
         function isActiveOutcomeCode(outcomeCodeId) {
-          return outcomeCodeId is string
-            && outcomeCodeId.matches('[A-Za-z0-9_-]{1,128}')
+          return isDocumentId(outcomeCodeId)
             && get(/databases/$(database)/documents/workspaces/$(workspaceId)/outcomeCodes/$(outcomeCodeId)).data.active;
         }
 
@@ -230,6 +235,7 @@ service cloud.firestore {
 
         allow read: if isMember();
         allow create: if isOwner(request.resource.data.userId)
+          && isDocumentId(callId)
           && hasOnlyFields(listChangeableFields().concat(['userId', 'direction']))
           && isValidCall(request.resource.data)
           && hasAllowedStatus(request.resource.data);

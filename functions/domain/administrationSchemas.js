@@ -7,6 +7,8 @@ import { createRequiredTextSchema, createTextSchema, documentIdSchema, emailSche
 
 export const LANGUAGES = ['tr', 'en', 'de', 'fr', 'ru', 'es', 'ar', 'uz'];
 export const MAX_INVITED_ADDRESSES = 50;
+/** Phones load this many teams. */
+export const MAX_TEAM_COUNT = 200;
 
 const MAX_NAME_LENGTH = 80;
 const MIN_PASSWORD_LENGTH = 10;
@@ -38,7 +40,7 @@ export const invitationsSchema = z
       .array(emailSchema)
       .check(z.minLength(1, 'required'), z.maxLength(MAX_INVITED_ADDRESSES, 'too-many-addresses')),
     role: roleSchema,
-    teamIds: z.array(documentIdSchema).check(z.maxLength(200)),
+    teamIds: z.array(documentIdSchema).check(z.maxLength(MAX_TEAM_COUNT)),
     extension: extensionSchema,
     language: z.enum(LANGUAGES),
   })
@@ -57,7 +59,7 @@ export const teamSchema = z.strictObject({
 export const workspaceSettingsSchema = z.strictObject({
   name: nameSchema,
   defaultLanguage: z.enum(LANGUAGES, `expected one of ${LANGUAGES.join(', ')}`),
-  defaultCountry: z.string().check(z.refine(isSupportedCountry, 'expected an ISO 3166 code such as TR')),
+  defaultCountry: z.string().check(z.refine(isSupportedCountry, 'expected an ISO 3166 code such as TR'), z.length(2)),
   timeZone: createRequiredTextSchema(64).check(z.refine(isTimeZone, 'expected an IANA name such as Europe/Istanbul')),
   slaTargetMinutes: z.pipe(
     z.coerce.number('invalid-sla-target'),

@@ -1,4 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import Papa from 'papaparse';
+
 import { createRandom } from '../../dev/seed/createRandom.js';
+import { guessColumnFields } from './contactColumns.js';
+import { formatContactsCsv } from './contactExport.js';
+import { convertContactRow } from './contactRows.js';
+import { readContactTable } from './contactTable.js';
 import { formatPhoneNumber, normalizePhoneNumber } from './phoneNumbers.js';
 import { normalizeSearchText } from './searchText.js';
 import { createTemplateDraft } from './templateDrafts.js';
@@ -55,6 +63,67 @@ describe('search normalization', () => {
     expect(
       findCounterexamples(createWord, (word) => normalizeSearchText(transformWord(word)) === normalizeSearchText(word)),
     ).toEqual([]);
+  });
+});
+
+describe('CSV import', () => {
+  function readRows(text) {
+    const { headers, rows } = readContactTable(Buffer.from(text));
+    const options = { columnFields: guessColumnFields(headers), defaultCountry: 'TR' };
+    return rows.map(({ cells }) => convertContactRow(cells, options));
+  }
+
+  const createText = (random) => `${joinRandomParts(random, [...'aşЖع,;|"\'=+@:'], 3)} ${random.getInteger(10)}`;
+
+  test('any delimiter, line ending, quoting and preamble give the same contact', () => {
+    function createFile(random) {
+      const name = `Ece ${createText(random)}`;
+      const newline = random.pickElement(['\n', '\r\n', '\r']);
+      const preamble = random.pickElement(['', '\uFEFF', `Customers, 2027${newline}${newline}`]);
+      const format = {
+        newline,
+        delimiter: random.pickElement([...',;\t|']),
+        quotes: random.pickElement([true, false]),
+      };
+      return { name, text: preamble + Papa.unparse([{ Name: name, Phone: '0532 111 22 33' }], format) };
+    }
+
+    function isReadCorrectly({ name, text }) {
+      const contacts = readRows(text).map(({ contact }) => [contact?.name, contact?.phones]);
+      return isDeepStrictEqual(contacts, [[name, ['+905321112233']]]);
+    }
+
+    expect(findCounterexamples(createFile, isReadCorrectly)).toEqual([]);
+  });
+
+  test('an exported contact imports unchanged', () => {
+    const createFields = (random) => ({
+      name: createText(random),
+      phones: ['+905321112233', '+4915123456789'].slice(random.getInteger(3)),
+      emails: ['ece@example.org'].slice(random.getInteger(2)),
+      companyName: createText(random),
+      tags: [createText(random), 'vip'],
+    });
+    const readsBack = (fields) =>
+      isDeepStrictEqual(readRows(formatContactsCsv([{ ...fields, id: 'c1' }])), [
+        { contact: { ...fields, contactId: 'c1' } },
+      ]);
+
+    expect(findCounterexamples(createFields, readsBack)).toEqual([]);
+  });
+
+  test('malformed text gives a reason for the file or a result for each row', () => {
+    const parts = ['Name', 'Phone', 'Email', 'ece@example.org', '+905321112233', '9E+11', ...',;"\n\t\0 '];
+
+    function hasExplainedResult(text) {
+      try {
+        return readRows(text).every(({ contact, refusal }) => contact ?? refusal.reason);
+      } catch (error) {
+        return error.name === 'CsvError';
+      }
+    }
+
+    expect(findCounterexamples((random) => joinRandomParts(random, parts, 12), hasExplainedResult)).toEqual([]);
   });
 });
 

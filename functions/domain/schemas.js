@@ -10,8 +10,9 @@ export const MAX_COUNTED_USERS = 30;
 // Firestore reserves ids of the form __name__.
 export const documentIdSchema = z.string().check(z.regex(/^(?!__)[\w-]{1,128}$/, 'invalid-id'));
 
+/** No later check, such as a pattern, runs on a text that is too long. */
 export function createTextSchema(maxLength) {
-  return z.string().check(z.trim(), z.maxLength(maxLength, 'too-long'));
+  return z.string().check(z.trim(), z.maxLength(maxLength, { error: 'too-long', abort: true }));
 }
 
 export function createRequiredTextSchema(maxLength) {

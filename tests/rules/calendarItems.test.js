@@ -46,6 +46,10 @@ test("only the owner lists a user's items", async () => {
   expect(readers).toEqual(['owner']);
 });
 
+test('no client creates an item with an id over 128 characters', async () => {
+  expect(await listAllowedCallers((database) => setDoc(doc(database, ITEMS_PATH, 'x'.repeat(129)), ITEM))).toEqual([]);
+});
+
 test('only its owner creates an item', async () => {
   expect(await listCreators()).toEqual(['owner']);
 });

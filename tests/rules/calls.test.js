@@ -41,6 +41,10 @@ test('only the owner creates a call', async () => {
   expect(await listCreators({})).toEqual(['owner']);
 });
 
+test('no client creates a call with an id over 128 characters', async () => {
+  expect(await listAllowedCallers((database) => setDoc(doc(database, CALLS_PATH, 'x'.repeat(129)), CALL))).toEqual([]);
+});
+
 test('no client creates an ended call without a code', async () => {
   expect(await listCreators({ status: 'ended' })).toEqual([]);
 });

@@ -1,9 +1,19 @@
-import { teamSchema } from '@dostika/domain/administrationSchemas';
+import { MAX_TEAM_COUNT, teamSchema } from '@dostika/domain/administrationSchemas';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 import { decodeRequiredSnapshot } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
+import { OperationError } from '../operations/OperationError.js';
+
+async function assertTeamCount(workspaceRef, teamId) {
+  const teams = await workspaceRef.collection('teams').select().get();
+  if (teams.docs.filter(({ id }) => id !== teamId).length >= MAX_TEAM_COUNT) {
+    throw new OperationError('too-many-teams', `Workspace ${workspaceRef.id} has ${teams.size} teams`, {
+      limit: MAX_TEAM_COUNT,
+    });
+  }
+}
 
 /** The phone chooses `teamId`, so a repeated request does not create a second team. */
 export const saveTeam = {
@@ -11,6 +21,7 @@ export const saveTeam = {
   inputSchema: z.extend(teamSchema, { teamId: documentIdSchema }),
 
   async handleRequest({ teamId, name, memberIds }, { workspaceRef }) {
+    await assertTeamCount(workspaceRef, teamId);
     const snapshots = await Promise.all(
       [...new Set(memberIds)].map((userId) => getUserRef(workspaceRef, userId).get()),
     );

@@ -138,3 +138,17 @@ describe('after an MFA reset', () => {
     });
   });
 });
+
+test('a team beyond the limit of 200 is refused', async () => {
+  const { admin, workspaceRef, runOperationAs } = await backend.createWorkspace();
+  const batch = workspaceRef.firestore.batch();
+  const team = { name: 'Sales', memberIds: [] };
+  for (let teamIndex = 0; teamIndex < 200; teamIndex += 1) {
+    batch.create(workspaceRef.collection('teams').doc(), team);
+  }
+  await batch.commit();
+
+  await expect(runOperationAs(admin, 'saveTeam', { ...team, teamId: 'extra' })).rejects.toMatchObject({
+    details: { reason: 'too-many-teams', limit: 200 },
+  });
+});

@@ -4,8 +4,21 @@ import { authenticateMember } from '../auth/sessions.js';
 import { OperationError } from './OperationError.js';
 import { OPERATIONS_BY_NAME } from './operationTable.js';
 
+const MAX_INPUT_BYTES = 2 * 1024 * 1024;
+
+// Zod checks every element of an array before its length.
+function assertInputSize(input) {
+  const byteCount = Buffer.byteLength(JSON.stringify(input));
+  if (byteCount > MAX_INPUT_BYTES) {
+    throw new OperationError('invalid-input', `Invalid input: ${byteCount} bytes exceed ${MAX_INPUT_BYTES}`, {
+      field: 'input',
+    });
+  }
+}
+
 function parseInput(inputSchema, input) {
-  const result = inputSchema.safeParse(input ?? {});
+  assertInputSize(input);
+  const result = inputSchema.safeParse(input);
   if (result.success) {
     return result.data;
   }
@@ -44,6 +57,6 @@ export async function dispatchOperation(services, { auth: caller, data }) {
     throw new OperationError('invalid-input', 'Invalid operationName: no such operation', { field: 'operationName' });
   }
   const context = await authorizeRequest(services, operation, caller);
-  const result = await operation.handleRequest(parseInput(operation.inputSchema, data.input), context);
+  const result = await operation.handleRequest(parseInput(operation.inputSchema, data.input ?? {}), context);
   return result ?? {};
 }

@@ -20,6 +20,7 @@ test.each([
   ['a path as an id', { conversationId: 'a/messages/b' }, 'conversationId'],
   ['an unknown field', { conversationId: 'a', assigneeId: 'b' }, 'assigneeId'],
   ['an input that is no object', 'text', 'input'],
+  ['an input over 2 MB', { conversationId: 'a'.repeat(2 * 1024 * 1024) }, 'input'],
 ])('names the field for %s', async (description, input, field) => {
   const { agent, runOperationAs } = await backend.createWorkspace();
 

@@ -18,10 +18,21 @@ import { authorizeSend, createClaimFields } from './messageClaims.js';
 import { recordDeliveryStatus } from './recordDeliveryStatus.js';
 import { resolveOutboundContent } from './resolveOutboundContent.js';
 
+const MAX_VALUE_COUNT = 500;
+const MAX_VALUE_KEY_LENGTH = 200;
+
 const templateSchema = z.strictObject({
   templateId: documentIdSchema,
   languageCode: createRequiredTextSchema(16),
-  values: z.record(z.string(), z.string().check(z.maxLength(MAX_TEMPLATE_VALUE_LENGTH))),
+  values: z
+    .record(
+      z.string().check(z.maxLength(MAX_VALUE_KEY_LENGTH)),
+      z.string().check(z.maxLength(MAX_TEMPLATE_VALUE_LENGTH)),
+    )
+    .check(
+      z.refine((values) => Object.keys(values).length <= MAX_VALUE_COUNT, 'too-many'),
+      z.meta({ maxProperties: MAX_VALUE_COUNT }),
+    ),
 });
 
 // Creating the message is the claim: of several concurrent requests, one `create` succeeds.
