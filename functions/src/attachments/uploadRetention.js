@@ -26,7 +26,8 @@ function listSampleFiles({ languages = [] }) {
 async function retainOrDeleteUpload(services, snapshot) {
   const { firestore, getNow } = services;
   const referrerPaths = snapshot.get('referrerPaths') ?? [];
-  const referrers = (await Promise.all(referrerPaths.map((path) => getDocument(firestore.doc(path))))).filter(Boolean);
+  const documents = await Promise.all(referrerPaths.map((path) => getDocument(firestore.doc(path))));
+  const referrers = documents.filter(Boolean);
   const isUpload = ({ id }) => id === snapshot.id;
 
   if (referrers.some(({ attachments }) => attachments?.some(isUpload))) {
