@@ -1,3 +1,4 @@
+const withAndroidMinSdk = require('./plugins/withAndroidMinSdk');
 const permissionPrompts = require('./src/i18n/permissionPrompts.json');
 
 const FIREBASE_SETTING_NAMES = {
@@ -16,7 +17,7 @@ const firebase = Object.fromEntries(
 );
 const missingSettingNames = Object.values(FIREBASE_SETTING_NAMES).filter((settingName) => !process.env[settingName]);
 
-module.exports = {
+const appConfig = {
   name: 'Dostika',
   slug: 'dostika',
   scheme: 'dostika',
@@ -45,8 +46,6 @@ module.exports = {
     },
   },
   plugins: [
-    // expo-callkit-telecom uses Android 8 APIs at launch, and does not raise React Native's default of 24.
-    ['./plugins/withAndroidMinSdk', { minSdkVersion: 26 }],
     '@react-native-community/datetimepicker',
     [
       'expo-callkit-telecom',
@@ -82,3 +81,6 @@ module.exports = {
   ],
   extra: { firebase, missingSettingNames },
 };
+
+// expo-callkit-telecom uses Android 8 APIs at launch, and does not raise React Native's default of 24.
+module.exports = withAndroidMinSdk(appConfig, { minSdkVersion: 26 });
