@@ -69,7 +69,7 @@ export async function createMember(
 
   const batch = firestore.batch();
   batch.create(getMembershipRef(firestore, account.id), { workspaceId: workspaceRef.id });
-  batch.create(getUserRef(workspaceRef, account.id), user);
+  batch.create(getUserRef(workspaceRef, account.id), encodeWithUpdatedAt(user));
   if (totpSecret !== null) {
     batch.create(getMfaCredentialRef(workspaceRef, account.id), {
       ...createMfaCredential(secretCipher, totpSecret),

@@ -21,6 +21,7 @@ const FIELD_GETTERS = {
 
 // Records are immutable, so each version is tokenized once.
 const wordsByRecord = new WeakMap();
+const phoneTextsByRecord = new WeakMap();
 
 export function getMessageSearchText({ body, attachments = [], email }) {
   return [email?.subject, body, ...attachments.map(({ name }) => name)].filter(Boolean).join(' · ');
@@ -29,14 +30,9 @@ export function getMessageSearchText({ body, attachments = [], email }) {
 // With a space around each word, `includes` tests for a prefix or a whole word.
 function getRecordWords(collectionName, record) {
   if (!wordsByRecord.has(record)) {
-    const { title, details, phones = [], tokenizedText = '' } = FIELD_GETTERS[collectionName](record);
+    const { title, details, tokenizedText = '' } = FIELD_GETTERS[collectionName](record);
     const titleWords = listSearchWords(title);
-    const searchWords = [
-      ...titleWords,
-      ...phones.flatMap(listPhoneSearchForms),
-      ...listSearchWords(details.join(' · ')),
-      tokenizedText,
-    ];
+    const searchWords = [...titleWords, ...listSearchWords(details.join(' · ')), tokenizedText];
     wordsByRecord.set(record, {
       titleText: ` ${titleWords.join(' ')} `,
       fullText: ` ${searchWords.join(' ')} `,
@@ -45,16 +41,27 @@ function getRecordWords(collectionName, record) {
   return wordsByRecord.get(record);
 }
 
+// Parsing a phone number takes longer than tokenizing the rest of its record, so it waits for a term of digits.
+function getPhoneText(collectionName, record) {
+  if (!phoneTextsByRecord.has(record)) {
+    const { phones = [] } = FIELD_GETTERS[collectionName](record);
+    phoneTextsByRecord.set(record, ` ${phones.flatMap(listPhoneSearchForms).join(' ')}`);
+  }
+  return phoneTextsByRecord.get(record);
+}
+
 export function listRecordWords(collectionName, record) {
-  return getRecordWords(collectionName, record).fullText.trim().split(' ');
+  return (getPhoneText(collectionName, record) + getRecordWords(collectionName, record).fullText).trim().split(' ');
 }
 
 /** Returns the records in which each of `terms` starts a word. */
 export function filterMatches(collectionName, records, terms) {
   const prefixes = terms.map((term) => ` ${term}`);
+  const hasNumericTerm = terms.some((term) => /^\d+$/.test(term));
   return records.filter((record) => {
     const { fullText } = getRecordWords(collectionName, record);
-    return prefixes.every((prefix) => fullText.includes(prefix));
+    const phoneText = hasNumericTerm ? getPhoneText(collectionName, record) : '';
+    return prefixes.every((prefix) => fullText.includes(prefix) || phoneText.includes(prefix));
   });
 }
 

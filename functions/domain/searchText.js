@@ -4,6 +4,7 @@ const MAX_TERM_COUNT = 10;
 const MIN_PREFIX_LENGTH = 2;
 const MAX_PREFIX_LENGTH = 12;
 const MAX_TOKEN_COUNT = 2000;
+const MAX_MEMOIZED_SEGMENT_COUNT = 10000;
 
 /** A word, with its inner apostrophes. */
 export const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+(?:['’‘`´][\p{L}\p{N}\p{M}]+)*/gu;
@@ -33,6 +34,8 @@ const BASE_LETTERS = new Map([
   ['ٱ', 'ا'],
 ]);
 const VARIANT_LETTER_PATTERN = new RegExp(`[${[...BASE_LETTERS.keys()].join('')}]`, 'g');
+
+const formsBySegment = new Map();
 
 // Both Arabic digit blocks start at a multiple of 16.
 function convertDigits(text) {
@@ -70,9 +73,20 @@ export function listWordForms(word) {
   return [...spellings].map(normalizeSearchText);
 }
 
+// A segment is the text between two spaces. Most recur, and Unicode patterns are slow on a phone.
+function listSegmentForms(segment) {
+  if (!formsBySegment.has(segment)) {
+    if (formsBySegment.size === MAX_MEMOIZED_SEGMENT_COUNT) {
+      formsBySegment.clear();
+    }
+    formsBySegment.set(segment, [...new Set((segment.match(WORD_PATTERN) ?? []).flatMap(listWordForms))]);
+  }
+  return formsBySegment.get(segment);
+}
+
 /** Returns the distinct normalized words that find `text`, in the order of their first occurrence. */
 export function listSearchWords(text) {
-  const wordForms = [...new Set(text.match(WORD_PATTERN))].flatMap(listWordForms);
+  const wordForms = text.split(' ').flatMap(listSegmentForms);
   const numbers = (convertDigits(text).match(GROUPED_DIGITS_PATTERN) ?? []).map(joinDigitGroups);
   return [...new Set([...wordForms, ...numbers])];
 }

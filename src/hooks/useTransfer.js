@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { fetchOpenConversationCounts } from '../store/conversations/conversationThunks';
-import { selectTeams, selectUsersByAvailability } from '../store/workspace/workspaceSelectors';
+import { selectUsersByAvailability } from '../store/workspace/workspaceSelectors';
 import { useAsyncAction } from './useAsyncAction';
 import { useRequest } from './useRequest';
+import { useTeams } from './useTeams';
 
 // More rows would push the note and the button out of view.
 const MAX_VISIBLE_COUNT = 5;
@@ -14,7 +15,7 @@ const MAX_VISIBLE_COUNT = 5;
 /** Returns the `transfer` prop of TransferSheet, which calls `performTransfer({ userId or teamId, note }, targetName)`. */
 export function useTransfer(excludedUserId, performTransfer) {
   const [searchText, setSearchText] = useState('');
-  const teams = useSelector(selectTeams);
+  const teams = useTeams();
   const users = useSelector(selectUsersByAvailability).filter(({ id }) => id !== excludedUserId);
   const matches = users.filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(searchText)));
   const teammates = matches.slice(0, MAX_VISIBLE_COUNT);

@@ -10,8 +10,8 @@ import { watchQuery } from '../store/documents/documentThunks';
 import { setOutboxOnline } from '../store/outbox/outboxThunks';
 import { savePreferences } from '../store/preferences/preferencesThunks';
 import { watchAuthentication } from '../store/session/sessionEndThunks';
-import { selectWorkspaceId } from '../store/session/sessionSlice';
-import { CHANNELS_QUERY, TEAMS_QUERY, USERS_QUERY } from '../store/workspace/workspaceQueries';
+import { selectUserId, selectWorkspaceId } from '../store/session/sessionSlice';
+import { CHANGED_USERS_QUERY, CHANNELS_QUERY } from '../store/workspace/workspaceQueries';
 import { selectCurrentUser } from '../store/workspace/workspaceSelectors';
 
 /** Runs what lasts for a whole session: the reference data listeners, the outbox and the user's language. */
@@ -22,8 +22,8 @@ export default function SessionTasks() {
   const language = useSelector((state) => selectCurrentUser(state)?.language);
 
   useLiveDocument(WORKSPACES_PATH, useSelector(selectWorkspaceId));
-  useListener(watchQuery, USERS_QUERY);
-  useListener(watchQuery, TEAMS_QUERY);
+  useLiveDocument('users', useSelector(selectUserId));
+  useListener(watchQuery, CHANGED_USERS_QUERY);
   useListener(watchQuery, CHANNELS_QUERY);
 
   useEffect(() => dispatch(watchAuthentication()), [dispatch]);

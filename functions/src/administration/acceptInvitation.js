@@ -4,7 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod/mini';
 
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
-import { decodeSnapshot } from '../database/documents.js';
+import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
 import { getMembershipRef, getUserRef, getWorkspaceRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
 import { hashAccessCode } from '../security/accessCodes.js';
@@ -53,7 +53,7 @@ function grantMembership(firestore, invitationRef, { userId, name }) {
 
     transaction.delete(invitationRef);
     transaction.create(getMembershipRef(firestore, userId), { workspaceId });
-    transaction.create(getUserRef(workspaceRef, userId), {
+    const user = {
       workspaceId,
       name,
       email,
@@ -64,7 +64,8 @@ function grantMembership(firestore, invitationRef, { userId, name }) {
       mfaEnrolled: false,
       status: 'active',
       sessionVersion: 1,
-    });
+    };
+    transaction.create(getUserRef(workspaceRef, userId), encodeWithUpdatedAt(user));
     teams
       .filter(({ exists }) => exists)
       .forEach(({ ref }) => transaction.update(ref, { memberIds: FieldValue.arrayUnion(userId) }));

@@ -2,7 +2,7 @@ import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 import { addSipPasswordDeletion } from '../calls/addSipPasswordDeletion.js';
-import { getRequiredDocument } from '../database/documents.js';
+import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
 import { addJob } from '../jobs/addJob.js';
 import { OperationError } from '../operations/OperationError.js';
@@ -45,7 +45,7 @@ export const reactivateUser = {
     const userRef = getUserRef(workspaceRef, userId);
     await firestore.runTransaction(async (transaction) => {
       await getRequiredDocument(transaction, userRef);
-      transaction.update(userRef, { status: 'active' });
+      transaction.update(userRef, encodeWithUpdatedAt({ status: 'active' }));
     });
   },
 };

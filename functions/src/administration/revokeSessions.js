@@ -1,4 +1,4 @@
-import { getRequiredDocument } from '../database/documents.js';
+import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
 
 /**
@@ -19,7 +19,10 @@ export async function revokeSessions(
     if (fields === null) {
       return false;
     }
-    transaction.update(userRef, { ...fields, sessionVersion: user.sessionVersion + 1, revocationReason: reason });
+    transaction.update(
+      userRef,
+      encodeWithUpdatedAt({ ...fields, sessionVersion: user.sessionVersion + 1, revocationReason: reason }),
+    );
     devices.docs.forEach(({ ref }) => transaction.delete(ref));
     return true;
   });

@@ -3,7 +3,7 @@ import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 import { addSipPasswordDeletion } from '../calls/addSipPasswordDeletion.js';
-import { getRequiredDocument } from '../database/documents.js';
+import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
 import { assertExtensionFree } from './userGuards.js';
 
@@ -17,7 +17,7 @@ export const updateUser = {
     await firestore.runTransaction(async (transaction) => {
       const user = await getRequiredDocument(transaction, userRef);
       await assertExtensionFree(transaction, workspaceRef, { extension, holderRef: userRef });
-      transaction.update(userRef, { name, extension });
+      transaction.update(userRef, encodeWithUpdatedAt({ name, extension }));
       // The password belongs to the previous extension.
       if (extension !== user.extension) {
         addSipPasswordDeletion(transaction, workspaceRef, userId);

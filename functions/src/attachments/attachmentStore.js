@@ -75,11 +75,13 @@ export async function storeFile(context, { id, bytes, mime, name = null, uploade
 
 /** Reads only the chunks that hold the bytes from `start` to `end`, inclusive. */
 export async function readFileBytes({ workspaceRef }, file, { start = 0, end = file.size - 1 } = {}) {
-  const chunks = await mapChunks(getContentsRef(workspaceRef).doc(file.contentId), { start, end }, async (chunkRef) =>
-    (await chunkRef.get()).get('bytes'),
-  );
-  const offset = start % CHUNK_BYTES;
-  return Buffer.concat(chunks).subarray(offset, offset + end - start + 1);
+  // Copying each chunk on arrival keeps the file in memory once instead of twice.
+  const bytes = Buffer.alloc(end - start + 1);
+  await mapChunks(getContentsRef(workspaceRef).doc(file.contentId), { start, end }, async (chunkRef, byteOffset) => {
+    const chunk = (await chunkRef.get()).get('bytes');
+    chunk.copy(bytes, Math.max(0, byteOffset - start), Math.max(0, start - byteOffset));
+  });
+  return bytes;
 }
 
 export async function deleteStoredFile(context, attachmentId, precondition = {}) {

@@ -1,7 +1,7 @@
 import { encodeFields } from '@dostika/domain/documentCodec';
 
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
-import { decodeSnapshot } from '../database/documents.js';
+import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
 import { getMfaCredentialRef, getMfaResetRef, getUserRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
 import { authenticateFirstFactor, createSessionToken } from './sessions.js';
@@ -50,7 +50,7 @@ export async function verifySecondFactor(context, checkCode) {
       : getFailureUpdate(credential, context.getNow());
     updateIfUnchanged(batch, snapshot, encodeFields(update));
     if (outcome && !user.mfaEnrolled) {
-      batch.update(getUserRef(workspaceRef, user.id), { mfaEnrolled: true });
+      batch.update(getUserRef(workspaceRef, user.id), encodeWithUpdatedAt({ mfaEnrolled: true }));
       batch.delete(getMfaResetRef(workspaceRef, user.id));
     }
     return outcome;

@@ -1,4 +1,4 @@
-import { pickTeamAssignee } from '@dostika/domain/conversationRules';
+import { isAvailableUser, pickTeamAssignee } from '@dostika/domain/conversationRules';
 
 import { decodeRequiredSnapshot, getDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
@@ -6,17 +6,17 @@ import { OperationError } from '../operations/OperationError.js';
 import { countOpenConversations } from './countOpenConversations.js';
 
 async function loadCandidate(workspaceRef, userId) {
-  const [user, openConversationCount] = await Promise.all([
-    getDocument(getUserRef(workspaceRef, userId)),
-    countOpenConversations(workspaceRef, userId),
-  ]);
-  return { ...user, openConversationCount };
+  const user = await getDocument(getUserRef(workspaceRef, userId));
+  return user && isAvailableUser(user)
+    ? { ...user, openConversationCount: await countOpenConversations(workspaceRef, userId) }
+    : null;
 }
 
 export async function findTeamAssignee(workspaceRef, teamId, excludedUserId) {
   const team = decodeRequiredSnapshot(await workspaceRef.collection('teams').doc(teamId).get());
   const candidateIds = team.memberIds.filter((memberId) => memberId !== excludedUserId);
-  const assignee = pickTeamAssignee(await Promise.all(candidateIds.map((id) => loadCandidate(workspaceRef, id))));
+  const candidates = await Promise.all(candidateIds.map((id) => loadCandidate(workspaceRef, id)));
+  const assignee = pickTeamAssignee(candidates.filter(Boolean));
   if (!assignee) {
     throw new OperationError('no-available-member', `Team ${teamId} has no other member with availability available`);
   }

@@ -1,8 +1,9 @@
 import { summarizeMessage } from '@dostika/domain/messages';
 
-import { decodeSnapshot, getDocument } from '../database/documents.js';
+import { getDocument } from '../database/documents.js';
 import { getConversationRef, getMessageRef, getUserRef } from '../database/references.js';
 import { translateText } from '../i18n/translateText.js';
+import { listQueueRecipients } from './listQueueRecipients.js';
 import { notifyUsers, notifyUsersById } from './notifyUsers.js';
 import { NOTIFICATION_TEXTS } from './texts.js';
 
@@ -48,10 +49,9 @@ export async function notifyOfMessage(context, { conversationId, messageId, dire
       createConversationNotification('newMessage', conversation, content),
     );
   } else if (conversation.status === 'unassigned' && hasOpenedConversation) {
-    const availableUsers = await workspaceRef.collection('users').where('availability', '==', 'available').get();
     await notifyUsers(
       context,
-      availableUsers.docs.map(decodeSnapshot),
+      await listQueueRecipients(workspaceRef, conversationId),
       createConversationNotification('newConversation', conversation, content),
     );
   }

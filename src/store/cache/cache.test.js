@@ -1,3 +1,5 @@
+import { getMessagesPath } from '@dostika/domain/messages';
+
 import { createFakeDatabase } from '../../../dev/fakes/createFakeDatabase';
 import { hasIndexFor } from '../../../tests/support/hasIndexFor';
 import { createAppStore } from '../createAppStore';
@@ -17,6 +19,15 @@ function createSignedInStore() {
     store.dispatch(documentsReceived({ collectionPath, documents }));
   }
   return { store, cache, receiveDocuments };
+}
+
+function countByCollectionName(collections) {
+  const countsByName = {};
+  for (const [collectionPath, documentsById] of Object.entries(collections)) {
+    const name = collectionPath.split('/').at(-1);
+    countsByName[name] = (countsByName[name] ?? 0) + Object.keys(documentsById).length;
+  }
+  return countsByName;
 }
 
 test('writes only the rows that changed', () => {
@@ -54,6 +65,33 @@ test('eviction keeps 50 messages of a recently opened thread and none of another
     Object.keys(messages).length,
   ]);
   expect(threadSizes).toEqual([['conversations/opened/messages', 50]]);
+});
+
+test('after 500 opened conversations with 5,000 messages, eviction keeps 200 with their messages', async () => {
+  const { store, cache, receiveDocuments } = createSignedInStore();
+  for (let index = 0; index < 500; index += 1) {
+    const id = String(1000 + index);
+    const conversation = { id, status: 'assigned', assigneeId: 'agent', lastMessageAt: index, updatedAt: index };
+    store.dispatch(documentsReceived({ collectionPath: 'conversations', documents: [conversation] }));
+    store.dispatch(recordThreadOpened(getMessagesPath(id)));
+    receiveDocuments(getMessagesPath(id), 10);
+  }
+
+  store.dispatch(evictDocuments());
+
+  const expectedCounts = { conversations: 200, messages: 2000, recentThreads: 30 };
+  const cachedCollections = { ...(await cache.readTopLevelCollections()), ...(await cache.readSubcollections()) };
+  expect(countByCollectionName(store.getState().documents.collections)).toEqual(expectedCounts);
+  expect(countByCollectionName(cachedCollections)).toEqual(expectedCounts);
+});
+
+test('eviction keeps every user', () => {
+  const { store, receiveDocuments } = createSignedInStore();
+  receiveDocuments('users', 250);
+
+  store.dispatch(evictDocuments());
+
+  expect(countByCollectionName(store.getState().documents.collections)).toEqual({ users: 250 });
 });
 
 test.each(['agent', 'supervisor'])('every offline query of the role %s has an index', (role) => {

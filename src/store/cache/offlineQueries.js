@@ -2,8 +2,10 @@ import { hasMinimumRole } from '@dostika/domain/roles';
 
 import { ALL_ARTICLES_QUERY } from '../articles/articleQueries';
 import { createChangedItemsQuery } from '../calendar/calendarQueries';
+import { createChangedCallsQuery } from '../calls/callQueries';
 import { SAVED_REPLIES_QUERY } from '../savedReplies/savedReplyQueries';
 import { createChangedThreadsQuery } from '../teamChat/teamChatQueries';
+import { ALL_USERS_QUERY } from '../workspace/workspaceQueries';
 import { createOfflineQuery } from './createOfflineQuery';
 
 /**
@@ -13,6 +15,7 @@ import { createOfflineQuery } from './createOfflineQuery';
 export function listOfflineQueries({ id: userId, role }) {
   const queueFilters = hasMinimumRole(role, 'supervisor') ? [] : [['status', '==', 'unassigned']];
   return [
+    ALL_USERS_QUERY,
     createOfflineQuery('conversations', { filters: [['assigneeId', '==', userId]] }),
     createOfflineQuery('conversations', { filters: queueFilters }),
     createOfflineQuery('contacts'),
@@ -21,6 +24,7 @@ export function listOfflineQueries({ id: userId, role }) {
     createOfflineQuery('tickets'),
     ALL_ARTICLES_QUERY,
     SAVED_REPLIES_QUERY,
+    createChangedCallsQuery(userId),
     createChangedItemsQuery(userId),
     createChangedThreadsQuery(userId),
   ];

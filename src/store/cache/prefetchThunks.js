@@ -18,6 +18,14 @@ function addLowerBound(definition, field, value) {
   return { ...definition, filters: [...definition.filters, [field, '>=', value]] };
 }
 
+// A later commit can share the newest document's millisecond, so the cursor passes it only after reading it twice.
+function getNextCursorTime(cursorTime, [newestDocument]) {
+  if (!newestDocument) {
+    return cursorTime;
+  }
+  return newestDocument.updatedAt === cursorTime ? cursorTime + 1 : newestDocument.updatedAt;
+}
+
 // After the changes are fetched, more documents on the phone than on the server means that one was deleted.
 function removeDeletedDocuments(definition) {
   return async (dispatch, getState) => {
@@ -28,19 +36,23 @@ function removeDeletedDocuments(definition) {
   };
 }
 
-/** Fetches what changed since the last call. A definition with `shouldDetectDeletions` costs one more read. */
+/**
+ * Fetches what changed since the last call. A definition with `shouldDetectDeletions` costs one more read, and one with
+ * `hasNoDeletions` is read whole only once.
+ */
 export function prefetchQuery(definition) {
   return async (dispatch, getState) => {
     const id = JSON.stringify(definition);
     const cursor = selectDocument(getState(), CURSORS_PATH, id);
-    const isIncremental = cursor && Date.now() - cursor.refreshedAt < FULL_REFRESH_INTERVAL_MS;
+    const isIncremental =
+      cursor && (definition.hasNoDeletions || Date.now() - cursor.refreshedAt < FULL_REFRESH_INTERVAL_MS);
 
     const documents = await dispatch(
       fetchQuery(isIncremental ? addLowerBound(definition, 'updatedAt', cursor.updatedAt) : definition),
     );
     const nextCursor = {
       id,
-      updatedAt: documents[0]?.updatedAt ?? cursor?.updatedAt ?? 0,
+      updatedAt: getNextCursorTime(cursor?.updatedAt ?? 0, documents),
       refreshedAt: isIncremental ? cursor.refreshedAt : Date.now(),
     };
     dispatch(documentsReceived({ collectionPath: CURSORS_PATH, documents: [nextCursor] }));

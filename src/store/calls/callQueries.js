@@ -1,6 +1,8 @@
 import { FINISHED_CALL_STATUSES } from '@dostika/domain/calls';
 import { MAX_OUTCOME_CODES } from '@dostika/domain/callSchemas';
 
+import { createOfflineQuery } from '../cache/createOfflineQuery';
+
 const PAGE_SIZE = 30;
 const MAX_UNRETURNED_CALLS = 100;
 
@@ -19,6 +21,10 @@ export function createRecentCallsQuery(userId, status) {
     orderBy: [['startedAt', 'desc']],
     limit: PAGE_SIZE,
   };
+}
+
+export function createChangedCallsQuery(userId, limit) {
+  return createOfflineQuery('calls', { filters: [['userId', '==', userId]], limit });
 }
 
 export function createUnreturnedCallsQuery(userId) {

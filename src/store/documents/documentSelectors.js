@@ -1,5 +1,4 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import { evaluateQuery } from '../../services/queryEvaluation';
 import { selectOutboxEntries } from '../outbox/outboxSlice';
@@ -16,11 +15,12 @@ export function selectStoredCollection(state, collectionPath) {
 
 /** Returns the loaded documents of a collection, by id, with the user's unsent changes. */
 export function selectCollection(state, collectionPath) {
-  return applyOwnerWritesOnce(
-    selectStoredCollection(state, collectionPath),
-    selectOutboxEntries(state),
-    collectionPath,
-  );
+  const documentsById = selectStoredCollection(state, collectionPath);
+  const outboxEntries = selectOutboxEntries(state);
+  // Memoizing every call would keep an entry for each thread that was ever opened.
+  return outboxEntries.length === 0
+    ? documentsById
+    : applyOwnerWritesOnce(documentsById, outboxEntries, collectionPath);
 }
 
 export function selectDocument(state, collectionPath, id) {
@@ -31,12 +31,17 @@ export function selectHasDocumentListener(state, collectionPath, id) {
   return `${collectionPath}/${id}` in state.documents.listenerCountsByPath;
 }
 
+// `shallowEqual` would first convert every index of both arrays to a string.
+function hasSameDocuments(first, second) {
+  return first.length === second.length && first.every((document, index) => document === second[index]);
+}
+
 function createQuerySelector(definitionJson) {
   const definition = JSON.parse(definitionJson);
   return createSelector(
     [(state) => selectCollection(state, definition.collectionPath)],
     (documentsById) => evaluateQuery(documentsById, definition),
-    { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+    { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameDocuments } },
   );
 }
 

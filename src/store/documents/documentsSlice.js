@@ -6,6 +6,15 @@ function replaceCollections(state, collections) {
   return Object.freeze({ ...state, collections });
 }
 
+// With thousands of documents, an object spread takes twice as long.
+function copyCollection(documentsById) {
+  const copy = {};
+  for (const id in documentsById) {
+    copy[id] = documentsById[id];
+  }
+  return copy;
+}
+
 /** Holds every Firestore document that the app has loaded, by collection path and id. */
 export const documentsSlice = createSlice({
   name: 'documents',
@@ -19,7 +28,7 @@ export const documentsSlice = createSlice({
       if (changedDocuments.length === 0) {
         return draft;
       }
-      const documentsById = { ...storedDocuments };
+      const documentsById = copyCollection(storedDocuments);
       for (const document of changedDocuments) {
         documentsById[document.id] = document;
       }
@@ -28,7 +37,7 @@ export const documentsSlice = createSlice({
     documentsRemoved(draft, { payload: { collectionPath, ids } }) {
       const state = original(draft);
       const { [collectionPath]: storedDocuments, ...otherCollections } = state.collections;
-      const documentsById = { ...storedDocuments };
+      const documentsById = copyCollection(storedDocuments);
       ids.forEach((id) => delete documentsById[id]);
       const isEmpty = Object.keys(documentsById).length === 0;
       return replaceCollections(

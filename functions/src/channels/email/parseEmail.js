@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 
 import { MAX_FILE_NAME_LENGTH } from '@dostika/domain/attachments';
 import { MAX_NAME_LENGTH } from '@dostika/domain/contacts';
@@ -12,6 +13,7 @@ import { limitReferences } from './resolveEmailFields.js';
 import { sanitizeInboundHtml } from './sanitizeEmailHtml.js';
 import { splitQuotedText } from './splitQuotedText.js';
 
+const PARSER_CHUNK_BYTES = 64 * 1024;
 const MAX_TEXT_LENGTH = 20000;
 const MAX_HTML_LENGTH = 2000000;
 const MAX_FILE_COUNT = 50;
@@ -59,8 +61,15 @@ function listFiles(mail, { bytes, text, html }) {
   ].filter(Boolean);
 }
 
+function* splitIntoChunks(bytes) {
+  for (let offset = 0; offset < bytes.length; offset += PARSER_CHUNK_BYTES) {
+    yield bytes.subarray(offset, offset + PARSER_CHUNK_BYTES);
+  }
+}
+
+// Given one Buffer, the parser decodes each attachment through several strings of its full size.
 function parseMime(bytes) {
-  return simpleParser(bytes, {
+  return simpleParser(Readable.from(splitIntoChunks(bytes)), {
     keepCidLinks: true,
     keepDeliveryStatus: true,
     skipTextToHtml: true,

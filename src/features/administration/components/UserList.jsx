@@ -11,7 +11,7 @@ import QueryList from '../../../components/QueryList';
 import SearchField from '../../../components/SearchField';
 import StatusPill from '../../../components/StatusPill';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
-import { USERS_QUERY } from '../../../store/workspace/workspaceQueries';
+import { ALL_USERS_QUERY } from '../../../store/workspace/workspaceQueries';
 import { SPACING } from '../../../theme/metrics';
 
 // "active" sorts before "deactivated".
@@ -22,7 +22,7 @@ function compareUsers(first, second) {
 export default function UserList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useLiveQuery(USERS_QUERY);
+  const query = useLiveQuery(ALL_USERS_QUERY);
   const [searchText, setSearchText] = useState('');
   const normalizedText = normalizeSearchText(searchText).trim();
   const documents = query.documents

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useListener } from '../../../hooks/useListener';
 import { useStableValue } from '../../../hooks/useStableValue';
-import { createRecentCallsQuery, OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
+import { createChangedCallsQuery, OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
 import {
   callUpdated,
   microphonePromptChanged,
@@ -24,6 +24,9 @@ import MicrophoneSheet from './MicrophoneSheet';
 import NumberChoiceSheet from './NumberChoiceSheet';
 import WrapUpSheet from './WrapUpSheet';
 
+// Each change moves its call to the top of the query, so a short one reports them all. The cache holds the rest.
+const LISTENER_LIMIT = 3;
+
 /** Runs the softphone, and shows the call and its wrap-up above whichever screen is open. */
 export default function CallHost() {
   const dispatch = useDispatch();
@@ -36,7 +39,7 @@ export default function CallHost() {
   useCallSupervision(call);
   // These keep the wrap-up and the recent calls available offline.
   useListener(watchQuery, OUTCOME_CODES_QUERY);
-  useListener(watchQuery, useStableValue(createRecentCallsQuery(useSelector(selectUserId))));
+  useListener(watchQuery, useStableValue(createChangedCallsQuery(useSelector(selectUserId), LISTENER_LIMIT)));
 
   function minimizeCall() {
     dispatch(callUpdated({ id: call.id, isMinimized: true }));
