@@ -36,17 +36,25 @@ function reduceRootState(state, action) {
  * Thunks receive the platform adapters, and:
  * - `documentCache`: the SQLite copy of the loaded documents.
  * - `activeQueries`: the query definitions that have a listener.
+ * - `staleDocuments`: the stored versions that have left a query on the server while they had their own listener.
  * - `sessionServices`: the signed-in user's `outbox`, and the state of the cache tasks.
  */
 export function createAppStore(platformAdapters) {
   const documentCache = createDocumentCache(platformAdapters.database, {
     onReset: () => store.dispatch(rewriteCache()),
   });
+  const thunkServices = {
+    ...platformAdapters,
+    documentCache,
+    activeQueries: new Set(),
+    staleDocuments: new WeakSet(),
+    sessionServices: {},
+  };
   const store = configureStore({
     reducer: reduceRootState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...platformAdapters, documentCache, activeQueries: new Set(), sessionServices: {} } },
+        thunk: { extraArgument: thunkServices },
         // Both development checks traverse every loaded document on each action.
         immutableCheck: false,
         serializableCheck: false,

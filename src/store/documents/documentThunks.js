@@ -22,18 +22,37 @@ function handleListenerError(error) {
   return (dispatch) => (error.reason === 'permission-denied' ? dispatch(verifySession()) : reportError(error));
 }
 
+// A stale document with its own listener is about to receive its new values, so it stays until that listener stops.
+function removeStaleDocuments(collectionPath, staleIds) {
+  return (dispatch, getState, { staleDocuments }) => {
+    const hasListener = (id) => selectHasDocumentListener(getState(), collectionPath, id);
+    const documentsById = selectStoredCollection(getState(), collectionPath);
+    staleIds.filter(hasListener).forEach((id) => staleDocuments.add(documentsById[id]));
+
+    const ids = staleIds.filter((id) => !hasListener(id));
+    if (ids.length > 0) {
+      dispatch(documentsRemoved({ collectionPath, ids }));
+    }
+  };
+}
+
 export function applyQueryResult(definition, result) {
   return (dispatch, getState) => {
     const { collectionPath } = definition;
     if (result.documents.length > 0) {
       dispatch(documentsReceived({ collectionPath, documents: result.documents }));
     }
-    // A document with its own listener is about to receive its new values from that listener.
-    const ids = findStaleIds(selectStoredCollection(getState(), collectionPath), definition, result).filter(
-      (id) => !selectHasDocumentListener(getState(), collectionPath, id),
-    );
-    if (ids.length > 0) {
-      dispatch(documentsRemoved({ collectionPath, ids }));
+    const staleIds = findStaleIds(selectStoredCollection(getState(), collectionPath), definition, result);
+    dispatch(removeStaleDocuments(collectionPath, staleIds));
+  };
+}
+
+/** Records that a document's listener has stopped, and removes the document if it is still stale. */
+export function releaseDocument({ collectionPath, id }) {
+  return (dispatch, getState, { staleDocuments }) => {
+    dispatch(documentListenerRemoved(`${collectionPath}/${id}`));
+    if (staleDocuments.has(selectStoredCollection(getState(), collectionPath)[id])) {
+      dispatch(removeStaleDocuments(collectionPath, [id]));
     }
   };
 }
@@ -100,7 +119,7 @@ export function watchDocument(documentKey, { onLoad, onError } = {}) {
     });
     return () => {
       unsubscribe();
-      dispatch(documentListenerRemoved(`${collectionPath}/${id}`));
+      dispatch(releaseDocument(documentKey));
     };
   };
 }
