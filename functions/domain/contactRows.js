@@ -4,8 +4,9 @@ import { parseListCell } from './contactExport.js';
 import { isWithinContactLimits } from './contactMerging.js';
 import { CONTACT_FIELD_SCHEMAS, MAX_ADDRESS_COUNT, MAX_NAME_LENGTH } from './contacts.js';
 import { truncateCell } from './csv.js';
+import { mailboxSchema } from './emails.js';
 import { normalizePhoneNumber } from './phoneNumbers.js';
-import { createTextSchema, documentIdSchema, emailSchema, MAX_TAG_LENGTH } from './schemas.js';
+import { createTextSchema, documentIdSchema, MAX_TAG_LENGTH } from './schemas.js';
 
 const MAX_CELL_LENGTH = 3000;
 
@@ -14,15 +15,14 @@ const SCIENTIFIC_NOTATION_PATTERN = /\d(?:[.,]\d+)?E\+?\d+/i;
 const PHONE_MARKUP_PATTERN = /^['=]|["\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const ZERO_DECIMALS_PATTERN = /^(\+?\d{9,})[.,]0+$/;
 
-// A provider can deliver an address that fails validation, and its export must import again.
+// A provider can deliver a phone that fails validation, and its export must import again.
 const storedPhoneSchema = z.string().check(z.regex(/^\+\d{4,20}$/));
-const storedEmailSchema = createTextSchema(254).check(z.toLowerCase(), z.regex(/^[^\s@]+@[^\s@]+$/));
 
 export const importedContactSchema = z.strictObject({
   contactId: z.nullable(documentIdSchema),
   name: createTextSchema(MAX_NAME_LENGTH),
   phones: z.array(storedPhoneSchema).check(z.maxLength(MAX_ADDRESS_COUNT)),
-  emails: z.array(storedEmailSchema).check(z.maxLength(MAX_ADDRESS_COUNT)),
+  emails: z.array(mailboxSchema).check(z.maxLength(MAX_ADDRESS_COUNT)),
   companyName: createTextSchema(MAX_NAME_LENGTH),
   tags: CONTACT_FIELD_SCHEMAS.tags,
 });
@@ -62,8 +62,8 @@ function convertPhone(text, { country, countryCell, isExported }) {
   return phone;
 }
 
-function convertEmail(text, { isExported }) {
-  const result = (isExported ? storedEmailSchema : emailSchema).safeParse(text);
+function convertEmail(text) {
+  const result = mailboxSchema.safeParse(text);
   if (!result.success) {
     throw new RowError('invalid-email', text);
   }
@@ -93,9 +93,7 @@ function readContact(cells, { columnFields, defaultCountry, findCountry }) {
   const phones = listCells('phones')
     .flatMap(splitPhones)
     .map((text) => convertPhone(text, options));
-  const emails = listCells('emails')
-    .flatMap(parseListCell)
-    .map((text) => convertEmail(text, options));
+  const emails = listCells('emails').flatMap(parseListCell).map(convertEmail);
   const name = joinName({ name: getText('name'), firstName: getText('firstName'), lastName: getText('lastName') });
   return {
     contactId,

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 
+import { mailboxSchema } from './emails.js';
 import { normalizePhoneNumber } from './phoneNumbers.js';
 import {
   createRequiredTextSchema,
   createTextSchema,
   documentIdSchema,
-  emailSchema,
   MAX_NOTE_LENGTH,
   MAX_TAG_LENGTH,
 } from './schemas.js';
@@ -25,7 +25,7 @@ export const phoneEntrySchema = z.strictObject({
 export const CONTACT_FIELD_SCHEMAS = {
   name: createRequiredTextSchema(MAX_NAME_LENGTH),
   phones: z.array(phoneEntrySchema).check(z.maxLength(MAX_ADDRESS_COUNT, 'too-many')),
-  emails: z.array(emailSchema).check(z.maxLength(MAX_ADDRESS_COUNT, 'too-many')),
+  emails: z.array(mailboxSchema).check(z.maxLength(MAX_ADDRESS_COUNT, 'too-many')),
   tags: z.array(createRequiredTextSchema(MAX_TAG_LENGTH)).check(z.maxLength(MAX_TAG_COUNT, 'too-many')),
   companyId: z.nullable(documentIdSchema),
 };

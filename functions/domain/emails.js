@@ -12,7 +12,7 @@ const REPLY_PREFIX_PATTERN = /^((re|aw|ynt|rép|ответ|رد)\s*:\s*)+/i;
 /** Accepts more than `emailSchema`, because a reply must reach whoever wrote, also at an address in another script. */
 export const mailboxSchema = createRequiredTextSchema(254).check(
   z.toLowerCase(),
-  z.regex(/^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+\.[^\s@<>(),;:".]+$/, 'invalid-email'),
+  z.regex(/^[^\s@<>(),;:"]+@([^\s@<>(),;:".]+\.)+[^\s@<>(),;:".]+$/, 'invalid-email'),
 );
 
 export const subjectSchema = createRequiredTextSchema(MAX_SUBJECT_LENGTH).check(

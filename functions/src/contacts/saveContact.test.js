@@ -1,3 +1,4 @@
+import { addTestChannel } from '../../../tests/support/addTestChannel.js';
 import { createContactFixture } from '../../../tests/support/createContactFixture.js';
 import { setUpBackend } from '../../../tests/support/setUpBackend.js';
 
@@ -20,6 +21,7 @@ test.each([
   [{ phones: [PHONE, { number: '0555 111', country: 'TR' }] }, { reason: 'invalid-phone', field: 'phones.1.number' }],
   [{ phones: [{ ...PHONE, country: 'ZZ' }] }, { reason: 'invalid-phone', field: 'phones.0.number' }],
   [{ emails: ['ece@'] }, { reason: 'invalid-input', field: 'emails.0' }],
+  [{ emails: ['ece@example..org'] }, { reason: 'invalid-input', field: 'emails.0' }],
   [{ name: '  ' }, { reason: 'invalid-input', field: 'name' }],
   [{ handles: [] }, { reason: 'invalid-input', field: 'handles' }],
   [{ companyId: 'missing' }, { reason: 'not-found' }],
@@ -53,6 +55,19 @@ test("a sender's number that fails validation does not block adding another", as
   await updateContact(contactId, { phones: [{ number: '+90 12345', country: 'TR' }, PHONE] });
 
   expect((await readContact(contactId)).phones).toEqual(['+9012345', '+905551112233']);
+});
+
+test("a sender's internationalized email does not block adding another", async () => {
+  const fixture = await createFixture();
+  const { receiveMessage, readConversation } = await addTestChannel(fixture, { type: 'email' });
+  await receiveMessage({ email: 'info@müller.example' });
+  const { contactId } = await readConversation();
+
+  await fixture.updateContact(contactId, {
+    emails: [...(await fixture.readContact(contactId)).emails, 'jo@example.org'],
+  });
+
+  expect((await fixture.readContact(contactId)).emails).toEqual(['info@müller.example', 'jo@example.org']);
 });
 
 test('a message from a saved phone joins that contact', async () => {

@@ -44,6 +44,19 @@ test('rejects when a customer message arrived after the last seen one', async ()
   await expect(request).rejects.toMatchObject({ details: { reason: 'unseen-message' } });
 });
 
+test("rejects when the customer's first message arrived unseen", async () => {
+  const { agent, channel, receiveMessage, runOperationAs } = await backend.createWorkspace();
+  const { conversationId } = await runOperationAs(agent, 'startConversation', {
+    channelId: channel.id,
+    phone: '+905551112233',
+  });
+  await receiveMessage({ waId: '905551112233', body: 'Yes, please' });
+
+  const request = runOperationAs(agent, 'closeConversation', { conversationId, lastSeenMessageId: null });
+
+  await expect(request).rejects.toMatchObject({ details: { reason: 'unseen-message' } });
+});
+
 test('a new inbound message reopens the conversation as unassigned', async () => {
   const { agent, createConversation, receiveMessage, runOperationAs, readDocument } = await backend.createWorkspace();
   const { id, customer } = await createConversation({ assignee: agent });

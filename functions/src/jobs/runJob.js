@@ -1,6 +1,7 @@
 import { encodeFields } from '@dostika/domain/documentCodec';
 import pMap from 'p-map';
 
+import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot, getDocument } from '../database/documents.js';
 import { getWorkspaceRef } from '../database/references.js';
 import { JOB_LEASE_MS } from './addJob.js';
@@ -61,6 +62,20 @@ export async function runJob(services, jobId) {
   }
 }
 
+// Returns null when an overlapping run of the schedule has taken the job. The attempt is counted before it starts, so
+// that a job which crashes its instance also stops after the last one.
+function claimDueJob({ firestore, getNow }, jobRef) {
+  return commitWithRetry(firestore, async (batch) => {
+    const snapshot = await jobRef.get();
+    const job = decodeSnapshot(snapshot);
+    if (!job?.nextAttemptAt || job.nextAttemptAt > getNow()) {
+      return null;
+    }
+    updateIfUnchanged(batch, snapshot, encodeFields(getRetryFields(job.attemptCount + 1, getNow(), JOB_LEASE_MS)));
+    return job;
+  });
+}
+
 export async function runDueJobs(services) {
   const { firestore, getNow } = services;
   const dueJobs = await firestore
@@ -69,11 +84,11 @@ export async function runDueJobs(services) {
     .limit(DUE_JOB_LIMIT)
     .get();
 
-  async function rerunJob(snapshot) {
-    const job = decodeSnapshot(snapshot);
-    // The attempt is counted first, so that a job which crashes its instance also stops after the last one.
-    await snapshot.ref.update(encodeFields(getRetryFields(job.attemptCount + 1, getNow(), JOB_LEASE_MS)));
-    await attemptJob(services, job);
+  async function rerunJob({ ref }) {
+    const job = await claimDueJob(services, ref);
+    if (job) {
+      await attemptJob(services, job);
+    }
   }
   await pMap(dueJobs.docs, rerunJob, { concurrency: DUE_JOB_CONCURRENCY, stopOnError: false });
 }

@@ -42,3 +42,12 @@ test('a job that keeps failing stops after 8 attempts', async () => {
 
   expect(sendSpy).toHaveBeenCalledTimes(8);
 });
+
+test('overlapping runs of the schedule attempt a job once', async () => {
+  await createPendingNotification();
+  const sendSpy = jest.spyOn(backend.services.gateways.push, 'send');
+
+  await Promise.all([runScheduleAfter(DAY_MS), runScheduleAfter(DAY_MS)]);
+
+  expect(sendSpy).toHaveBeenCalledTimes(1);
+});

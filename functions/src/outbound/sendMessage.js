@@ -79,15 +79,30 @@ async function resolveRepeatedRequest(context, message) {
   return failExpiredSend(context, message);
 }
 
+// The sender's outbox still holds the text, so its next attempt starts from the beginning. A status proves that the
+// provider took the message despite its error; that message is kept and returned.
+function withdrawMessage({ firestore, workspaceRef }, { conversationId, id }) {
+  return commitWithRetry(firestore, async (batch) => {
+    const snapshot = await getMessageRef(workspaceRef, conversationId, id).get();
+    if (snapshot.get('deliveryStatus') !== 'pending') {
+      return decodeSnapshot(snapshot);
+    }
+    batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+    return null;
+  });
+}
+
 async function sendClaimedMessage(context, claim) {
   const { conversationId, id: messageId } = claim.message;
   const report = await deliverClaimedMessage(context, claim);
-  if (report.isRetryable) {
-    // Nothing was sent and the sender's outbox still holds the text, so the next attempt starts from the beginning.
-    await getMessageRef(context.workspaceRef, conversationId, messageId).delete();
+  if (!report.isRetryable) {
+    return recordDeliveryStatus(context, { conversationId, messageId }, report);
+  }
+  const keptMessage = await withdrawMessage(context, claim.message);
+  if (!keptMessage) {
     throw new OperationError('provider-unavailable', `The provider temporarily refused message ${messageId}`);
   }
-  return recordDeliveryStatus(context, { conversationId, messageId }, report);
+  return keptMessage;
 }
 
 /** `messageId` is the idempotency key: a repeated request returns the stored result and calls no provider. */

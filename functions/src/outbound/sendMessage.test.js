@@ -1,5 +1,6 @@
 import { createReplyFixture } from '../../../tests/support/createReplyFixture.js';
 import { setUpBackend } from '../../../tests/support/setUpBackend.js';
+import { ProviderError, RETRYABLE_FAILURE } from '../gateways/ProviderError.js';
 import { runScheduledTasks } from '../jobs/runScheduledTasks.js';
 
 const backend = setUpBackend();
@@ -79,6 +80,16 @@ describe('duplicates', () => {
     const { agent, ids, sendReply, runOperationAs } = await createReplyFixture(backend);
     await sendReply();
     await runOperationAs(agent, 'closeConversation', { conversationId: ids.conversationId });
+
+    expect((await sendReply()).document).toMatchObject({ deliveryStatus: 'sent' });
+  });
+
+  test('a temporary error after a delivery status does not ask for another attempt', async () => {
+    const { ids, sendReply, reportStatus } = await createReplyFixture(backend);
+    jest.spyOn(backend.services.gateways.graphApi, 'sendRequest').mockImplementationOnce(async () => {
+      await reportStatus({ id: 'wamid.1', correlationId: ids.messageId, status: 'sent' });
+      throw new ProviderError({ ...RETRYABLE_FAILURE, message: 'Error code 131000' });
+    });
 
     expect((await sendReply()).document).toMatchObject({ deliveryStatus: 'sent' });
   });

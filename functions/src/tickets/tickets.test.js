@@ -47,6 +47,14 @@ test('a repeated request returns the same ticket', async () => {
   });
 });
 
+test('a repeated request keeps what was edited since the first', async () => {
+  const { supervisor, runOperationAs, ticketId, readTicket } = await createTicketFixture();
+
+  await runOperationAs(supervisor, 'createTicket', { ticketId, subject: 'Late delivery', description: 'Order 58190' });
+
+  expect(await readTicket()).toMatchObject({ description: 'Order 58190' });
+});
+
 test.each([
   ['open', ['pending', 'resolved']],
   ['pending', ['open', 'resolved']],

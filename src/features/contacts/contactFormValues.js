@@ -1,6 +1,7 @@
 import { CONTACT_FIELD_SCHEMAS, MAX_TAG_COUNT, phoneEntrySchema, resolvePhoneEntry } from '@dostika/domain/contacts';
+import { mailboxSchema } from '@dostika/domain/emails';
 import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
-import { emailSchema, MAX_TAG_LENGTH } from '@dostika/domain/schemas';
+import { MAX_TAG_LENGTH } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 // The form keeps blank phone and email rows, and `tagText`: what is typed in the tag field but not yet added.
@@ -14,7 +15,7 @@ export function addTags(tags, tagText) {
 
 export function createContactFormSchema(storedPhones) {
   const isBlankOrPhone = (entry) => entry.number === '' || resolvePhoneEntry(entry, storedPhones) !== null;
-  const isBlankOrEmail = (text) => text.trim() === '' || emailSchema.safeParse(text).success;
+  const isBlankOrEmail = (text) => text.trim() === '' || mailboxSchema.safeParse(text).success;
 
   return z
     .object({

@@ -103,6 +103,7 @@ test("refuses another channel's token", async () => {
 });
 
 test("limits a visitor's messages per minute", async () => {
+  jest.spyOn(backend.services, 'getNow').mockReturnValue(Date.now());
   const postAsVisitor = await (await createFixture()).startChat();
   const statuses = [];
 

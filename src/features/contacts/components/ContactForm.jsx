@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, resolvePhoneEntry } from '@dostika/domain/contacts';
-import { emailSchema } from '@dostika/domain/schemas';
+import { mailboxSchema } from '@dostika/domain/emails';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -55,7 +55,11 @@ export default function ContactForm({ contact }) {
           onChangeText={onChange}
           {...fieldProps}
         />
-        <DuplicateWarning field="emails" address={emailSchema.safeParse(fieldProps.value).data} contactId={contactId} />
+        <DuplicateWarning
+          field="emails"
+          address={mailboxSchema.safeParse(fieldProps.value).data}
+          contactId={contactId}
+        />
       </>
     );
   }
