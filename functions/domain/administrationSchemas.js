@@ -7,7 +7,9 @@ import { createRequiredTextSchema, createTextSchema, documentIdSchema, emailSche
 
 export const LANGUAGES = ['tr', 'en', 'de', 'fr', 'ru', 'es', 'ar', 'uz'];
 export const MAX_INVITED_ADDRESSES = 50;
-/** Phones load this many teams. */
+export const DEFAULT_SLA_TARGET_MINUTES = 15;
+/** Phones load this many channels and teams. */
+export const MAX_CHANNEL_COUNT = 200;
 export const MAX_TEAM_COUNT = 200;
 
 const MAX_NAME_LENGTH = 80;

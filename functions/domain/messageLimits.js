@@ -1,5 +1,6 @@
 import { BYTES_PER_MEGABYTE, getAttachmentKind, MAX_ATTACHMENT_BYTES } from './attachments.js';
 import { countCharacters } from './channelPolicies.js';
+import { splitIntoChunks } from './splitIntoChunks.js';
 
 // A violation is `{ reason, details }`, the shape of an operation's error. `policy` comes from channelPolicies.js.
 
@@ -59,10 +60,10 @@ export function findMessageViolation(policy, { body, attachments }) {
 
 /** Divides a draft into the messages that the channel needs. The text is the caption of the first that allows one. */
 export function splitIntoMessages(policy, { body, attachments }) {
-  const messages = [];
-  for (let index = 0; index < attachments.length; index += policy.maxAttachmentCount) {
-    messages.push({ body: '', attachments: attachments.slice(index, index + policy.maxAttachmentCount) });
-  }
+  const messages = splitIntoChunks(attachments, policy.maxAttachmentCount).map((chunk) => ({
+    body: '',
+    attachments: chunk,
+  }));
   const captionedMessage = messages.find((message) => getMaxBodyLength(policy, message.attachments) > 0);
   if (captionedMessage) {
     captionedMessage.body = body;

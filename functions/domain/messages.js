@@ -1,3 +1,5 @@
+import { truncateText } from './truncateText.js';
+
 const PREVIEW_LENGTH = 140;
 
 export function getMessagesPath(conversationId) {
@@ -39,6 +41,6 @@ export function summarizeMessage({
   email,
 }) {
   const text = body || email?.subject || (attachments[0]?.name ?? '');
-  const preview = [...text.replace(/\s+/g, ' ').trim()].slice(0, PREVIEW_LENGTH).join('');
+  const preview = truncateText(text.replace(/\s+/g, ' ').trim(), PREVIEW_LENGTH);
   return { id, direction, type, body: preview, deliveryStatus, senderName, sentById };
 }

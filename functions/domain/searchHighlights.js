@@ -1,4 +1,5 @@
 import { GROUPED_DIGITS_PATTERN, listWordForms, normalizeSearchText, WORD_PATTERN } from './searchText.js';
+import { truncateText } from './truncateText.js';
 
 const EXCERPT_LEAD_LENGTH = 16;
 const EXCERPT_LENGTH = 140;
@@ -60,5 +61,5 @@ export function createExcerpt(text, terms) {
   const wordStart = line.indexOf(' ', matchStart - EXCERPT_LEAD_LENGTH) + 1;
   const start = wordStart > 0 && wordStart <= matchStart ? wordStart : matchStart;
   const excerpt = matchStart > EXCERPT_LEAD_LENGTH ? `…${line.slice(start)}` : line;
-  return [...excerpt].slice(0, EXCERPT_LENGTH).join('');
+  return truncateText(excerpt, EXCERPT_LENGTH);
 }

@@ -1,4 +1,5 @@
 import { listSearchWords } from './searchText.js';
+import { truncateText } from './truncateText.js';
 
 const MAX_KEYWORD_COUNT = 12;
 const MAX_TEXT_LENGTH = 2000;
@@ -25,6 +26,6 @@ const STOP_WORDS = new Set(
 export function listKeywords(text) {
   const stems = listSearchWords(text.slice(0, MAX_TEXT_LENGTH))
     .filter((word) => KEYWORD_PATTERN.test(word) && !STOP_WORDS.has(word))
-    .map((word) => [...word].slice(0, STEM_LENGTH).join(''));
+    .map((word) => truncateText(word, STEM_LENGTH));
   return [...new Set(stems)].slice(0, MAX_KEYWORD_COUNT);
 }

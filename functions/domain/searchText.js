@@ -1,3 +1,5 @@
+import { truncateText } from './truncateText.js';
+
 export const MAX_QUERY_LENGTH = 200;
 
 const MAX_TERM_COUNT = 10;
@@ -97,16 +99,11 @@ export function parseSearchQuery(query) {
   return [...new Set(text.match(WORD_PATTERN))].slice(0, MAX_TERM_COUNT);
 }
 
-// Slices code points, because Firestore rejects a field name with half a surrogate pair.
-function getPrefix(word, length) {
-  return [...word].slice(0, length).join('');
-}
-
 /** Returns the index tokens that find the words starting with `terms`. A term of one character has none. */
 export function listPrefixTokens(terms) {
   return terms
     .filter((term) => [...term].length >= MIN_PREFIX_LENGTH)
-    .map((term) => getPrefix(term, MAX_PREFIX_LENGTH));
+    .map((term) => truncateText(term, MAX_PREFIX_LENGTH));
 }
 
 /** Returns the index tokens that find `terms` as whole words. */
@@ -118,7 +115,7 @@ export function listWholeWordTokens(terms) {
 export function listIndexTokens(words) {
   const tokens = listPrefixTokens(words).flatMap((word) => [
     ...Array.from({ length: word.length - MIN_PREFIX_LENGTH + 1 }, (_, index) =>
-      getPrefix(word, MIN_PREFIX_LENGTH + index),
+      truncateText(word, MIN_PREFIX_LENGTH + index),
     ),
     ...listWholeWordTokens([word]),
   ]);

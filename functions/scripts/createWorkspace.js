@@ -1,11 +1,9 @@
-import { workspaceSettingsSchema } from '@dostika/domain/administrationSchemas';
+import { DEFAULT_SLA_TARGET_MINUTES, workspaceSettingsSchema } from '@dostika/domain/administrationSchemas';
 import { documentIdSchema, emailSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 import { provisionWorkspace } from '../src/administration/provisionWorkspace.js';
 import { runOperatorCommand } from './runOperatorCommand.js';
-
-const DEFAULT_SLA_TARGET_MINUTES = 15;
 
 const inputSchema = z.extend(workspaceSettingsSchema, { id: documentIdSchema, adminEmail: emailSchema });
 

@@ -1,6 +1,7 @@
 import { isUrgentUnassigned, UNRESOLVED_STATUSES } from '@dostika/domain/tickets';
 
 import { addAssignmentEvent } from '../conversations/internalMessages.js';
+import { queryOpenConversations } from '../conversations/openConversations.js';
 import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { encodeWithUpdatedAt, getDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
@@ -27,32 +28,27 @@ export async function reassignOpenWork(context, { userId, successorId, actorId }
   const { firestore, workspaceRef, getNow } = context;
   const successor = successorId && (await getDocument(getUserRef(workspaceRef, successorId)));
   const assigneeId = successor?.status === 'active' ? successorId : null;
-  const queryAssigned = (collectionName) => workspaceRef.collection(collectionName).where('assigneeId', '==', userId);
+
+  await updateAllMatches(firestore, queryOpenConversations(workspaceRef, userId), (batch, snapshot) => {
+    updateIfUnchanged(
+      batch,
+      snapshot,
+      encodeWithUpdatedAt({ assigneeId, status: assigneeId ? 'assigned' : 'unassigned' }),
+    );
+    addAssignmentEvent(batch, snapshot.ref, {
+      eventName: assigneeId ? 'transferred' : 'released',
+      actorId,
+      assigneeId,
+      at: getNow(),
+    });
+    if (assigneeId) {
+      addJob(batch, context, 'conversationTransferred', { conversationId: snapshot.id, actorId, assigneeId });
+    }
+  });
 
   await updateAllMatches(
     firestore,
-    queryAssigned('conversations').where('status', '==', 'assigned'),
-    (batch, snapshot) => {
-      updateIfUnchanged(
-        batch,
-        snapshot,
-        encodeWithUpdatedAt({ assigneeId, status: assigneeId ? 'assigned' : 'unassigned' }),
-      );
-      addAssignmentEvent(batch, snapshot.ref, {
-        eventName: assigneeId ? 'transferred' : 'released',
-        actorId,
-        assigneeId,
-        at: getNow(),
-      });
-      if (assigneeId) {
-        addJob(batch, context, 'conversationTransferred', { conversationId: snapshot.id, actorId, assigneeId });
-      }
-    },
-  );
-
-  await updateAllMatches(
-    firestore,
-    queryAssigned('tickets').where('status', 'in', UNRESOLVED_STATUSES),
+    workspaceRef.collection('tickets').where('assigneeId', '==', userId).where('status', 'in', UNRESOLVED_STATUSES),
     (batch, snapshot) => {
       const fields = {
         assigneeId,

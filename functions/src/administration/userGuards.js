@@ -32,3 +32,9 @@ export async function assertNotLastAdmin(transaction, workspaceRef, user) {
     throw new OperationError('last-admin', `User ${user.id} is the only active admin`);
   }
 }
+
+export function assertAssignable({ id, status }) {
+  if (status !== 'active') {
+    throw new OperationError('assignee-deactivated', `User ${id} has status ${status}`);
+  }
+}

@@ -1,3 +1,5 @@
+import { truncateText } from '@dostika/domain/truncateText';
+
 import { decodeSnapshot, getDocument } from '../database/documents.js';
 import { getContactAddressRef, getContactRef } from '../database/references.js';
 
@@ -30,7 +32,7 @@ export async function identifyCaller(workspaceRef, { number, contactId }) {
   const name = person && person.name !== number ? person.name : '';
   return {
     contactId: contact?.id ?? null,
-    contactName: [...name].slice(0, MAX_NAME_LENGTH).join(''),
+    contactName: truncateText(name, MAX_NAME_LENGTH),
     companyId: contact?.companyId ?? null,
   };
 }

@@ -1,5 +1,6 @@
 import { MAX_DIAL_STRING_LENGTH } from '@dostika/domain/dialStrings';
 import { createTextSchema, documentIdSchema } from '@dostika/domain/schemas';
+import { UNRESOLVED_STATUSES } from '@dostika/domain/tickets';
 import * as z from 'zod/mini';
 
 import { decodeSnapshot, getDocument } from '../database/documents.js';
@@ -11,7 +12,7 @@ async function findLatestOpenTicket(workspaceRef, contactId) {
   const tickets = await workspaceRef
     .collection('tickets')
     .where('contactId', '==', contactId)
-    .where('status', 'in', ['open', 'pending'])
+    .where('status', 'in', UNRESOLVED_STATUSES)
     .select('number', 'subject', 'status', 'priority', 'updatedAt')
     .limit(MAX_OPEN_TICKETS)
     .get();

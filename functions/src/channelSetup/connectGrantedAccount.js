@@ -5,7 +5,7 @@ import * as z from 'zod/mini';
 import { OperationError } from '../operations/OperationError.js';
 import { META_CONNECTORS } from './metaConnectors.js';
 import { getGrantedAccounts, getGrantRef } from './oauthRecords.js';
-import { throwOperationError } from './providerRequests.js';
+import { throwSetupError } from './providerRequests.js';
 import { getAvailableAccount, saveConnectedChannel } from './saveConnectedChannel.js';
 
 /** The channel is stored only after Meta has accepted every step. After a refusal the grant can be used again. */
@@ -25,7 +25,7 @@ export const connectGrantedAccount = {
     }
     const { channelFields, accessToken, tokenExpiresAt } = account;
     await getAvailableAccount(context, channelFields);
-    await META_CONNECTORS[channelFields.type].subscribeAccount(context, account, pin).catch(throwOperationError);
+    await META_CONNECTORS[channelFields.type].subscribeAccount(context, account, pin).catch(throwSetupError);
 
     const secret = { encryptedAccessToken: context.secretCipher.encryptSecret(accessToken) };
     const result = await saveConnectedChannel(context, { channelFields, secret, tokenExpiresAt });

@@ -2,9 +2,9 @@ import { CHANNEL_SETTING_SCHEMAS } from '@dostika/domain/channelSettings';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { getChannelOfType } from '../channels/requiredChannels.js';
 import { createLookupId } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
-import { getChannelOfType } from './providerRequests.js';
 import { saveConnectedChannel } from './saveConnectedChannel.js';
 
 const WIDGET_ID_LENGTH = 24;

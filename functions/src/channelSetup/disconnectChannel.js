@@ -2,11 +2,11 @@ import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 import { getChannelAccessToken } from '../channels/getChannelAccessToken.js';
+import { getRequiredChannel } from '../channels/requiredChannels.js';
 import { encodeWithUpdatedAt } from '../database/documents.js';
 import { getChannelAccountRef, getChannelRef, getChannelSecretRef } from '../database/references.js';
 import { ProviderError } from '../gateways/ProviderError.js';
 import { META_CONNECTORS } from './metaConnectors.js';
-import { getRequiredChannel } from './providerRequests.js';
 import { sendCallingSettings } from './sendCallingSettings.js';
 
 async function unsubscribeUnlessShared({ firestore, gateways }, { channel, accessToken, accountRef }) {

@@ -1,9 +1,9 @@
 import { getLocalTime } from '@dostika/domain/workingHours';
 
+import { getRequiredChannel } from '../channels/requiredChannels.js';
 import { decodeSnapshot } from '../database/documents.js';
 import { translateText } from '../i18n/translateText.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
-import { getRequiredChannel } from './providerRequests.js';
 import { CHANNEL_SETUP_TEXTS } from './texts.js';
 
 const TEXT_KEYS_BY_FAILURE_REASON = {

@@ -1,26 +1,10 @@
 import { getChannelAccessToken } from '../channels/getChannelAccessToken.js';
 import { setChannelStatus } from '../channels/setChannelStatus.js';
-import { decodeRequiredSnapshot } from '../database/documents.js';
-import { getChannelRef } from '../database/references.js';
 import { ProviderError } from '../gateways/ProviderError.js';
 import { OperationError } from '../operations/OperationError.js';
 
-export async function getRequiredChannel({ workspaceRef }, channelId) {
-  return decodeRequiredSnapshot(await getChannelRef(workspaceRef, channelId).get());
-}
-
-export async function getChannelOfType(context, channelId, type) {
-  const channel = await getRequiredChannel(context, channelId);
-  if (channel.type !== type) {
-    throw new OperationError('invalid-input', `Channel ${channelId} has type ${channel.type}; expected ${type}`, {
-      field: 'channelId',
-    });
-  }
-  return channel;
-}
-
 /** For `promise.catch`: converts a ProviderError to an OperationError that carries Meta's explanation. */
-export function throwOperationError(error) {
+export function throwSetupError(error) {
   if (!(error instanceof ProviderError)) {
     throw error;
   }
@@ -38,7 +22,7 @@ export async function callWithChannelToken(context, channel, sendRequests) {
     return await sendRequests(await getChannelAccessToken(context, channel.id));
   } catch (error) {
     if (error.reason !== 'channel-unauthorized') {
-      return throwOperationError(error);
+      return throwSetupError(error);
     }
     await setChannelStatus(context.workspaceRef, channel.id, { status: 'error', errorReason: error.reason });
     throw new OperationError(error.reason, error.message);

@@ -2,9 +2,10 @@ import { qrMessageSchema } from '@dostika/domain/channelSetup';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { getChannelOfType } from '../channels/requiredChannels.js';
 import { encodeWithUpdatedAt } from '../database/documents.js';
 import { getChannelRef } from '../database/references.js';
-import { callWithChannelToken, getChannelOfType } from './providerRequests.js';
+import { callWithChannelToken } from './providerRequests.js';
 
 /** A number keeps one code, so that a printed copy follows a change of its message. */
 export const saveChannelQrCode = {

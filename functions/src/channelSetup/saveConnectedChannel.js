@@ -1,14 +1,13 @@
+import { MAX_CHANNEL_COUNT } from '@dostika/domain/administrationSchemas';
 import { DEFAULT_CHANNEL_SETTINGS } from '@dostika/domain/channelSettings';
 import { encodeFields } from '@dostika/domain/documentCodec';
 
-import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
+import { commitWithRetry, updateIfUnchanged, upsertIfUnchanged } from '../database/commitWithRetry.js';
 import { encodeWithUpdatedAt, getDocument } from '../database/documents.js';
 import { createLookupId, getChannelAccountRef, getChannelRef, getChannelSecretRef } from '../database/references.js';
 import { addJob } from '../jobs/addJob.js';
 import { OperationError } from '../operations/OperationError.js';
 
-// Phones load this many channels.
-const MAX_CHANNEL_COUNT = 200;
 const NEW_CHANNEL_FIELDS = {
   ...DEFAULT_CHANNEL_SETTINGS,
   businessAccountId: null,
@@ -66,11 +65,7 @@ export function saveConnectedChannel(context, { channelFields, secret, tokenExpi
       pageId,
       tokenExpiresAt,
     });
-    if (accountSnapshot.exists) {
-      updateIfUnchanged(batch, accountSnapshot, account);
-    } else {
-      batch.create(accountSnapshot.ref, account);
-    }
+    upsertIfUnchanged(batch, accountSnapshot, account);
     if (secret) {
       batch.set(getChannelSecretRef(workspaceRef, channelId), secret);
     }

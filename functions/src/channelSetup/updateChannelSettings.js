@@ -2,10 +2,11 @@ import { channelSettingsSchema } from '@dostika/domain/channelSetup';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { getChannelOfType, getRequiredChannel } from '../channels/requiredChannels.js';
 import { encodeWithUpdatedAt } from '../database/documents.js';
 import { getChannelRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
-import { callWithChannelToken, getChannelOfType, getRequiredChannel } from './providerRequests.js';
+import { callWithChannelToken } from './providerRequests.js';
 import { sendCallingSettings } from './sendCallingSettings.js';
 
 async function changeVoiceCalling(context, channelId, isEnabled) {

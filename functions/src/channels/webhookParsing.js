@@ -3,6 +3,8 @@ import * as z from 'zod/mini';
 // At 4 bytes a character, a larger item could exceed Firestore's document limit.
 export const MAX_EVENT_LENGTH = 200000;
 
+export const UNSUPPORTED_CONTENT = { type: 'unsupported', body: '' };
+
 /** Meta sends some ids as JSON numbers. */
 export const externalIdSchema = z.pipe(
   z.union([z.string().check(z.minLength(1), z.maxLength(512)), z.number()]),
@@ -15,7 +17,7 @@ export const optionalTextSchema = z.catch(z._default(z.nullable(z.string()), nul
 
 const listSchema = z._default(z.array(z.unknown()), []);
 
-export function createUnparsedEvent(payload, error) {
+function createUnparsedEvent(payload, error) {
   const description = error.issues?.map(({ path, code }) => `${path.join('.')}: ${code}`).join('; ') ?? error.message;
   return { kind: 'unparsed', payload, description };
 }
@@ -32,6 +34,19 @@ export function parseIsolated(item, parseItem) {
 /** Parses each item of `list`, which may be missing, to a list of events. */
 export function parseEach(list, parseItem) {
   return parseIsolated(list, () => listSchema.parse(list).flatMap((item) => parseIsolated(item, parseItem)));
+}
+
+/** Completes a message `event` with `parsePayload(item)`. Its sender is known, so a bad item leaves a placeholder. */
+export function completeMessageEvent(event, item, parsePayload) {
+  try {
+    const { length } = JSON.stringify(item);
+    if (length > MAX_EVENT_LENGTH) {
+      throw new RangeError(`The item has ${length} characters; the limit is ${MAX_EVENT_LENGTH}`);
+    }
+    return [{ ...event, ...parsePayload(item) }];
+  } catch (error) {
+    return [{ ...event, content: UNSUPPORTED_CONTENT }, createUnparsedEvent(item, error)];
+  }
 }
 
 /** Converts epoch seconds. A missing, malformed or future value becomes `now`. */

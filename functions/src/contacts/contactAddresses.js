@@ -1,4 +1,4 @@
-import { updateIfUnchanged } from '../database/commitWithRetry.js';
+import { deleteIfUnchanged, updateIfUnchanged, upsertIfUnchanged } from '../database/commitWithRetry.js';
 import { getContactAddressRef } from '../database/references.js';
 
 const FIELDS_BY_ADDRESS_TYPE = { phone: 'phones', email: 'emails' };
@@ -39,11 +39,10 @@ async function releaseAddress(workspaceRef, batch, contactId, addressKey) {
     return;
   }
   const otherHolderId = await findOtherHolderId(workspaceRef, contactId, addressKey);
-  const precondition = { lastUpdateTime: lookup.updateTime };
   if (otherHolderId) {
-    batch.update(lookup.ref, { contactId: otherHolderId }, precondition);
+    updateIfUnchanged(batch, lookup, { contactId: otherHolderId });
   } else {
-    batch.delete(lookup.ref, precondition);
+    deleteIfUnchanged(batch, lookup);
   }
 }
 
@@ -59,10 +58,8 @@ export async function updateAddressLookups({ workspaceRef }, batch, contactId, {
 
 /** Makes the `lookup` snapshot refer to `contactId`. */
 export function setAddressHolder(batch, lookup, contactId) {
-  if (!lookup.exists) {
-    batch.create(lookup.ref, { contactId });
-  } else if (lookup.get('contactId') !== contactId) {
-    updateIfUnchanged(batch, lookup, { contactId });
+  if (lookup.get('contactId') !== contactId) {
+    upsertIfUnchanged(batch, lookup, { contactId });
   }
 }
 

@@ -1,4 +1,5 @@
 import { documentIdSchema } from '@dostika/domain/schemas';
+import { splitIntoChunks } from '@dostika/domain/splitIntoChunks';
 import {
   compareTimelineEntries,
   createTimelineEntry,
@@ -40,10 +41,7 @@ async function listOwnContactIds(workspaceRef, contactId) {
 
 // With two `in` filters, Firestore's limit applies to the product of their lengths.
 function splitContactIds(contactIds, { statuses }) {
-  const chunkSize = Math.floor(MAX_IN_FILTER_LENGTH / (statuses?.length ?? 1));
-  return Array.from({ length: Math.ceil(contactIds.length / chunkSize) }, (_, index) =>
-    contactIds.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
+  return splitIntoChunks(contactIds, Math.floor(MAX_IN_FILTER_LENGTH / (statuses?.length ?? 1)));
 }
 
 // Reads one entry more than a page, which shows whether another page follows.

@@ -1,5 +1,6 @@
 import { getSortName } from '@dostika/domain/contacts';
 import { normalizeSearchText } from '@dostika/domain/searchText';
+import { splitIntoChunks } from '@dostika/domain/splitIntoChunks';
 
 import { MAX_IN_FILTER_LENGTH } from '../database/queryLimits.js';
 import { createLookupId, getContactAddressRef, getContactRef } from '../database/references.js';
@@ -12,10 +13,9 @@ async function getSnapshots(firestore, refsByKey) {
 }
 
 async function queryAnyOf(collectionRef, field, operator, values) {
-  const queries = [];
-  for (let index = 0; index < values.length; index += MAX_IN_FILTER_LENGTH) {
-    queries.push(collectionRef.where(field, operator, values.slice(index, index + MAX_IN_FILTER_LENGTH)).get());
-  }
+  const queries = splitIntoChunks(values, MAX_IN_FILTER_LENGTH).map((chunk) =>
+    collectionRef.where(field, operator, chunk).get(),
+  );
   return (await Promise.all(queries)).flatMap(({ docs }) => docs);
 }
 

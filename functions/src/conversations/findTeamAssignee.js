@@ -3,7 +3,7 @@ import { isAvailableUser, pickTeamAssignee } from '@dostika/domain/conversationR
 import { decodeRequiredSnapshot, getDocument } from '../database/documents.js';
 import { getUserRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
-import { countOpenConversations } from './countOpenConversations.js';
+import { countOpenConversations } from './openConversations.js';
 
 async function loadCandidate(workspaceRef, userId) {
   const user = await getDocument(getUserRef(workspaceRef, userId));

@@ -1,7 +1,7 @@
 import { documentIdSchema, MAX_COUNTED_USERS } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
-import { countOpenConversations } from './countOpenConversations.js';
+import { countOpenConversations } from './openConversations.js';
 
 /** The rules keep agents from counting a teammate's conversations, and the transfer sheet shows each workload. */
 export const getOpenConversationCounts = {

@@ -4,6 +4,7 @@ import { createRequiredTextSchema, documentIdSchema } from '@dostika/domain/sche
 import { listHiddenNumberIds, listWhatsappIds } from '@dostika/domain/whatsappPhones';
 import * as z from 'zod/mini';
 
+import { assertChannelType } from '../channels/requiredChannels.js';
 import { createWhatsappCustomer } from '../channels/whatsapp/createWhatsappCustomer.js';
 import { commitWithRetry } from '../database/commitWithRetry.js';
 import { decodeRequiredSnapshot } from '../database/documents.js';
@@ -46,12 +47,7 @@ export const startConversation = {
     const { channelId } = input;
     const context = { ...operationContext, channelId };
     const { firestore, user, getNow } = context;
-    const channel = await getSendingChannel(context, channelId);
-    if (channel.type !== CHANNEL_TYPE) {
-      throw new OperationError('invalid-input', `Channel ${channelId} has type ${channel.type}`, {
-        field: 'channelId',
-      });
-    }
+    assertChannelType(await getSendingChannel(context, channelId), CHANNEL_TYPE);
     const { customer, conversationKeys } = await resolveRecipient(context, input);
 
     return commitWithRetry(firestore, async (batch) => {

@@ -1,10 +1,10 @@
 import { createTextSchema, documentIdSchema, MAX_NOTE_LENGTH } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { assertAssignable } from '../administration/userGuards.js';
 import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.js';
 import { getConversationRef, getUserRef } from '../database/references.js';
 import { addJob } from '../jobs/addJob.js';
-import { OperationError } from '../operations/OperationError.js';
 import { assertCanManage, assertNotClosed, createAlreadyAssignedError } from './conversationGuards.js';
 import { findTeamAssignee } from './findTeamAssignee.js';
 import { addAssignmentEvent, addInternalNote } from './internalMessages.js';
@@ -33,12 +33,11 @@ export async function addTransfer(transaction, context, conversation, { userId, 
   assertCanManage(user, conversation);
   assertNotClosed(conversation);
 
-  const { id: assigneeId, status } = teamId
+  const assignee = teamId
     ? await findTeamAssignee(workspaceRef, teamId, conversation.assigneeId)
     : await getRequiredDocument(transaction, getUserRef(workspaceRef, userId));
-  if (status !== 'active') {
-    throw new OperationError('assignee-deactivated', `User ${assigneeId} has status ${status}`);
-  }
+  assertAssignable(assignee);
+  const assigneeId = assignee.id;
   if (assigneeId === conversation.assigneeId) {
     throw createAlreadyAssignedError(conversation);
   }

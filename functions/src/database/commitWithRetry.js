@@ -12,6 +12,20 @@ export function updateIfUnchanged(batch, snapshot, encodedFields) {
   batch.update(snapshot.ref, encodedFields, { lastUpdateTime: snapshot.updateTime });
 }
 
+/** Like `updateIfUnchanged`, and creates the document when `snapshot` found none. */
+export function upsertIfUnchanged(batch, snapshot, encodedFields) {
+  if (snapshot.exists) {
+    updateIfUnchanged(batch, snapshot, encodedFields);
+  } else {
+    batch.create(snapshot.ref, encodedFields);
+  }
+}
+
+/** Adds a deletion that fails the commit when the document has changed since `snapshot` was read. */
+export function deleteIfUnchanged(batch, snapshot) {
+  batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+}
+
 /**
  * Optimistic concurrency: `prepareBatch(batch)` reads without locks and guards its writes with `batch.create` or
  * `updateIfUnchanged`. It runs again after a conflict. Returns its result once the batch has committed.

@@ -1,6 +1,6 @@
 import { encodeFields } from '@dostika/domain/documentCodec';
 
-import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
+import { commitWithRetry, upsertIfUnchanged } from '../database/commitWithRetry.js';
 import { getUserRef, getWorkspaceRef } from '../database/references.js';
 import { createRelayEntry } from './createRelayEntry.js';
 
@@ -22,11 +22,7 @@ function storeNotification(userRef, payload, isRelayed) {
     if (snapshot.get('eventId') === payload.eventId) {
       return false;
     }
-    if (snapshot.exists) {
-      updateIfUnchanged(batch, snapshot, fields);
-    } else {
-      batch.create(snapshot.ref, fields);
-    }
+    upsertIfUnchanged(batch, snapshot, fields);
     return true;
   });
 }

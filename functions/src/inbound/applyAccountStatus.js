@@ -1,14 +1,9 @@
+import { listBusinessAccountChannels } from '../channels/listBusinessAccountChannels.js';
 import { setChannelStatus } from '../channels/setChannelStatus.js';
-import { getWorkspaceRef } from '../database/references.js';
 
 export async function applyAccountStatus({ firestore }, { businessAccountId, channelStatus }) {
-  const accounts = await firestore
-    .collection('channelAccounts')
-    .where('businessAccountId', '==', businessAccountId)
-    .get();
+  const channels = await listBusinessAccountChannels(firestore, businessAccountId);
   await Promise.all(
-    accounts.docs.map((account) =>
-      setChannelStatus(getWorkspaceRef(firestore, account.get('workspaceId')), account.get('channelId'), channelStatus),
-    ),
+    channels.map(({ workspaceRef, channelId }) => setChannelStatus(workspaceRef, channelId, channelStatus)),
   );
 }

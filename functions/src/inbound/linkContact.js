@@ -1,5 +1,5 @@
 import { createContactDocument } from '../contacts/contactWrites.js';
-import { updateIfUnchanged } from '../database/commitWithRetry.js';
+import { upsertIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot } from '../database/documents.js';
 import { getContactAddressRef, getContactRef } from '../database/references.js';
 import { updateIndexedRecord } from '../search/indexedRecords.js';
@@ -65,13 +65,7 @@ export async function linkContact(context, batch, { channelType, customer, conta
   }
 
   const link = createContact(context, batch, { customer, handles, phones: customer.phones.slice(0, 1) });
-  for (const snapshot of ownAddressSnapshots) {
-    if (snapshot.exists) {
-      // The lookup points to a deleted contact.
-      updateIfUnchanged(batch, snapshot, { contactId: link.contactId });
-    } else {
-      batch.create(snapshot.ref, { contactId: link.contactId });
-    }
-  }
+  // A lookup that exists here points to a deleted contact.
+  ownAddressSnapshots.forEach((snapshot) => upsertIfUnchanged(batch, snapshot, { contactId: link.contactId }));
   return link;
 }

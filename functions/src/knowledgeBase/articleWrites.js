@@ -1,7 +1,7 @@
 import { convertMarkdownToPlainText } from '@dostika/domain/markdownText';
 import { listSearchWords } from '@dostika/domain/searchText';
 
-import { updateIfUnchanged } from '../database/commitWithRetry.js';
+import { upsertIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
 import { deleteSearchEntry, setSearchEntry } from '../search/searchIndex.js';
 
@@ -22,11 +22,7 @@ export function saveArticle(context, batch, snapshot, changes) {
     bodyWords: listSearchWords(convertMarkdownToPlainText(fields.body)).join(' '),
     publicUrl: fields.isPublic ? `${getHelpCenterUrl(context)}/${snapshot.id}` : null,
   };
-  if (snapshot.exists) {
-    updateIfUnchanged(batch, snapshot, encodeWithUpdatedAt(article));
-  } else {
-    batch.create(snapshot.ref, encodeWithUpdatedAt(article));
-  }
+  upsertIfUnchanged(batch, snapshot, encodeWithUpdatedAt(article));
 
   // Phones search their own copy. The server searches only for customers, so its index omits internal articles.
   const writeSearchEntry = article.isPublic ? setSearchEntry : deleteSearchEntry;

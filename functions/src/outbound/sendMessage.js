@@ -7,7 +7,7 @@ import * as z from 'zod/mini';
 
 import { addFileReferences } from '../attachments/uploadRetention.js';
 import { assertOwnMessage, WRITTEN_MESSAGE_FIELDS } from '../conversations/writtenContent.js';
-import { commitWithRetry } from '../database/commitWithRetry.js';
+import { commitWithRetry, deleteIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeRequiredSnapshot, decodeSnapshot } from '../database/documents.js';
 import { getConversationRef, getExternalMessageRef, getMessageRef } from '../database/references.js';
 import { addJob } from '../jobs/addJob.js';
@@ -87,7 +87,7 @@ function withdrawMessage({ firestore, workspaceRef }, { conversationId, id }) {
     if (snapshot.get('deliveryStatus') !== 'pending') {
       return decodeSnapshot(snapshot);
     }
-    batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+    deleteIfUnchanged(batch, snapshot);
     return null;
   });
 }

@@ -1,4 +1,4 @@
-import { updateIfUnchanged } from '../database/commitWithRetry.js';
+import { deleteIfUnchanged, updateIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot, encodeWithUpdatedAt } from '../database/documents.js';
 import { deleteSearchEntry, setSearchEntry } from './searchIndex.js';
 
@@ -16,6 +16,6 @@ export function updateIndexedRecord({ workspaceRef }, batch, snapshot, changes) 
 }
 
 export function deleteIndexedRecord({ workspaceRef }, batch, snapshot) {
-  batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
+  deleteIfUnchanged(batch, snapshot);
   deleteSearchEntry(batch, workspaceRef, snapshot.ref, decodeSnapshot(snapshot));
 }

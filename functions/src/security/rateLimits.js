@@ -1,6 +1,6 @@
 import { encodeFields } from '@dostika/domain/documentCodec';
 
-import { commitWithRetry, updateIfUnchanged } from '../database/commitWithRetry.js';
+import { commitWithRetry, upsertIfUnchanged } from '../database/commitWithRetry.js';
 import { decodeSnapshot } from '../database/documents.js';
 import { createLookupId } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
@@ -18,11 +18,7 @@ export async function addRateLimitUse({ workspaceRef, getNow }, batch, keyParts,
     return false;
   }
   const fields = encodeFields({ useCount: useCount + 1, expiresAt });
-  if (snapshot.exists) {
-    updateIfUnchanged(batch, snapshot, fields);
-  } else {
-    batch.create(snapshot.ref, fields);
-  }
+  upsertIfUnchanged(batch, snapshot, fields);
   return true;
 }
 

@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import * as z from 'zod/mini';
 
-import { countOpenConversations } from '../conversations/countOpenConversations.js';
+import { countOpenConversations } from '../conversations/openConversations.js';
 import { decodeSnapshot } from '../database/documents.js';
 
 const COUNT_CONCURRENCY = 25;

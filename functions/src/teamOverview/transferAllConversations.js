@@ -1,5 +1,6 @@
 import { documentIdSchema } from '@dostika/domain/schemas';
 
+import { queryOpenConversations } from '../conversations/openConversations.js';
 import { addTransfer, createTransferSchema } from '../conversations/transferConversation.js';
 import { decodeSnapshot } from '../database/documents.js';
 
@@ -11,12 +12,7 @@ export const transferAllConversations = {
   inputSchema: createTransferSchema({ fromUserId: documentIdSchema }),
 
   async handleRequest({ fromUserId, ...target }, context) {
-    const { docs } = await context.workspaceRef
-      .collection('conversations')
-      .where('assigneeId', '==', fromUserId)
-      .where('status', '==', 'assigned')
-      .limit(PAGE_SIZE)
-      .get();
+    const { docs } = await queryOpenConversations(context.workspaceRef, fromUserId).limit(PAGE_SIZE).get();
 
     // One at a time, because a team's next assignee depends on the previous transfer.
     for (const { ref } of docs) {

@@ -1,4 +1,4 @@
-import { getWorkspaceRef } from '../database/references.js';
+import { listBusinessAccountChannels } from '../channels/listBusinessAccountChannels.js';
 import { addJob } from '../jobs/addJob.js';
 import { listStoredTemplates, replaceLanguage, updateTemplate } from './templateStore.js';
 
@@ -21,14 +21,8 @@ async function storeReview(context, channelId, { externalId, name, at, review })
 /** Templates belong to the business account, so an event concerns each of its connected numbers. */
 export async function applyTemplateUpdate(services, event) {
   const { firestore } = services;
-  const accounts = await firestore
-    .collection('channelAccounts')
-    .where('businessAccountId', '==', event.businessAccountId)
-    .get();
-
-  for (const account of accounts.docs) {
-    const { workspaceId, channelId } = account.data();
-    const context = { ...services, workspaceRef: getWorkspaceRef(firestore, workspaceId) };
+  for (const { workspaceRef, channelId } of await listBusinessAccountChannels(firestore, event.businessAccountId)) {
+    const context = { ...services, workspaceRef };
     if (!(await storeReview(context, channelId, event))) {
       const batch = firestore.batch();
       addJob(batch, context, 'templatesOutdated', { channelId, name: event.name });

@@ -2,7 +2,8 @@ import { createRequiredTextSchema, documentIdSchema } from '@dostika/domain/sche
 import { isSubmittedTemplate } from '@dostika/domain/templateEditing';
 import * as z from 'zod/mini';
 
-import { callWithChannelToken, getRequiredChannel } from '../channelSetup/providerRequests.js';
+import { getRequiredChannel } from '../channels/requiredChannels.js';
+import { callWithChannelToken } from '../channelSetup/providerRequests.js';
 import { getDocument } from '../database/documents.js';
 import { findLanguage, getTemplateRef, updateTemplate } from './templateStore.js';
 

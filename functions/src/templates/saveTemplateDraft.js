@@ -7,7 +7,7 @@ import * as z from 'zod/mini';
 
 import { resolveAttachments } from '../attachments/resolveAttachments.js';
 import { addFileReferences } from '../attachments/uploadRetention.js';
-import { getChannelOfType } from '../channelSetup/providerRequests.js';
+import { getChannelOfType } from '../channels/requiredChannels.js';
 import { OperationError } from '../operations/OperationError.js';
 import { assertEditable, createViolationError } from './draftGuards.js';
 import { findLanguage, getTemplateRef, listStoredTemplates, replaceLanguage, updateTemplate } from './templateStore.js';

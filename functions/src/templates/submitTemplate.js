@@ -8,8 +8,9 @@ import * as z from 'zod/mini';
 
 import { readFileBytes } from '../attachments/attachmentStore.js';
 import { getRequiredFile } from '../attachments/resolveAttachments.js';
+import { getRequiredChannel } from '../channels/requiredChannels.js';
 import { getMetaApp } from '../channelSetup/getMetaApp.js';
-import { callWithChannelToken, getRequiredChannel } from '../channelSetup/providerRequests.js';
+import { callWithChannelToken } from '../channelSetup/providerRequests.js';
 import { addJob } from '../jobs/addJob.js';
 import { createTemplateDefinition } from './createTemplateDefinition.js';
 import { assertEditable, createViolationError } from './draftGuards.js';

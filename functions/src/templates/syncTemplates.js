@@ -4,7 +4,8 @@ import { documentIdSchema } from '@dostika/domain/schemas';
 import pMap from 'p-map';
 import * as z from 'zod/mini';
 
-import { callWithChannelToken, getChannelOfType } from '../channelSetup/providerRequests.js';
+import { getChannelOfType } from '../channels/requiredChannels.js';
+import { callWithChannelToken } from '../channelSetup/providerRequests.js';
 import { createLookupId } from '../database/references.js';
 import { listGraphPages } from '../gateways/listGraphPages.js';
 import { mergeProviderLanguages } from './mergeProviderLanguages.js';

@@ -1,10 +1,10 @@
 import { encodeFields } from '@dostika/domain/documentCodec';
 import { createTicketActivity, getTicketActivityPath } from '@dostika/domain/tickets';
 
+import { assertAssignable } from '../administration/userGuards.js';
 import { decodeRequiredSnapshot } from '../database/documents.js';
 import { getContactRef, getUserRef } from '../database/references.js';
 import { addJob } from '../jobs/addJob.js';
-import { OperationError } from '../operations/OperationError.js';
 
 export function getTicketRef(workspaceRef, ticketId) {
   return workspaceRef.collection('tickets').doc(ticketId);
@@ -22,10 +22,7 @@ export function addHistoryEntry({ workspaceRef, user, getNow }, batch, ticketId,
 
 /** Rejects unless `assigneeId` is an active member, and adds the job that notifies them. */
 export async function addAssignment(context, batch, ticketId, assigneeId) {
-  const { status } = decodeRequiredSnapshot(await getUserRef(context.workspaceRef, assigneeId).get());
-  if (status !== 'active') {
-    throw new OperationError('assignee-deactivated', `User ${assigneeId} has status ${status}`);
-  }
+  assertAssignable(decodeRequiredSnapshot(await getUserRef(context.workspaceRef, assigneeId).get()));
   if (assigneeId !== context.user.id) {
     addJob(batch, context, 'ticketAssigned', { ticketId, actorId: context.user.id, assigneeId });
   }

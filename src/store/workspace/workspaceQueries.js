@@ -1,3 +1,5 @@
+import { MAX_CHANNEL_COUNT, MAX_TEAM_COUNT } from '@dostika/domain/administrationSchemas';
+
 import { createOfflineQuery } from '../cache/createOfflineQuery';
 
 function createReferenceQuery(collectionPath, limit) {
@@ -10,5 +12,5 @@ export const ALL_USERS_QUERY = { ...createOfflineQuery('users', { limit: 5000 })
 /** Each change moves its user to the top of this query. The cache's periodic refresh covers a larger burst. */
 export const CHANGED_USERS_QUERY = createOfflineQuery('users', { limit: 5 });
 
-export const TEAMS_QUERY = createReferenceQuery('teams', 200);
-export const CHANNELS_QUERY = createReferenceQuery('channels', 200);
+export const TEAMS_QUERY = createReferenceQuery('teams', MAX_TEAM_COUNT);
+export const CHANNELS_QUERY = createReferenceQuery('channels', MAX_CHANNEL_COUNT);

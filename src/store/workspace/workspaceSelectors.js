@@ -1,3 +1,4 @@
+import { DEFAULT_SLA_TARGET_MINUTES } from '@dostika/domain/administrationSchemas';
 import { CHANNEL_TYPES } from '@dostika/domain/channelPolicies';
 import { createSelector } from '@reduxjs/toolkit';
 
@@ -5,7 +6,6 @@ import { WORKSPACES_PATH } from '../../services/firebase/firestoreReferences';
 import { selectCollection, selectDocument } from '../documents/documentSelectors';
 import { selectUserId, selectWorkspaceId } from '../session/sessionSlice';
 
-const DEFAULT_SLA_TARGET_MINUTES = 15;
 const AVAILABILITY_RANKS = { available: 0, busy: 1, offline: 2 };
 
 function sortByName(documents) {

@@ -3,7 +3,7 @@ import { encodeFields } from '@dostika/domain/documentCodec';
 import { FieldPath } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
-import { commitWithRetry, updateIfUnchanged } from '../../database/commitWithRetry.js';
+import { commitWithRetry, upsertIfUnchanged } from '../../database/commitWithRetry.js';
 import { decodeSnapshot } from '../../database/documents.js';
 import { getChannelRef, getWorkspaceRef } from '../../database/references.js';
 import { setChannelStatus } from '../setChannelStatus.js';
@@ -30,12 +30,7 @@ function acquireLease({ firestore, getNow }, cursorRef, channel) {
     if (cursor.leaseExpiresAt > getNow() || isBackingOff) {
       return null;
     }
-    const lease = encodeFields({ leaseExpiresAt: getNow() + LEASE_MS });
-    if (snapshot.exists) {
-      updateIfUnchanged(batch, snapshot, lease);
-    } else {
-      batch.create(cursorRef, lease);
-    }
+    upsertIfUnchanged(batch, snapshot, encodeFields({ leaseExpiresAt: getNow() + LEASE_MS }));
     return cursor;
   });
 }

@@ -7,8 +7,8 @@ import { addAssignmentEvent } from '../../conversations/internalMessages.js';
 import { commitWithRetry } from '../../database/commitWithRetry.js';
 import { findConversationByKeys, saveConversation } from '../../inbound/conversationLookup.js';
 import { linkContact } from '../../inbound/linkContact.js';
-import { OperationError } from '../../operations/OperationError.js';
 import { getSendingChannel } from '../../outbound/messageClaims.js';
+import { assertChannelType } from '../requiredChannels.js';
 
 /** Creates a thread that the caller holds, and sends nothing. A repeated request returns the same thread. */
 export const startEmailConversation = {
@@ -24,10 +24,8 @@ export const startEmailConversation = {
   async handleRequest({ requestId, channelId, contactId, to, subject }, operationContext) {
     const context = { ...operationContext, channelId };
     const { firestore, user, getNow } = context;
-    const { type: channelType } = await getSendingChannel(context, channelId);
-    if (channelType !== 'email') {
-      throw new OperationError('invalid-input', `Channel ${channelId} has type ${channelType}`, { field: 'channelId' });
-    }
+    const channelType = 'email';
+    assertChannelType(await getSendingChannel(context, channelId), channelType);
 
     return commitWithRetry(firestore, async (batch) => {
       const lookup = await findConversationByKeys(context, [`${user.id} ${requestId} ${to}`]);

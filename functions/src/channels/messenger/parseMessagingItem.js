@@ -1,9 +1,8 @@
 import * as z from 'zod/mini';
 
 import {
-  createUnparsedEvent,
+  completeMessageEvent,
   externalIdSchema,
-  MAX_EVENT_LENGTH,
   optionalIdSchema,
   optionalTextSchema,
   parseEventTime,
@@ -28,9 +27,6 @@ function createChangeFields(kind, { mid }, version, content) {
 
 function parsePayload(item) {
   const { message, message_edit: edit, reaction, postback, referral, timestamp } = item;
-  if (JSON.stringify(item).length > MAX_EVENT_LENGTH) {
-    throw new RangeError(`The item has more than ${MAX_EVENT_LENGTH} characters`);
-  }
   if (message?.is_deleted) {
     return createChangeFields('deletion', message, 1, { type: 'deleted', body: '' });
   }
@@ -84,10 +80,8 @@ export function parseMessagingItem(item, { isStandby, now }) {
     correlationId: optionalIdSchema.parse(item.message?.metadata),
     at: Math.round(parseEventTime(item.timestamp / 1000, now)),
   };
-  try {
+  return completeMessageEvent(event, item, () => {
     const payload = parsePayload(item);
-    return [{ ...event, ...payload, content: { ...payload.content, isAutoReplySuppressed: isStandby } }];
-  } catch (error) {
-    return [{ ...event, content: { type: 'unsupported', body: '' } }, createUnparsedEvent(item, error)];
-  }
+    return { ...payload, content: { ...payload.content, isAutoReplySuppressed: isStandby } };
+  });
 }

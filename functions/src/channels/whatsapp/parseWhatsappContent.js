@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
 
-import { externalIdSchema, optionalTextSchema } from '../webhookParsing.js';
-
-export const UNSUPPORTED_CONTENT = { type: 'unsupported', body: '' };
+import { externalIdSchema, optionalTextSchema, UNSUPPORTED_CONTENT } from '../webhookParsing.js';
 
 const mediaSchema = z.object({
   id: externalIdSchema,

@@ -1,15 +1,14 @@
 import * as z from 'zod/mini';
 
 import {
-  createUnparsedEvent,
+  completeMessageEvent,
   externalIdSchema,
-  MAX_EVENT_LENGTH,
   optionalIdSchema,
   optionalTextSchema,
   parseEventTime,
 } from '../webhookParsing.js';
 import { createWhatsappCustomer } from './createWhatsappCustomer.js';
-import { parseWhatsappContent, UNSUPPORTED_CONTENT } from './parseWhatsappContent.js';
+import { parseWhatsappContent } from './parseWhatsappContent.js';
 
 const profileTextSchema = z.catch(z.optional(z.string().check(z.trim(), z.maxLength(256))), undefined);
 
@@ -81,10 +80,6 @@ function parseReferral(rawReferral) {
 }
 
 function parsePayload(message) {
-  const { length } = JSON.stringify(message);
-  if (length > MAX_EVENT_LENGTH) {
-    throw new RangeError(`The message has ${length} characters; the limit is ${MAX_EVENT_LENGTH}`);
-  }
   switch (message.type) {
     case 'reaction':
       return {
@@ -125,10 +120,5 @@ export function parseWhatsappMessage(message, { value, direction, now }) {
     customer: parseCustomer(envelope, { value, direction }),
     groupId: envelope.group_id,
   };
-  try {
-    return [{ ...event, ...parsePayload(message) }];
-  } catch (error) {
-    // The sender is known, so the agent sees that something arrived.
-    return [{ ...event, content: UNSUPPORTED_CONTENT }, createUnparsedEvent(message, error)];
-  }
+  return completeMessageEvent(event, message, parsePayload);
 }

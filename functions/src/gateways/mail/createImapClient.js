@@ -1,7 +1,7 @@
 import { createConnectionError } from './createConnectionError.js';
+import { MAIL_TIMEOUTS } from './mailTimeouts.js';
 import { resolvePublicEndpoint } from './resolvePublicEndpoint.js';
 
-const TIMEOUTS = { connectionTimeout: 10000, greetingTimeout: 10000, socketTimeout: 30000 };
 const BY_UID = { uid: true };
 
 function createInbox(client) {
@@ -38,7 +38,7 @@ export function createImapClient({ resolveEndpoint = resolvePublicEndpoint } = {
       // Only polling and account setup need this large library, so the other functions start without it.
       const { ImapFlow } = await import('imapflow');
       const client = new ImapFlow({
-        ...TIMEOUTS,
+        ...MAIL_TIMEOUTS,
         host: address,
         port,
         servername,

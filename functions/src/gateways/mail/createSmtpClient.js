@@ -3,9 +3,9 @@ import SMTPConnection from 'nodemailer/lib/smtp-connection';
 
 import { ProviderError, RETRYABLE_FAILURE, UNKNOWN_OUTCOME } from '../ProviderError.js';
 import { createConnectionError } from './createConnectionError.js';
+import { MAIL_TIMEOUTS } from './mailTimeouts.js';
 import { resolvePublicEndpoint } from './resolvePublicEndpoint.js';
 
-const TIMEOUTS = { connectionTimeout: 10000, greetingTimeout: 10000, socketTimeout: 30000 };
 const UNREACHABLE_RECIPIENT = { outcome: 'rejected', reason: 'mail-undeliverable' };
 
 // The connection reports a socket failure as an event and a refusal through the callback.
@@ -31,7 +31,7 @@ export function createSmtpClient({ resolveEndpoint = resolvePublicEndpoint } = {
   async function openConnection({ smtpHost, smtpPort, username, password }) {
     const { address, port, servername, security } = await resolveEndpoint({ host: smtpHost, port: smtpPort });
     const connection = new SMTPConnection({
-      ...TIMEOUTS,
+      ...MAIL_TIMEOUTS,
       host: address,
       port,
       servername,

@@ -1,3 +1,4 @@
+import { COMMENT_CHANNEL_TYPES } from '@dostika/domain/comments';
 import { useTranslation } from 'react-i18next';
 
 import NavigationRow from '../../../components/NavigationRow';
@@ -9,8 +10,6 @@ import ChannelRow from '../components/ChannelRow';
 import ConnectionNotice from '../components/ConnectionNotice';
 import ConnectionRows from '../components/ConnectionRows';
 import WhatsappRows from '../components/WhatsappRows';
-
-const COMMENT_CHANNEL_TYPES = ['facebook', 'instagram'];
 
 export default function ChannelScreen({ channel, navigation }) {
   const { t } = useTranslation();
