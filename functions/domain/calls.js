@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from './phoneNumbers.js';
 
-const MAX_CALL_ID_LENGTH = 128;
+// The rules accept ids of 128 characters, and the id of a callback task adds a prefix to its call's.
+const MAX_CALL_ID_LENGTH = 119;
 
 /** The statuses of a call that is over, and so belongs in a history. */
 export const FINISHED_CALL_STATUSES = ['wrapUpPending', 'ended', 'missed'];
@@ -11,6 +12,11 @@ export const FINISHED_CALL_STATUSES = ['wrapUpPending', 'ended', 'missed'];
  */
 export function createInboundCallId(extension, pbxCallId) {
   return `in-${extension}-${pbxCallId}`.replace(/[^\w-]/g, '_').slice(0, MAX_CALL_ID_LENGTH);
+}
+
+/** A call has one callback task, also when its wrap-up is saved again. */
+export function getCallbackTaskId(callId) {
+  return `callback-${callId}`;
 }
 
 /** The PBX sets `answeredAt` also when a device without this app, such as a desk phone, takes the call. */

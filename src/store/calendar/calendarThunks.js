@@ -1,4 +1,5 @@
 import { createCalendarItem, MAX_ITEM_TITLE_LENGTH } from '@dostika/domain/calendarItems';
+import { getCallbackTaskId } from '@dostika/domain/calls';
 
 import { enqueueOwnerWrite } from '../outbox/outboxThunks';
 import { selectUserId } from '../session/sessionSlice';
@@ -15,10 +16,9 @@ export function saveCalendarItem({ id, ...item }) {
   };
 }
 
-/** A call has one callback task, also when its wrap-up is saved again. */
 export function saveCallbackTask({ id, contactId, contactName, number }, { title, start, note }) {
   return saveCalendarItem({
-    id: `callback-${id}`,
+    id: getCallbackTaskId(id),
     kind: 'task',
     title: title.slice(0, MAX_ITEM_TITLE_LENGTH),
     start,
