@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './app/setUpPreviewDirection';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -32,7 +33,7 @@ connectToEmulators(platformAdapters.firebaseClient, { host, basePort });
 
 function DevApp() {
   const app = <App platformAdapters={platformAdapters} />;
-  return isPreview ? <PreviewFrame layoutDirection={platformAdapters.layoutDirection}>{app}</PreviewFrame> : app;
+  return isPreview ? <PreviewFrame>{app}</PreviewFrame> : app;
 }
 
 // In the preview, an OAuth popup returns to this page only to hand its result to the window that opened it.

@@ -9,7 +9,14 @@ const COMMANDS_BY_FORMAT = {
   unorderedList: 'insertUnorderedList',
   orderedList: 'insertOrderedList',
 };
-const STYLE = { flex: 1, padding: 16, outline: 0, overflowY: 'auto', font: '16px/1.45 system-ui, sans-serif' };
+const STYLE = {
+  flex: 1,
+  padding: 16,
+  outline: 0,
+  overflowY: 'auto',
+  unicodeBidi: 'plaintext',
+  font: '16px/1.45 system-ui, sans-serif',
+};
 
 /** The editable element that the phone's editor has inside its WebView. */
 export default function PreviewRichTextEditor({ ref, label, initialHtml, onChangeHtml, onChangeFormats, onFocus }) {
@@ -48,7 +55,7 @@ export default function PreviewRichTextEditor({ ref, label, initialHtml, onChang
         contentEditable
         role="textbox"
         aria-label={label}
-        dir="auto"
+
         style={{ ...STYLE, color: colors.textPrimary }}
         onFocus={onFocus}
         onInput={reportChange}

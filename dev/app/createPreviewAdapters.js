@@ -4,7 +4,6 @@ import { createMediaPicker } from '../../src/adapters/createMediaPicker';
 import { createPortableAdapters } from '../../src/adapters/createPortableAdapters';
 import { createFakeAttachmentFiles } from '../fakes/createFakeAttachmentFiles';
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
-import { createFakeLayoutDirection } from '../fakes/createFakeLayoutDirection';
 import { createFakeSystemNotifications } from '../fakes/createFakeSystemNotifications';
 import FakeDateTimePicker from '../fakes/FakeDateTimePicker';
 import PreviewEmailWebView from './PreviewEmailWebView';
@@ -32,7 +31,6 @@ export function createPreviewAdapters(firebaseSettings) {
     DateTimePicker: FakeDateTimePicker,
     EmailWebView: PreviewEmailWebView,
     RichTextEditor: PreviewRichTextEditor,
-    layoutDirection: createFakeLayoutDirection(),
     systemNotifications: createFakeSystemNotifications({ isGranted: !globalThis.DOSTIKA_DENY_NOTIFICATIONS }),
   };
 }

@@ -26,6 +26,10 @@
       textarea {
         outline: none;
       }
+      /* React Native mirrors the alignment of a Text, and not that of a TextInput. */
+      body[dir='rtl'] [style*='text-align: left']:not(input, textarea) {
+        text-align: right !important;
+      }
     </style>
   </head>
   <body>

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import { createAttachmentFiles } from './createAttachmentFiles';
-import { createLayoutDirection } from './createLayoutDirection';
 import { createMediaPicker } from './createMediaPicker';
 import { createOAuthBrowser } from './createOAuthBrowser';
 import { createPortableAdapters } from './createPortableAdapters';
@@ -18,7 +17,6 @@ export function createNativeAdapters(firebaseSettings) {
     EmailWebView,
     RichTextEditor,
     attachmentFiles: createAttachmentFiles(),
-    layoutDirection: createLayoutDirection(AsyncStorage),
     mediaPicker: createMediaPicker(),
     oauthBrowser: createOAuthBrowser(),
     systemNotifications: createSystemNotifications(),

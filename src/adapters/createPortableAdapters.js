@@ -4,9 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { createConnectivity } from './createConnectivity';
 import { createDatabase } from './createDatabase';
 import { createFirebaseClient } from './createFirebaseClient';
+import { createLayoutDirection } from './createLayoutDirection';
 import { createPushGateway } from './createPushGateway';
 
-/** The adapters for storage and the network, whose libraries run on every platform. */
+/** The adapters whose libraries run on every platform. */
 export function createPortableAdapters(firebaseSettings, persistence) {
   const adapters = {
     firebaseClient: createFirebaseClient(firebaseSettings, { persistence }),
@@ -14,6 +15,7 @@ export function createPortableAdapters(firebaseSettings, persistence) {
     generateId: randomUUID,
     connectivity: createConnectivity(),
     database: createDatabase(),
+    layoutDirection: createLayoutDirection(AsyncStorage),
   };
   return { ...adapters, pushGateway: createPushGateway(adapters) };
 }
