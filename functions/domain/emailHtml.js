@@ -8,6 +8,11 @@ export function convertTextToHtml(text) {
   return text.replace(/[&<>"\n]/g, (character) => ENTITIES_BY_CHARACTER[character]);
 }
 
+/** Replaces the `/shortcut` at the end of the editor's `html` with `text`. */
+export function completeShortcutInHtml(html, text) {
+  return html.replace(/\/[^\s/<>]*\s*(?=(<[^>]*>\s*)*$)/, () => convertTextToHtml(text));
+}
+
 function numberListItems(listHtml) {
   let itemCount = 0;
   return listHtml.replace(/<li\b[^>]*>/g, () => `<div>${(itemCount += 1)}. `);

@@ -1,4 +1,4 @@
-import { convertEditorHtmlToText, convertTextToHtml } from './emailHtml.js';
+import { completeShortcutInHtml, convertEditorHtmlToText, convertTextToHtml } from './emailHtml.js';
 
 test.each([
   ['<div>One</div><div>Two</div>', 'One\nTwo'],
@@ -16,4 +16,12 @@ test.each([
 
 test('text with markup stays text in HTML', () => {
   expect(convertTextToHtml('<b>"A" & B</b>\nC')).toBe('&lt;b&gt;&quot;A&quot; &amp; B&lt;/b&gt;<br>C');
+});
+
+test.each([
+  ['/', 'Q&amp;A: $&amp;'],
+  ['<div><b>Hello</b> /fa&nbsp;</div><div><br></div>', '<div><b>Hello</b> Q&amp;A: $&amp;</div><div><br></div>'],
+  ['<a href="https://shop.example/fa">/fa</a> /fa', '<a href="https://shop.example/fa">/fa</a> Q&amp;A: $&amp;'],
+])('completes the last shortcut of %s', (html, expectedHtml) => {
+  expect(completeShortcutInHtml(html, 'Q&A: $&')).toBe(expectedHtml);
 });

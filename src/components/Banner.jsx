@@ -44,5 +44,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.lg,
   },
   text: { flex: 1, paddingVertical: SPACING.md },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '35%', justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '35%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

@@ -13,7 +13,7 @@ import RecordRow from './RecordRow';
 const SEPARATOR = ' · \u200E';
 
 /** Shows the company, and the phone, email or tag that matches `terms`, or else the first address. */
-function ContactRow({ contact, terms = [], trailing, onCall, onPress }) {
+function ContactRow({ contact, terms = [], isCompanyVisible = true, trailing, onCall, onPress }) {
   const { t } = useTranslation();
   const { id, name, companyName, phones, emails, tags } = contact;
   const addresses = [...phones.map(formatPhoneNumber), ...emails];
@@ -25,7 +25,7 @@ function ContactRow({ contact, terms = [], trailing, onCall, onPress }) {
         <RecordRow
           leading={<Avatar id={id} name={name} size={44} />}
           title={name || t('common.unnamedCustomer')}
-          subtitle={[companyName, detail].filter(Boolean).join(SEPARATOR)}
+          subtitle={[isCompanyVisible && companyName, detail].filter(Boolean).join(SEPARATOR)}
           terms={terms}
           trailing={trailing}
           onPress={() => onPress(contact)}

@@ -27,5 +27,5 @@ export default function FormLayout({ footer, horizontalPadding = SPACING.lg, chi
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm },
 });

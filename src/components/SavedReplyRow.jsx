@@ -4,14 +4,14 @@ import { SPACING } from '../theme/metrics';
 import Touchable from './Touchable';
 import UserText from './UserText';
 
-export default function SavedReplyRow({ reply, numberOfLines = 2, onPress }) {
+export default function SavedReplyRow({ reply, previewText = reply.body, numberOfLines = 2, onPress }) {
   return (
     <Touchable hasHighlight style={styles.row} onPress={() => onPress(reply)}>
       <UserText size="title" weight="medium" color="accentText" numberOfLines={1}>
         {`/${reply.shortcut}`}
       </UserText>
       <UserText color="textSecondary" numberOfLines={numberOfLines}>
-        {reply.body}
+        {previewText}
       </UserText>
     </Touchable>
   );

@@ -16,7 +16,7 @@ export default function SearchableOptionSheet({ title, options, request = LOADED
   const [searchText, setSearchText] = useState('');
   const query = normalizeSearchText(searchText);
   const matches = options
-    .filter(({ label }) => normalizeSearchText(label).includes(query))
+    .filter(({ label, subtitle = '' }) => normalizeSearchText(`${label} ${subtitle}`).includes(query))
     .sort((first, second) => Number(second.value === value) - Number(first.value === value));
 
   function selectOption(option) {
@@ -35,6 +35,7 @@ export default function SearchableOptionSheet({ title, options, request = LOADED
         <ChoiceRow
           key={option.value}
           title={option.label}
+          subtitle={option.subtitle}
           isSelected={option.value === value}
           onPress={() => selectOption(option)}
         />

@@ -1,14 +1,18 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../theme/metrics';
+import { useScreenSize } from '../theme/useScreenSize';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import { playSelectionHaptic } from './haptics';
 import Touchable from './Touchable';
 
+const MAX_REGULAR_OPTION_COUNT = 3;
+
 /** Each option is `{ value, label, trailing? }`. Options that are wider than the control scroll. */
 export default function SegmentedControl({ options, value, onChange, style }) {
   const { colors } = useTheme();
+  const isCompact = useScreenSize().isNarrow && options.length > MAX_REGULAR_OPTION_COUNT;
   const selectedStyle = { backgroundColor: colors.background, boxShadow: `0 1px 3px ${colors.shadow}` };
 
   function selectOption(option) {
@@ -35,8 +39,12 @@ export default function SegmentedControl({ options, value, onChange, style }) {
               style={styles.target}
               onPress={() => selectOption(option)}
             >
-              <View style={[styles.segment, isSelected && selectedStyle]}>
-                <AppText weight="medium" color={isSelected ? 'textPrimary' : 'textSecondary'}>
+              <View style={[styles.segment, isCompact && styles.compactSegment, isSelected && selectedStyle]}>
+                <AppText
+                  size={isCompact ? 'caption' : 'body'}
+                  weight="medium"
+                  color={isSelected ? 'textPrimary' : 'textSecondary'}
+                >
                   {option.label}
                 </AppText>
                 {option.trailing}
@@ -62,4 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },
+  compactSegment: { gap: SPACING.xs, paddingHorizontal: 6 },
 });

@@ -20,12 +20,16 @@ export default function TextField({
   trailing,
   isUnderlined = false,
   isTall = false,
+  isCompact = false,
   onBlur,
   ...inputProps
 }) {
-  const { colors, isDark, isRtl, direction } = useTheme();
+  const { colors, isDark, direction } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const textDirection = inputProps.value ? getTextDirection(inputProps.value) : direction;
+  const alignmentDirection = inputProps.multiline ? textDirection : direction;
+  const labelColor = isFocused ? 'accentText' : 'textSecondary';
   const focusColor = isFocused ? colors.primary : colors.inputBorder;
 
   function handleBlur(event) {
@@ -35,7 +39,7 @@ export default function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText size="label" weight="medium" color={isFocused ? 'accentText' : 'textSecondary'}>
+      <AppText size="label" weight="medium" color={errorText ? 'danger' : labelColor}>
         {label}
       </AppText>
       <View
@@ -57,9 +61,10 @@ export default function TextField({
             styles.input,
             inputProps.multiline && styles.multilineInput,
             isTall && styles.tallInput,
-            getFont('regular', inputProps.value ? getTextDirection(inputProps.value) : direction),
+            isCompact && styles.compactInput,
+            getFont('regular', textDirection),
             // Unlike Text, TextInput does not mirror its alignment.
-            { color: colors.textPrimary, textAlign: isRtl ? 'right' : 'left' },
+            { color: colors.textPrimary, textAlign: alignmentDirection === 'rtl' ? 'right' : 'left' },
           ]}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
@@ -90,5 +95,6 @@ const styles = StyleSheet.create({
     fontSize: TEXT_SIZES.title.fontSize,
   },
   multilineInput: { minHeight: 76, maxHeight: 180, textAlignVertical: 'top' },
+  compactInput: { minHeight: 46, maxHeight: 62 },
   tallInput: { minHeight: 200, maxHeight: 240 },
 });

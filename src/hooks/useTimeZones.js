@@ -1,6 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
 import { fetchTimeZones } from '../store/administration/administrationThunks';
 import { useRequest } from './useRequest';
 
 export function useTimeZones() {
-  return useRequest(fetchTimeZones);
+  const { i18n } = useTranslation();
+
+  return useRequest(fetchTimeZones, i18n.language);
 }

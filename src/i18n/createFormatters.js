@@ -8,6 +8,8 @@ import 'moment/locale/uz-latn';
 
 import moment from 'moment';
 
+import { capitalizeText } from './capitalizeText';
+
 // Every language shows Western digits, as phone numbers and codes do.
 moment.updateLocale('ar', { postformat: (text) => text.replace(/,/g, '،') });
 // Importing a locale activates it, and stored values need the English one.
@@ -88,7 +90,8 @@ export function createFormatters({ t, language, uses24HourClock }) {
     formatShortDuration,
     formatNumber,
     formatFullDay: (time) => formatMoment(time, t('dateFormats.fullDay')),
-    formatMonth: (time) => formatMoment(time, t('dateFormats.monthYear')),
+    formatMonth: (time) => capitalizeText(formatMoment(time, t('dateFormats.monthYear'))),
+    formatWeekday: (day) => capitalizeText(formatMoment(moment().day(day), 'dddd')),
     // 0 is Sunday. `weekdayNames` start with this day.
     firstWeekday: startOfWeek.day(),
     weekdayNames: Array.from({ length: WEEKDAY_RANGE_DAYS }, (_, index) =>

@@ -11,8 +11,9 @@ import '@formatjs/intl-pluralrules/locale-data/uz';
 
 import { createInstance } from 'i18next';
 
-import { FALLBACK_LANGUAGE } from './languages';
+import { FALLBACK_LANGUAGE, getLanguageDirection } from './languages';
 import { BUNDLES_BY_LANGUAGE } from './locales';
+import { isolatePhoneNumbers } from './textDirection';
 
 export function createI18n(language) {
   const i18n = createInstance();
@@ -22,8 +23,8 @@ export function createI18n(language) {
     resources: {},
     initAsync: false,
     showSupportNotice: false,
-    // React Native renders text, not markup.
-    interpolation: { escapeValue: false },
+    // React Native renders text, not markup, so a value needs only bidirectional escaping.
+    interpolation: { escapeValue: getLanguageDirection(language) === 'rtl', escape: isolatePhoneNumbers },
   });
   for (const bundleLanguage of new Set([language, FALLBACK_LANGUAGE])) {
     // The merge is deep, so that each area can add its own `errors` and `validation` keys.

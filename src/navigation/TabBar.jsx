@@ -4,11 +4,13 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { RADII, SPACING } from '../theme/metrics';
+import { useScreenSize } from '../theme/useScreenSize';
 import { useTheme } from '../theme/useTheme';
 
 /** Reads `title`, `icon` and an optional `Badge` component from each route's options. */
 export default function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
 
   function selectRoute(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -35,7 +37,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
             style={styles.tab}
             onPress={() => selectRoute(route)}
           >
-            <View style={styles.iconFrame}>
+            <View style={[styles.iconFrame, isNarrow && styles.narrowIconFrame]}>
               {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accentContainer }]} />}
               <Icon
                 name={isSelected ? icon : `${icon}-outline`}
@@ -48,7 +50,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
                 </View>
               )}
             </View>
-            <AppText size="caption" weight={isSelected ? 'bold' : 'medium'} numberOfLines={1}>
+            <AppText size={isNarrow ? 'micro' : 'caption'} weight={isSelected ? 'bold' : 'medium'} numberOfLines={1}>
               {title}
             </AppText>
           </Touchable>
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
   iconFrame: { width: 60, height: 32, alignItems: 'center', justifyContent: 'center' },
-  indicator: { position: 'absolute', width: 60, height: 32, borderRadius: RADII.lg },
+  narrowIconFrame: { width: 52 },
+  indicator: { position: 'absolute', width: '100%', height: 32, borderRadius: RADII.lg },
   badge: { position: 'absolute', top: -3, end: 4 },
 });

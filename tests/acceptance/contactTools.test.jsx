@@ -28,7 +28,7 @@ test('an admin maps a column, imports the valid rows and sees why the others wer
   await pressControl('Hat');
   await pressControl('Phone', 'radio');
   await pressControl('Preview');
-  await pressControl('Import 2 rows');
+  await pressControl('Start import');
   await screen.findByText('Import finished');
 
   expect(await screen.findByText(/A spreadsheet shortened this number to 9.05551E\+11/)).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('an import pauses offline and can be continued', async () => {
   await chooseFile(phone, Buffer.from('Name,Phone\nEce,05551112233'));
   await pressControl('Preview');
   await phone.setOnline(false);
-  await pressControl('Import 1 row');
+  await pressControl('Start import');
   await screen.findByText('Import paused');
 
   await phone.setOnline(true);

@@ -22,6 +22,20 @@ test('a WhatsApp message is taken over and answered, and the reply shows as read
   expect(await listDeliveredTexts()).toEqual(['Bugün kargoda.']);
 });
 
+test('from the Inbox, answering an unassigned customer takes three taps', async () => {
+  const { agent, createConversation, listDeliveredTexts } = await createWorkspace();
+  await createConversation({ name: 'Elif Şahin' });
+  await launchSignedIn(agent);
+
+  await pressControl('Unassigned', 'tab');
+  await pressControl('Take over: Elif Şahin');
+  await fillField('Message', 'It ships today.');
+  await pressControl('Send');
+
+  expect(screen.getByLabelText('Message')).toHaveProp('autoFocus', true);
+  await waitFor(async () => expect(await listDeliveredTexts()).toEqual(['It ships today.']));
+});
+
 test("the assignee's reading clears unread", async () => {
   const { readConversation } = await openOwnConversation();
 

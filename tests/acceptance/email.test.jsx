@@ -52,6 +52,29 @@ test('a draft keeps its formatting after the editor is closed', async () => {
   expect(await screen.findByLabelText('Write your email')).toHaveDisplayValue('<i>Later</i>');
 });
 
+test('a slash inserts a saved reply after formatted text', async () => {
+  const { supervisor, runOperationAs } = await openEmailThread();
+  await runOperationAs(supervisor, 'saveSavedReply', { replyId: 'one', shortcut: 'thanks', body: 'Thank you' });
+  await pressControl('Reply by email');
+
+  await fillField('Write your email', '<b>Hello</b> /tha');
+  await pressControl('/thanks');
+
+  expect(screen.getByLabelText('Write your email')).toHaveDisplayValue('<b>Hello</b> Thank you');
+});
+
+test('a translated draft keeps its formatting', async () => {
+  await openEmailThread();
+  await pressControl('Reply by email');
+  await fillField('Write your email', 'It ships <b>today</b>');
+
+  await pressControl('Attach');
+  await pressControl('Translate');
+  await pressControl('Replace my message');
+
+  expect(await screen.findByLabelText('Write your email')).toHaveDisplayValue('[Translated] It ships <b>today</b>');
+});
+
 test('a new email to a contact needs a subject, and then starts a conversation', async () => {
   const { agent, runOperationAs, waitForSentMail } = await createMailbox();
   await runOperationAs(agent, 'createContact', { name: 'Cem Ak', emails: ['cem@example.org'] });

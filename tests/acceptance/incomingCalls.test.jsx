@@ -55,6 +55,20 @@ test('a missed call stays marked until it is returned', async () => {
   expect(await screen.findByRole('button', { name: /Missed call, Missed, / })).toBeOnTheScreen();
 });
 
+test('from the Inbox, returning a missed call takes two taps', async () => {
+  const { pbx, ringExtension, waitForCall } = await launchSoftphone();
+  await ringExtension();
+  await pbx.hangUpCalls();
+  await waitForCall('missed');
+  await pressControl('Inbox', 'tab');
+
+  await pressControl('Calls', 'tab');
+  await pressControl('Call Elif Şahin');
+
+  expect(await screen.findByRole('timer')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Elif Şahin' })).toBeOnTheScreen();
+});
+
 test("the call screen shows the caller's company and open ticket", async () => {
   const { agent, contactId, runOperationAs, answerCall } = await launchSoftphone();
   const { companyId } = await runOperationAs(agent, 'createCompany', { name: 'Marmara Tekstil' });

@@ -1,6 +1,6 @@
 import { encodeFields } from '@dostika/domain/documentCodec';
 import { createMessage, getMessagesPath } from '@dostika/domain/messages';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
 import { openOwnConversation } from '../support/app/openOwnConversation';
@@ -8,6 +8,10 @@ import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, sendReply } from '../support/app/userActions';
 
 const QUESTION = { id: 'wamid.question', body: 'Is it in stock?' };
+
+function createDocumentContent(filename) {
+  return { type: 'document', document: { id: 'sample-document', mime_type: 'application/pdf', filename } };
+}
 
 test('a note outside the reply window notifies the mentioned teammate', async () => {
   const { otherAgent, listPushes } = await openOwnConversation({ at: Date.now() - 25 * 3600000 });
@@ -34,6 +38,37 @@ test('a reply quotes the chosen message', async () => {
   await waitFor(async () =>
     expect(await listDeliveredMessages()).toMatchObject([{ context: { message_id: QUESTION.id } }]),
   );
+});
+
+test('markup in a sender name and a file name is shown as text', async () => {
+  const { agent, createConversation } = await createWorkspace();
+  const name = '<b>Eve</b> *Admin* $t(common.save) {{name}}';
+  const filename = '<img src=x onerror=alert(1)> _a_ evil.example.pdf';
+  await createConversation({ name, assignee: agent, content: createDocumentContent(filename) });
+  await launchSignedIn(agent);
+
+  await pressControl(name);
+
+  expect(await screen.findByRole('heading', { name })).toHaveProp('children', name);
+  expect(await screen.findByText(filename)).toHaveProp('children', filename);
+});
+
+test("a screen reader opens the menu of a document's bubble with a button", async () => {
+  const { conversation, receiveMessage } = await openOwnConversation();
+  await receiveMessage({ ...conversation.customer, content: createDocumentContent('Order.pdf') });
+
+  await pressControl(/^Message options/);
+
+  expect(await screen.findByRole('button', { name: 'Reply' })).toBeOnTheScreen();
+});
+
+test('a long press on a document opens the menu of its bubble', async () => {
+  const { conversation, receiveMessage } = await openOwnConversation();
+  await receiveMessage({ ...conversation.customer, content: createDocumentContent('Order.pdf') });
+
+  await userEvent.longPress(await screen.findByRole('button', { name: 'Order.pdf' }), { duration: 700 });
+
+  expect(await screen.findByRole('button', { name: 'Reply' })).toBeOnTheScreen();
 });
 
 test('a tap on a quote shows the quoted message, 200 messages earlier', async () => {

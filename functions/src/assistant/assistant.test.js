@@ -60,6 +60,15 @@ test("a draft without a language is translated with the customer's text as the s
   expect(getLastPrompt()).toMatch(/It arrives tomorrow.*sample.*Wo ist mein Paket/);
 });
 
+test("the translation of an HTML draft keeps only the editor's formatting", async () => {
+  const { runAsAgent } = await createFixture();
+  backend.fakeAi.queueAnswer({ text: '<b onclick="run()">Morgen</b><script>run()</script>' });
+
+  const translation = await runAsAgent('translateDraft', { text: '<b>Tomorrow</b>', isHtml: true, language: 'de' });
+
+  expect(translation).toEqual({ text: '<b>Morgen</b>' });
+});
+
 test('rejects a draft of more than 8,000 characters', async () => {
   const { runAsAgent } = await createFixture();
 

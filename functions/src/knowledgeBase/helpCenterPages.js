@@ -22,7 +22,9 @@ li > a, nav a { display: inline-block; padding: 0.6rem 0; }
 li p { margin: 0.25rem 0; }
 nav, form { display: flex; flex-wrap: wrap; gap: 0 0.75rem; }
 input, button { padding: 0.6rem 1rem; border: 1px solid var(--border); border-radius: 2rem; font: inherit; }
-input { flex: 1; min-width: 0; }
+input { flex: 1; min-width: 0; background: none; }
+input::placeholder { color: var(--muted); }
+button { background: var(--surface); color: var(--accent); font-weight: 600; }
 blockquote { margin: 1rem 0; padding: 0.1rem 1rem; border-inline-start: 3px solid var(--accent); background: var(--surface); }
 pre { padding: 1rem; overflow-x: auto; border-radius: 0.6rem; background: var(--surface); }
 table { display: block; overflow-x: auto; border-collapse: collapse; }
@@ -93,12 +95,12 @@ function renderLanguageLinks(site, languages, currentLanguage) {
 /** Lists `articles` by category, or in their ranked order when they are the results of `query`. */
 export function renderIndexPage(site, { articles, language, languages, query }) {
   const title = getText(language, 'title');
-  const searchLabel = getText(language, 'search');
+  const searchLabel = getText(language, 'searchField');
   const content = `<h1>${title}</h1>
 <form role="search">
 <input type="hidden" name="language" value="${language}">
-<input type="search" name="query" value="${escapeHtml(query)}" maxlength="${MAX_QUERY_LENGTH}" aria-label="${searchLabel}">
-<button>${searchLabel}</button>
+<input type="search" name="query" value="${escapeHtml(query)}" maxlength="${MAX_QUERY_LENGTH}" aria-label="${searchLabel}" placeholder="${searchLabel}">
+<button>${getText(language, 'search')}</button>
 </form>
 ${renderLanguageLinks(site, languages, language)}
 ${renderArticleList({ articles, language, query })}`;

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { getTextDirection } from '../../i18n/textDirection';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import AppText from '../AppText';
 import Attachment from '../attachments/Attachment';
 import Icon from '../Icon';
 import FormattedText from '../thread/FormattedText';
 import { useBubbleContentWidth } from '../thread/useBubbleContentWidth';
-import UserText from '../UserText';
 import TemplateButtons from './TemplateButtons';
 
 const HEADER_ASPECT_RATIO = 1.91;
@@ -18,9 +19,9 @@ function TemplateHeader({ header, attachments, palette }) {
   const { colors } = useTheme();
   if (header.type === 'text') {
     return (
-      <UserText size="message" weight="bold" color={palette.text}>
+      <AppText size="message" weight="bold" color={palette.text} textDirection={getTextDirection(header.text)}>
         {header.text}
-      </UserText>
+      </AppText>
     );
   }
   const attachment = attachments.find(({ id }) => id === header.attachmentId);
@@ -48,9 +49,9 @@ export default function TemplateContent({ content, attachments, palette, onOpenU
       {header && <TemplateHeader header={header} attachments={attachments} palette={palette} />}
       <FormattedText text={body} {...textProps} />
       {Boolean(footer) && (
-        <UserText size="label" color={palette.meta}>
+        <AppText size="label" color={palette.meta} textDirection={getTextDirection(footer)}>
           {footer}
-        </UserText>
+        </AppText>
       )}
       {cards.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cards}>

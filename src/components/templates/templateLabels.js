@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../i18n/capitalizeText';
 import { NATIVE_LANGUAGE_NAMES } from './templateLanguages';
 
 /** Converts `en_US` to "English (US)". */
@@ -9,5 +10,5 @@ export function getTemplateLanguageName(code) {
 
 /** Converts the name `order_shipped` to "Order shipped". */
 export function getTemplateTitle({ name }) {
-  return name.charAt(0).toUpperCase() + name.slice(1).replaceAll('_', ' ');
+  return capitalizeText(name.replaceAll('_', ' '));
 }

@@ -6,7 +6,9 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import AppText from '../AppText';
+import { LongPressContext } from '../LongPressContext';
 import Touchable from '../Touchable';
+import { BUBBLE_PADDING, BUBBLE_WIDTH_PERCENTAGE } from './bubbleMetrics';
 import { BUBBLE_PALETTES } from './bubblePalettes';
 import DeliveryStatusIcon from './DeliveryStatusIcon';
 import FormattedText from './FormattedText';
@@ -16,6 +18,10 @@ const FIGURE_SPACE = '\u2007';
 const SPACES_PER_TIME_CHARACTER = 0.75;
 const STATUS_ICON_SPACES = 2;
 const TYPES_WITH_CONTROLS = ['location', 'contactCards', 'storyReply', 'storyMention', 'sharedLink'];
+
+function hasControls({ type, attachments, email, referral }) {
+  return attachments?.length > 0 || Boolean(email || referral) || TYPES_WITH_CONTROLS.includes(type);
+}
 
 // Non-breaking spaces reserve room for the time at the end of the last line, and wrap when there is none.
 function createTimeSpacer(timeText, hasStatus) {
@@ -33,12 +39,19 @@ export default function Bubble({ message, text, footer, isFirstInGroup, onLongPr
   const hasStatus = message.direction === 'out' || Boolean(message.isInOutbox);
   const timeText = message.editedAt ? t('thread.editedTime', { time: formatTime(message.at) }) : formatTime(message.at);
   const isTimeInline = Boolean(text) && !footer && getTextDirection(text) === direction;
+  const openMenu = () => onLongPress(message);
+  // A screen reader cannot reach the controls within an accessible element, so there the time opens the menu.
+  const isAccessible = !hasControls(message);
+  const menuButtonProps = {
+    role: 'button',
+    'aria-label': t('common.labelledValue', { label: t('thread.messageActions'), value: timeText }),
+    onPress: openMenu,
+  };
 
   return (
     <Touchable
       role="article"
-      // A screen reader cannot reach the controls within an accessible element.
-      accessible={!message.attachments?.length && !message.email && !TYPES_WITH_CONTROLS.includes(message.type)}
+      accessible={isAccessible}
       accessibilityActions={[{ name: 'longpress', label: t('thread.messageActions') }]}
       style={[
         styles.bubble,
@@ -47,10 +60,10 @@ export default function Bubble({ message, text, footer, isFirstInGroup, onLongPr
         message.direction === 'internal' && [styles.internal, { borderColor: colors.warningBorder }],
         !(isIncoming && message.type === 'sticker') && { backgroundColor: colors[palette.background] },
       ]}
-      onAccessibilityAction={() => onLongPress(message)}
-      onLongPress={() => onLongPress(message)}
+      onAccessibilityAction={openMenu}
+      onLongPress={openMenu}
     >
-      {children}
+      <LongPressContext value={openMenu}>{children}</LongPressContext>
       {Boolean(text) && (
         <FormattedText
           text={text}
@@ -62,7 +75,7 @@ export default function Bubble({ message, text, footer, isFirstInGroup, onLongPr
         />
       )}
       <View style={[styles.meta, isTimeInline && styles.inlineMeta]}>
-        <AppText size="micro" color={palette.meta}>
+        <AppText size="micro" color={palette.meta} {...(!isAccessible && menuButtonProps)}>
           {timeText}
         </AppText>
         {hasStatus && (
@@ -79,13 +92,19 @@ export default function Bubble({ message, text, footer, isFirstInGroup, onLongPr
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '80%', gap: SPACING.xs, paddingHorizontal: 9, paddingVertical: 6, borderRadius: RADII.md },
+  bubble: {
+    maxWidth: `${BUBBLE_WIDTH_PERCENTAGE}%`,
+    gap: SPACING.xs,
+    paddingHorizontal: BUBBLE_PADDING,
+    paddingVertical: 6,
+    borderRadius: RADII.md,
+  },
   incoming: { alignSelf: 'flex-start' },
   outgoing: { alignSelf: 'flex-end' },
   firstIncoming: { borderTopStartRadius: 3 },
   firstOutgoing: { borderTopEndRadius: 3 },
-  internal: { borderWidth: 1 },
+  internal: { borderWidth: 1, paddingHorizontal: BUBBLE_PADDING - 1 },
   meta: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'center', gap: 3 },
-  footer: { marginHorizontal: -9, marginBottom: -6 },
-  inlineMeta: { position: 'absolute', end: 9, bottom: 5 },
+  footer: { marginHorizontal: -BUBBLE_PADDING, marginBottom: -6 },
+  inlineMeta: { position: 'absolute', end: BUBBLE_PADDING, bottom: 5 },
 });

@@ -14,6 +14,7 @@ import ComposerFrame from './ComposerFrame';
  */
 export default function Composer({
   inputRef,
+  autoFocus,
   text,
   placeholder,
   errorText,
@@ -41,11 +42,12 @@ export default function Composer({
       <View style={[styles.field, !leading && styles.startInset, !trailing && styles.endInset]}>
         {/* An invisible copy sizes the field, so that it also shrinks when the text is cleared from code. */}
         <AppText aria-hidden size="title" textDirection={textDirection} style={[styles.inputText, styles.sizer]}>
-          {`${text}\u200B`}
+          {`${text || placeholder}\u200B`}
         </AppText>
         <TextInput
           ref={inputRef}
           multiline
+          autoFocus={autoFocus}
           aria-label={isNote ? t('internalNotes.title') : t('thread.messageInput')}
           value={text}
           placeholder={placeholder}

@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/useTheme';
 import IconButton from '../IconButton';
 import LoadState from '../LoadState';
 import StaleDataBanner from '../StaleDataBanner';
+import { THREAD_PADDING } from './bubbleMetrics';
 import ThreadNotice from './ThreadNotice';
 import { useThreadScroll } from './useThreadScroll';
 
@@ -103,7 +104,7 @@ export default function MessageList({ thread, now, focus, renderMessage, onShowN
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingBottom: SPACING.sm },
-  row: { paddingHorizontal: SPACING.md, paddingVertical: 1 },
+  row: { paddingHorizontal: THREAD_PADDING, paddingVertical: 1 },
   firstRowInGroup: { paddingTop: 7 },
   highlight: { opacity: 0.22 },
   day: { marginBottom: 9 },

@@ -1,5 +1,7 @@
 import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
 
+import { matchTextDirection } from '../../i18n/textDirection';
+
 const E164_PATTERN = /^\+\d+$/;
 
 const ICONS_BY_MESSAGE_TYPE = {
@@ -40,6 +42,10 @@ export function describeMessage(t, { type, body }) {
   }
   const { icon, label } = describeMessageType(t, type);
   return { icon, text: body || label };
+}
+
+export function prefixAuthorName(t, authorName, text) {
+  return matchTextDirection(t('common.labelledValue', { label: authorName, value: text }), text);
 }
 
 export function getConversationTitle(t, { contactName, isGroup }) {

@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_WIDTH = 280;
-// What remains of the screen within a bubble of the maximum width, on the narrowest phone.
-const WINDOW_FRACTION = 0.68;
+import { BUBBLE_PADDING, BUBBLE_WIDTH_PERCENTAGE, THREAD_PADDING } from './bubbleMetrics';
 
-/** Returns the width of bubble content that has no width of its own, such as a photo or a seek bar. */
+const MAX_PHONE_WIDTH = 430;
+
+/** Returns the width within the widest bubble, for content that has no width of its own, such as a photo. */
 export function useBubbleContentWidth() {
-  return Math.min(MAX_WIDTH, Math.floor(useWindowDimensions().width * WINDOW_FRACTION));
+  const rowWidth = Math.min(MAX_PHONE_WIDTH, useWindowDimensions().width) - 2 * THREAD_PADDING;
+  return Math.floor((rowWidth * BUBBLE_WIDTH_PERCENTAGE) / 100) - 2 * BUBBLE_PADDING;
 }

@@ -7,12 +7,11 @@ export const WEEK_LENGTH = WEEKDAYS.length;
 export const DEFAULT_INTERVAL = { open: '09:00', close: '18:00' };
 export const DEFAULT_WORKING_HOURS = [1, 2, 3, 4, 5].map((day) => ({ ...DEFAULT_INTERVAL, day }));
 
-/** Returns `{ day, name }` for each weekday, in the order of `language`'s week. */
-export function listWeekdays(language) {
-  const locale = moment.localeData(language);
-  return WEEKDAYS.map((offset) => (locale.firstDayOfWeek() + offset) % WEEK_LENGTH).map((day) => ({
+/** Returns `{ day, name }` for each weekday, in the order of the language's week. */
+export function listWeekdays({ firstWeekday, formatWeekday }) {
+  return WEEKDAYS.map((offset) => (firstWeekday + offset) % WEEK_LENGTH).map((day) => ({
     day,
-    name: locale.weekdays()[day],
+    name: formatWeekday(day),
   }));
 }
 

@@ -114,6 +114,14 @@ describe.each([
   });
 });
 
+test.each([
+  ['fr', 'Lundi'],
+  ['ru', 'Понедельник'],
+  ['uz', 'Dushanba'],
+])('a weekday label in %s is %s', (language, expectedLabel) => {
+  expect(createFormatters({ language }).formatWeekday(1)).toBe(expectedLabel);
+});
+
 test('every key that the source names exists', () => {
   const namedKeys = [...sourceText.matchAll(/\bt\(\s*'([\w.-]+)'/g)].map(([, key]) => key);
 

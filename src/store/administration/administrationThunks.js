@@ -14,6 +14,6 @@ export function saveUser(user, { name, extension, role }) {
   };
 }
 
-export function fetchTimeZones() {
-  return runOperation('listTimeZones');
+export function fetchTimeZones(language) {
+  return runOperation('listTimeZones', { language });
 }

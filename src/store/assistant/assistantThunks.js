@@ -11,6 +11,6 @@ export function translateMessage({ conversationId, messageId, language }) {
 }
 
 /** A null `language` stands for the customer's. */
-export function translateDraft({ conversationId, text, language }) {
-  return runOperation('translateDraft', { conversationId, text, language });
+export function translateDraft({ conversationId, text, isHtml, language }) {
+  return runOperation('translateDraft', { conversationId, text, isHtml, language });
 }

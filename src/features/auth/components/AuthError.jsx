@@ -24,5 +24,5 @@ export default function AuthError({ action, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: SPACING.sm },
+  banner: { marginBottom: SPACING.xs },
 });

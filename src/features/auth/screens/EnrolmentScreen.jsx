@@ -26,13 +26,13 @@ export default function EnrolmentScreen({ navigation, route }) {
       onBack={navigation.goBack}
     >
       <View style={styles.setup}>
-        <QrCodeCard value={enrolmentUri} label={t('auth.enrolmentQrCode')} />
         <Button
           variant="tonal"
           icon="open-outline"
           label={t('auth.openAuthenticator')}
           onPress={() => openUrl(enrolmentUri, t('auth.noAuthenticator'))}
         />
+        <QrCodeCard value={enrolmentUri} label={t('auth.enrolmentQrCode')} />
         <View>
           <AppText
             selectable

@@ -25,6 +25,12 @@ function getTone(item, now) {
   return isTaskOverdue(item, now) ? 'danger' : 'info';
 }
 
+// A week's column is narrower than many words, which wrapping would break. Each word gets a line, and an ellipsis.
+function splitIntoLines(title, lineCount) {
+  const titleWords = title.split(/\s+/);
+  return [...titleWords.slice(0, lineCount - 1), titleWords.slice(lineCount - 1).join(' ')].filter(Boolean);
+}
+
 /** One block of `layOutDay`. With `isCompact` it shows only the title. */
 export default function TimelineBlock({ block, now, isCompact }) {
   const { t } = useTranslation();
@@ -36,8 +42,8 @@ export default function TimelineBlock({ block, now, isCompact }) {
   const height = convertMinutesToHeight(endMinute - startMinute);
   const size = isCompact ? 'micro' : 'label';
   const lineCount = Math.floor((height - 2 * PADDING) / TEXT_SIZES[size].lineHeight);
-  // In a shared column of the week view, a wrapped title would have two letters a line.
-  const compactLineCount = columnCount > 1 ? 1 : lineCount;
+  // A shared column of the week view fits only two letters a line.
+  const titleLines = isCompact ? splitIntoLines(item.title, columnCount > 1 ? 1 : lineCount) : [item.title];
   const details = joinLabels([
     item.done && t('calendar.done'),
     isTaskOverdue(item, now) && t('calendar.overdue'),
@@ -64,14 +70,17 @@ export default function TimelineBlock({ block, now, isCompact }) {
           { backgroundColor: colors[container], borderColor: colors[foreground] },
         ]}
       >
-        <UserText
-          size={size}
-          weight="medium"
-          color={foreground}
-          numberOfLines={isCompact ? compactLineCount : lineCount - 1}
-        >
-          {item.title}
-        </UserText>
+        {titleLines.map((line, index) => (
+          <UserText
+            key={index}
+            size={size}
+            weight="medium"
+            color={foreground}
+            numberOfLines={isCompact ? 1 : lineCount - 1}
+          >
+            {line}
+          </UserText>
+        ))}
         {!isCompact && (
           <UserText size="caption" color={foreground} numberOfLines={1}>
             {details}

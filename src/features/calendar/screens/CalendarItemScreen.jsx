@@ -99,7 +99,7 @@ function ItemDetails({ item }) {
           </FieldCard>
         </View>
         {Boolean(note) && (
-          <UserText selectable size="message">
+          <UserText isParagraph selectable size="message">
             {note}
           </UserText>
         )}

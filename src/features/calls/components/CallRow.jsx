@@ -43,9 +43,14 @@ function CallRow({ call, onOpen, onCall }) {
       >
         <CallerAvatar call={call} />
         <View style={styles.text}>
-          <UserText size="title" weight="medium" numberOfLines={1}>
-            {name}
-          </UserText>
+          <View style={styles.heading}>
+            <UserText size="title" weight="medium" numberOfLines={1}>
+              {name}
+            </UserText>
+            <AppText size="caption" color="textSecondary">
+              {time}
+            </AppText>
+          </View>
           <View style={styles.summary}>
             <View style={styles.arrow}>
               <Icon name={call.direction === 'in' ? 'arrow-down' : 'arrow-up'} size={14} color={color} />
@@ -55,9 +60,6 @@ function CallRow({ call, onOpen, onCall }) {
             </AppText>
           </View>
         </View>
-        <AppText size="caption" color="textSecondary">
-          {time}
-        </AppText>
       </Touchable>
       <View style={styles.action}>{call.number !== '' && <CallButton name={name} onPress={() => onCall(call)} />}</View>
     </View>
@@ -70,8 +72,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.lg, paddingEnd: SPACING.xs },
   details: { flex: 1, minHeight: 66, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 2, paddingVertical: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   summaryText: { flexShrink: 1 },
   arrow: { transform: [{ rotate: '45deg' }] },
-  action: { width: MIN_TOUCH_SIZE },
+  action: { width: MIN_TOUCH_SIZE, marginStart: SPACING.xs },
 });

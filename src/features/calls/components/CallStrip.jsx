@@ -5,15 +5,11 @@ import Banner from '../../../components/Banner';
 import { formatCallDuration, getCallerName, joinLabels } from '../../../components/callLabels';
 import TopStrip from '../../../components/TopStrip';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { isolateText } from '../../../i18n/textDirection';
 import { createRecentCallsQuery } from '../../../store/calls/callQueries';
 import { selectCurrentCall, selectWrapUp, wrapUpOpened } from '../../../store/calls/callsSlice';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import MinimizedCall from './MinimizedCall';
-
-// Keeps the digit groups of a phone number in order within right-to-left text.
-function isolateText(text) {
-  return `\u2068${text}\u2069`;
-}
 
 /** Shows the minimized call, or else a pending wrap-up, above every screen. */
 export default function CallStrip({ children }) {

@@ -6,9 +6,11 @@ import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import TextField from '../../../components/TextField';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 
 export default function OutcomeFields({ codes, outcomeCodeId, note, errorText, onOutcomeChange, onNoteChange }) {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
 
   return (
     <>
@@ -37,6 +39,7 @@ export default function OutcomeFields({ codes, outcomeCodeId, note, errorText, o
       </View>
       <TextField
         multiline
+        isCompact={isShort}
         label={t('wrapUp.noteField')}
         maxLength={MAX_NOTE_LENGTH}
         value={note}

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 
 export default function SheetBody({ children }) {
-  return <View style={styles.body}>{children}</View>;
+  const { isShort } = useScreenSize();
+
+  return <View style={[styles.body, { gap: isShort ? SPACING.sm : SPACING.lg }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  body: { paddingHorizontal: SPACING.lg },
 });

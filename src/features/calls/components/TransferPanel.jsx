@@ -17,6 +17,7 @@ import { useDefaultCountry } from '../../../hooks/useDefaultCountry';
 import { selectUserId } from '../../../store/session/sessionSlice';
 import { selectActiveUsers } from '../../../store/workspace/workspaceSelectors';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 import { useTheme } from '../../../theme/useTheme';
 
 const AVAILABILITY_ORDER = ['available', 'busy', 'offline'];
@@ -68,6 +69,7 @@ function TargetRow({ target: { number, teammate }, ...rowProps }) {
 export default function TransferPanel({ onTransfer, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
   const [searchText, setSearchText] = useState('');
   const [selectedNumber, setSelectedNumber] = useState(null);
   const targets = useTransferTargets(searchText);
@@ -75,7 +77,7 @@ export default function TransferPanel({ onTransfer, onClose }) {
 
   return (
     <KeyboardAvoidingArea>
-      <View style={[styles.panel, { backgroundColor: colors.card }]}>
+      <View style={[styles.panel, isNarrow && styles.narrowPanel, { backgroundColor: colors.card }]}>
         <SearchField
           label={t('callTransfer.search')}
           value={searchText}
@@ -110,6 +112,7 @@ export default function TransferPanel({ onTransfer, onClose }) {
 
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: SPACING.sm, marginHorizontal: SPACING.lg, paddingVertical: SPACING.lg, borderRadius: 32 },
+  narrowPanel: { marginHorizontal: SPACING.xs },
   inset: { marginHorizontal: SPACING.lg },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },

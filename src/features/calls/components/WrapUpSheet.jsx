@@ -12,10 +12,12 @@ import Sheet from '../../../components/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { isolateText } from '../../../i18n/textDirection';
 import { saveCallbackTask } from '../../../store/calendar/calendarThunks';
 import { OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
 import { saveCallOutcome } from '../../../store/calls/callRecordThunks';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 import CallbackField from './CallbackField';
 import CallerAvatar from './CallerAvatar';
 import OutcomeFields from './OutcomeFields';
@@ -75,25 +77,34 @@ function WrapUpForm({ call, onClose }) {
   );
 }
 
+function describeEndReason(t, endReason) {
+  if (endReason === 'transferred') {
+    return { tone: 'accent', icon: 'checkmark-circle-outline', message: t('callTransfer.done') };
+  }
+  return EXPLAINED_END_REASONS.includes(endReason) && { tone: 'warning', message: t(`calls.endReasons.${endReason}`) };
+}
+
 export default function WrapUpSheet({ call, endReason, onClose }) {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
+  const name = getCallerName(t, call);
+  const notice = describeEndReason(t, endReason);
+  // On a short screen the notice names the caller, which keeps Save in view.
+  const hasSummary = !notice || !isShort;
 
   return (
     <Sheet title={t('wrapUp.title')} isDismissible={false} onClose={onClose}>
-      <View style={styles.summary}>
-        <ListRow
-          leading={<CallerAvatar call={call} />}
-          title={getCallerName(t, call)}
-          subtitle={joinLabels([getCallKindLabel(t, call), formatCallDuration(t, call.durationSec)])}
-        />
-      </View>
       <SheetBody>
-        {EXPLAINED_END_REASONS.includes(endReason) && (
-          <Banner tone="warning" message={t(`calls.endReasons.${endReason}`)} />
+        {hasSummary && (
+          <View style={styles.summary}>
+            <ListRow
+              leading={<CallerAvatar call={call} />}
+              title={name}
+              subtitle={joinLabels([getCallKindLabel(t, call), formatCallDuration(t, call.durationSec)])}
+            />
+          </View>
         )}
-        {endReason === 'transferred' && (
-          <Banner tone="accent" icon="checkmark-circle-outline" message={t('callTransfer.done')} />
-        )}
+        {notice && <Banner {...notice} title={!hasSummary && isolateText(name)} />}
         <WrapUpForm call={call} onClose={onClose} />
       </SheetBody>
     </Sheet>
@@ -101,5 +112,5 @@ export default function WrapUpSheet({ call, endReason, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingBottom: SPACING.md },
+  summary: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
 });

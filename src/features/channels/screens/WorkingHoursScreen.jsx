@@ -7,13 +7,15 @@ import RowGroup from '../../../components/RowGroup';
 import SwitchRow from '../../../components/SwitchRow';
 import TimeZoneField from '../../../components/TimeZoneField';
 import { useTimeZones } from '../../../hooks/useTimeZones';
+import { useFormatters } from '../../../i18n/useFormatters';
 import ClosedDatesField from '../components/ClosedDatesField';
 import DayHours from '../components/DayHours';
 import { useSettingsForm } from '../hooks/useSettingsForm';
 import { DEFAULT_WORKING_HOURS, listWeekdays } from '../shifts';
 
 export default function WorkingHoursScreen({ channel }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const formatters = useFormatters();
   const timeZones = useTimeZones();
   const { control, formProps } = useSettingsForm(channel, {
     workingHours: channel.workingHours,
@@ -39,7 +41,7 @@ export default function WorkingHoursScreen({ channel }) {
       <RowGroup label={t('workingHours.weekly')}>
         <SwitchRow title={t('workingHours.alwaysOpen')} isOn={isAlwaysOpen} onChange={changeAlwaysOpen} />
         {!isAlwaysOpen &&
-          listWeekdays(i18n.language).map(({ day, name }) => (
+          listWeekdays(formatters).map(({ day, name }) => (
             <DayHours key={day} day={day} name={name} workingHours={workingHours} onChange={setWorkingHours} />
           ))}
       </RowGroup>

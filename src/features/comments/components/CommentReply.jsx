@@ -15,7 +15,7 @@ export default function CommentReply({ reply: { visibility, body, sentById, isCo
   return (
     <View style={[styles.reply, { borderColor: colors.primary }]}>
       <BubbleLabel text={t(`comments.repliedBy.${visibility}`, { name })} color="accentText" />
-      <UserText>{body}</UserText>
+      <UserText isParagraph>{body}</UserText>
       {!isConfirmed && <BubbleLabel icon="time-outline" text={t('comments.unconfirmed')} color="warning" />}
     </View>
   );

@@ -43,7 +43,7 @@ function ReplyForm({ comment, replyId, now, onSent }) {
 
   return (
     <View style={styles.form}>
-      <UserText color="textSecondary" numberOfLines={3}>
+      <UserText isParagraph color="textSecondary" numberOfLines={3}>
         {comment.body}
       </UserText>
       <SegmentedControl

@@ -37,7 +37,7 @@ export default function CommentRow({ comment, onReply }) {
           </AppText>
         </View>
         {Boolean(body) && (
-          <UserText selectable size="message">
+          <UserText isParagraph selectable size="message">
             {body}
           </UserText>
         )}

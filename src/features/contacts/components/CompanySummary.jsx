@@ -47,7 +47,7 @@ export default function CompanySummary({ company: { id, name, domain, notes } })
       </RecordProfile>
       {notes !== '' && (
         <FieldCard>
-          <UserText selectable size="message" style={styles.notes}>
+          <UserText isParagraph selectable size="message" style={styles.notes}>
             {notes}
           </UserText>
         </FieldCard>
@@ -59,6 +59,7 @@ export default function CompanySummary({ company: { id, name, domain, notes } })
             <ContactRow
               key={contact.id}
               contact={contact}
+              isCompanyVisible={false}
               onCall={callContact}
               onPress={() => navigation.navigate('Contact', { contactId: contact.id })}
             />

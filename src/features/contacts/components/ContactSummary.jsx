@@ -8,6 +8,7 @@ import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { useCallContact } from '../../../hooks/useCallContact';
 import { SPACING } from '../../../theme/metrics';
+import { useOpenConversationId } from '../hooks/useOpenConversationId';
 import ContactAddresses from './ContactAddresses';
 
 export default function ContactSummary({ contact }) {
@@ -15,13 +16,17 @@ export default function ContactSummary({ contact }) {
   const callContact = useCallContact();
   const navigation = useNavigation();
   const { id: contactId, name, companyId, companyName, tags } = contact;
+  const conversationId = useOpenConversationId(contactId);
 
   const quickActions = [
     contact.phones.length > 0 && { label: t('calls.call'), icon: 'call-outline', onPress: () => callContact(contact) },
     {
       label: t('contacts.message'),
       icon: 'chatbubble-outline',
-      onPress: () => navigation.navigate('StartConversation', { contactId }),
+      onPress: () =>
+        conversationId
+          ? navigation.navigate('Conversation', { conversationId })
+          : navigation.navigate('StartConversation', { contactId }),
     },
     {
       label: t('contacts.ticket'),

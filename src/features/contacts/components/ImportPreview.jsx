@@ -35,7 +35,7 @@ export default function ImportPreview({ rows, options, onBack, onStart }) {
   const { t } = useTranslation();
   const footer = (
     <>
-      <Button label={t('contactImport.start', { count: rows.length })} onPress={onStart} />
+      <Button label={t('contactImport.start')} onPress={onStart} />
       <Button variant="text" label={t('contactImport.editColumns')} onPress={onBack} />
     </>
   );

@@ -26,7 +26,9 @@ export default function CompanyContactsScreen({ navigation, route }) {
           title: t('directory.contacts.emptyTitle'),
           message: t('companies.noContacts'),
         }}
-        renderItem={({ item }) => <ContactRow contact={item} onCall={callContact} onPress={openContact} />}
+        renderItem={({ item }) => (
+          <ContactRow contact={item} isCompanyVisible={false} onCall={callContact} onPress={openContact} />
+        )}
       />
     </Screen>
   );

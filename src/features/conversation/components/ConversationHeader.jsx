@@ -21,10 +21,12 @@ function useSubtitle(conversation, now) {
     return t('conversation.closed');
   }
 
-  const assignedText = isOwn ? t('conversation.you') : assigneeName;
-  const assignee = conversation.status === 'unassigned' ? t('conversation.unassigned') : assignedText;
+  if (conversation.status === 'assigned' && !isOwn) {
+    return assigneeName;
+  }
+  const assignee = isOwn ? t('conversation.you') : t('conversation.unassigned');
   const remainingMs = getReplyWindowRemainingMs(conversation, now);
-  if (remainingMs === Infinity) {
+  if (remainingMs === Infinity || conversation.lastInboundAt === null) {
     return assignee;
   }
   return remainingMs === 0

@@ -19,7 +19,7 @@ import NoteComposer from './NoteComposer';
 import ReplyBlockedBar from './ReplyBlockedBar';
 import ReplyComposer from './ReplyComposer';
 
-export default function ConversationView({ conversation, focusedMessageId }) {
+export default function ConversationView({ conversation, focusedMessageId, shouldFocusComposer }) {
   const navigation = useNavigation();
   const now = useNow();
   const attachmentActions = useAttachmentActions();
@@ -68,7 +68,7 @@ export default function ConversationView({ conversation, focusedMessageId }) {
             onQuote={quoteMessage}
           />
           {isWritingNote && <NoteComposer {...composerProps} onClose={closeNote} />}
-          {isReplying && <ChannelComposer {...composerProps} {...alternativeActions} />}
+          {isReplying && <ChannelComposer autoFocus={shouldFocusComposer} {...composerProps} {...alternativeActions} />}
           {!isWritingNote && refusalReason && (
             <ReplyBlockedBar conversation={conversation} refusalReason={refusalReason} {...alternativeActions} />
           )}

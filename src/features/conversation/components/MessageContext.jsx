@@ -69,11 +69,7 @@ export default function MessageContext({ message, palette, isFirstInGroup, actio
         <BubbleCard palette={palette} icon="pricetag" title={t('thread.aboutProduct')} lines={[productId]} />
       )}
       {quotedMessage && (
-        <Touchable
-          accessibilityHint={t('thread.showQuoted')}
-          onPress={() => actions.showMessage(quotedMessage.id)}
-          onLongPress={() => actions.selectMessage(message)}
-        >
+        <Touchable accessibilityHint={t('thread.showQuoted')} onPress={() => actions.showMessage(quotedMessage.id)}>
           <QuotedMessage conversationId={message.conversationId} quotedMessage={quotedMessage} palette={palette} />
         </Touchable>
       )}

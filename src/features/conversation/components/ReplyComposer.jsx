@@ -15,7 +15,14 @@ import ReplyLimitNotice from './ReplyLimitNotice';
 import ReplyToolSheet from './replyTools/ReplyToolSheet';
 import SavedReplySuggestions from './replyTools/SavedReplySuggestions';
 
-export default function ReplyComposer({ conversation, quotedMessage, onClearQuote, onChooseTemplate, onWriteNote }) {
+export default function ReplyComposer({
+  conversation,
+  quotedMessage,
+  autoFocus,
+  onClearQuote,
+  onChooseTemplate,
+  onWriteNote,
+}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isNarrow } = useScreenSize();
@@ -74,6 +81,7 @@ export default function ReplyComposer({ conversation, quotedMessage, onClearQuot
     <>
       <ConversationComposer
         draft={draft}
+        autoFocus={autoFocus}
         placeholder={t('conversation.replyPlaceholder')}
         quotedMessage={quotedMessage}
         header={
@@ -82,7 +90,7 @@ export default function ReplyComposer({ conversation, quotedMessage, onClearQuot
               <SavedReplySuggestions
                 conversationId={conversation.id}
                 shortcutQuery={shortcutQuery}
-                onChangeText={draft.setText}
+                onSelect={({ body }) => draft.setText(shortcutQuery.precedingText + body)}
               />
             )}
             <ReplyLimitNotice conversation={conversation} text={draft.text.trim()} />

@@ -8,11 +8,6 @@ import { useLiveDocument } from '../../../hooks/useLiveDocument';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { CHANNELS_QUERY } from '../../../store/workspace/workspaceQueries';
 
-// Keeps the digit groups in order within a right-to-left sentence.
-function isolateLeftToRight(text) {
-  return `\u2066${text}\u2069`;
-}
-
 /** The state of the new conversation form. `pickerParams` is null until it names a reachable recipient. */
 export function useRecipientChoice(initialContactId) {
   const defaultCountry = useDefaultCountry();
@@ -52,7 +47,7 @@ export function useRecipientChoice(initialContactId) {
       ? {
           channelId: channel.id,
           recipient: {
-            name: contact?.name ?? isolateLeftToRight(formatPhoneNumber(phone)),
+            name: contact?.name ?? formatPhoneNumber(phone),
             contactId: contact?.id,
             phone,
           },

@@ -27,6 +27,11 @@ export default function ConversationScreen({ navigation, route }) {
     );
   }
   return (
-    <ConversationView key={conversation.id} conversation={conversation} focusedMessageId={route.params.messageId} />
+    <ConversationView
+      key={conversation.id}
+      conversation={conversation}
+      focusedMessageId={route.params.messageId}
+      shouldFocusComposer={route.params.shouldFocusComposer}
+    />
   );
 }

@@ -10,6 +10,7 @@ import LoadState from '../../../components/LoadState';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { selectIsOnline } from '../../../store/device/deviceSlice';
+import { selectHasRole } from '../../../store/session/sessionSlice';
 import { SPACING } from '../../../theme/metrics';
 import NewEmailRow from '../components/email/NewEmailRow';
 import RecipientFields from '../components/RecipientFields';
@@ -19,6 +20,7 @@ import TemplatePickerScreen from './TemplatePickerScreen';
 export default function StartConversationScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
+  const isAdmin = useSelector((state) => selectHasRole(state, 'admin'));
   const contactId = route.params?.contactId;
   const choice = useRecipientChoice(contactId);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -50,6 +52,10 @@ export default function StartConversationScreen({ navigation, route }) {
             icon: 'logo-whatsapp',
             title: t('startConversation.noChannelTitle'),
             message: t('startConversation.noChannelMessage'),
+            action: isAdmin && {
+              label: t('channelSetup.connect'),
+              onPress: () => navigation.navigate('ConnectChannel'),
+            },
           }}
         />
       ) : (

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@dostika/domain/searchText';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
@@ -9,6 +10,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import SearchField from '../../../components/SearchField';
 import { getTemplateTitle } from '../../../components/templates/templateLabels';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { selectHasRole } from '../../../store/session/sessionSlice';
 import { createChannelTemplatesQuery } from '../../../store/templates/templateQueries';
 import { SPACING } from '../../../theme/metrics';
 import TemplateRow from '../components/TemplateRow';
@@ -18,6 +20,7 @@ import { useTemplateTarget } from '../hooks/useTemplateTarget';
 export default function TemplatePickerScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const target = useTemplateTarget(params);
+  const isAdmin = useSelector((state) => selectHasRole(state, 'admin'));
   const listLanguages = useLanguageOrder();
   const query = useLiveQuery(createChannelTemplatesQuery(params.channelId));
   const [searchText, setSearchText] = useState('');
@@ -48,7 +51,15 @@ export default function TemplatePickerScreen({ navigation, route: { params } }) 
         title: t('templatePicker.noResultsTitle'),
         message: t('templatePicker.noResultsMessage'),
       }
-    : { icon: 'flash-outline', title: t('templatePicker.emptyTitle'), message: t('templatePicker.emptyMessage') };
+    : {
+        icon: 'flash-outline',
+        title: t('templatePicker.emptyTitle'),
+        message: t('templatePicker.emptyMessage'),
+        action: isAdmin && {
+          label: t('templates.new'),
+          onPress: () => navigation.navigate('TemplateEditor', { channelId: params.channelId }),
+        },
+      };
   return (
     <Screen>
       <ScreenHeader title={t('templatePicker.title')} onBack={navigation.goBack} />

@@ -27,9 +27,11 @@ export default function ConversationList({ query, selection }) {
     ({ id }) => navigation.navigate('Conversation', { conversationId: id }),
     [navigation],
   );
-  const takeOver = useAsyncAction(async (conversation) => {
-    await dispatch(takeOverConversation(conversation.id));
-    openConversation(conversation);
+  const [takeOverId, setTakeOverId] = useState(null);
+  const takeOver = useAsyncAction(async ({ id }) => {
+    setTakeOverId(id);
+    await dispatch(takeOverConversation(id));
+    navigation.navigate('Conversation', { conversationId: id, shouldFocusComposer: true });
   });
 
   function renderRow({ item }) {
@@ -40,6 +42,7 @@ export default function ConversationList({ query, selection }) {
         now={now}
         isSelecting={selection.selectedIds.length > 0}
         isSelected={selection.selectedIds.includes(item.id)}
+        isTakingOver={takeOver.isPending && item.id === takeOverId}
         onToggle={selection.toggleConversation}
         onOpen={openConversation}
         onTakeOver={takeOver.runAction}

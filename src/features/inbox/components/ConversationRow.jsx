@@ -20,13 +20,30 @@ import MessagePreview from './MessagePreview';
 import SelectedMark from './SelectedMark';
 import SlaPill from './SlaPill';
 import SwipeAction from './SwipeAction';
+import TakeOverButton from './TakeOverButton';
 
-function ConversationRow({ conversation, tab, now, isSelecting, isSelected, onToggle, onOpen, onTakeOver, onClose }) {
+function ConversationRow({
+  conversation,
+  tab,
+  now,
+  isSelecting,
+  isSelected,
+  isTakingOver,
+  onToggle,
+  onOpen,
+  onTakeOver,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatListTime } = useFormatters();
   const user = useSelector(selectSessionUser);
   const { id, status, assigneeId, unread, slaStartedAt } = conversation;
+  const title = getConversationTitle(t, conversation);
+  const hasTakeOverButton = tab === 'unassigned' && status === 'unassigned' && !isSelecting;
+  const slaPill = slaStartedAt !== null && <SlaPill slaStartedAt={slaStartedAt} now={now} />;
+  // Beside the button, the waiting time replaces the time of day, which leaves room for the preview.
+  const isSlaOnFirstLine = hasTakeOverButton && slaStartedAt !== null;
 
   function getSwipeAction() {
     if (status === 'unassigned') {
@@ -69,31 +86,31 @@ function ConversationRow({ conversation, tab, now, isSelecting, isSelected, onTo
         <View style={styles.lines}>
           <View style={styles.line}>
             <UserText size="title" weight="semibold" numberOfLines={1} style={styles.title}>
-              {getConversationTitle(t, conversation)}
+              {title}
             </UserText>
             {tab !== 'mine' && assigneeId && (
               <AssigneeMark assigneeId={assigneeId} isNameVisible={tab === 'unassigned'} />
             )}
-            <AppText
-              size="caption"
-              weight={unread > 0 ? 'medium' : 'regular'}
-              color={unread > 0 ? 'accentText' : 'textSecondary'}
-            >
-              {formatListTime(conversation.lastMessageAt, now)}
-            </AppText>
+            {isSlaOnFirstLine ? (
+              slaPill
+            ) : (
+              <AppText
+                size="caption"
+                weight={unread > 0 ? 'medium' : 'regular'}
+                color={unread > 0 ? 'accentText' : 'textSecondary'}
+              >
+                {formatListTime(conversation.lastMessageAt, now)}
+              </AppText>
+            )}
           </View>
           <View style={styles.line}>
             <View style={styles.preview}>
               <MessagePreview conversation={conversation} />
             </View>
             {status === 'closed' && (
-              <StatusPill
-                icon="checkmark"
-                label={conversation.closeTag ?? t('conversation.closed')}
-                style={styles.closeTag}
-              />
+              <StatusPill icon="checkmark" label={conversation.closeTag ?? t('conversation.closed')} maxWidth="50%" />
             )}
-            {slaStartedAt !== null && <SlaPill slaStartedAt={slaStartedAt} now={now} />}
+            {!isSlaOnFirstLine && slaPill}
             {unread > 0 && (
               <View role="img" aria-label={t('inbox.unreadCount', { count: unread })}>
                 <CountBadge count={unread} />
@@ -102,6 +119,9 @@ function ConversationRow({ conversation, tab, now, isSelecting, isSelected, onTo
           </View>
         </View>
       </Touchable>
+      {hasTakeOverButton && (
+        <TakeOverButton name={title} isPending={isTakingOver} onPress={() => onTakeOver(conversation)} />
+      )}
     </SwipeAction>
   );
 }
@@ -110,6 +130,7 @@ export default memo(ConversationRow);
 
 const styles = StyleSheet.create({
   row: {
+    flex: 1,
     minHeight: 70,
     flexDirection: 'row',
     alignItems: 'center',
@@ -120,6 +141,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 3 },
   line: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  closeTag: { maxWidth: '50%' },
   preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import DeliveryStatusIcon from '../../../components/thread/DeliveryStatusIcon';
-import { describeMessage } from '../../../components/thread/messageLabels';
+import { describeMessage, prefixAuthorName } from '../../../components/thread/messageLabels';
 import { removeFormatting } from '../../../components/thread/parseFormattedText';
 import UserText from '../../../components/UserText';
 import { selectDraft } from '../../../store/drafts/draftsSlice';
@@ -62,7 +62,7 @@ export default function MessagePreview({ conversation }) {
       )}
       {icon && <Icon name={icon} size={15} color="textSecondary" />}
       <UserText color={color} numberOfLines={1}>
-        {message.senderName ? t('common.labelledValue', { label: message.senderName, value: plainText }) : plainText}
+        {message.senderName ? prefixAuthorName(t, message.senderName, plainText) : plainText}
       </UserText>
     </>
   );

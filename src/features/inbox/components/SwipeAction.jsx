@@ -10,7 +10,7 @@ import { useTheme } from '../../../theme/useTheme';
 
 const ACTION_WIDTH = 104;
 
-/** Swiping `children` towards the start runs `action`, which is `{ label, icon, onPerform }` or null. */
+/** Swiping the row of `children` towards the start runs `action`, which is `{ label, icon, onPerform }` or null. */
 export default function SwipeAction({ rowId, action, children }) {
   const { colors, isRtl } = useTheme();
   const swipeableRef = useRef(null);
@@ -47,7 +47,7 @@ export default function SwipeAction({ rowId, action, children }) {
       ref={swipeableRef}
       enabled={action !== null}
       overshootFriction={8}
-      childrenContainerStyle={{ backgroundColor: colors.background }}
+      childrenContainerStyle={[styles.row, { backgroundColor: colors.background }]}
       onSwipeableWillOpen={performAction}
       {...sideProps}
     >
@@ -57,6 +57,7 @@ export default function SwipeAction({ rowId, action, children }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

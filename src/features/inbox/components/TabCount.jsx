@@ -3,7 +3,7 @@ import { useTabCount } from '../hooks/useTabCount';
 
 export default function TabCount({ tab }) {
   const { count, isLowerBound } = useTabCount(tab);
-  if (count === 0) {
+  if (!count) {
     return null;
   }
   return (

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useStableValue } from '../../../hooks/useStableValue';
+import { selectIsOnline } from '../../../store/device/deviceSlice';
 import { countDocuments } from '../../../store/documents/documentThunks';
 import { createInboxQuery } from '../../../store/inbox/inboxQueries';
 import { selectInboxView } from '../../../store/inbox/inboxSlice';
@@ -14,25 +15,28 @@ const DEBOUNCE_MS = 500;
 // A change beyond the first page raises no snapshot.
 const REFRESH_INTERVAL_MS = 60000;
 
-/** Counts a tab under the current filters. Its first page gives the count; only a full page needs the server's. */
+/**
+ * Counts a tab under the current filters. Its first page gives the count; a full page needs the server's, and `count`
+ * is null until that arrives.
+ */
 export function useTabCount(tab) {
   const dispatch = useDispatch();
   const definition = useStableValue(
     createInboxQuery({ ...useSelector(selectInboxView), tab }, useSelector(selectUserId)),
   );
+  const isOnline = useSelector(selectIsOnline);
   const { documents, hasMore } = useLiveQuery(definition);
   const firstPageIds = useStableValue(documents.map(({ id }) => id).sort());
   const [serverResult, setServerResult] = useState(null);
 
   useEffect(() => {
-    if (!hasMore) {
+    if (!hasMore || !isOnline) {
       return undefined;
     }
     let isCurrent = true;
     async function refreshCount() {
-      // Without an answer, the first page's size stands in.
       const count = await dispatch(countDocuments({ ...definition, limit: MAX_TAB_COUNT })).catch(() => null);
-      if (isCurrent && count !== null) {
+      if (isCurrent) {
         setServerResult({ definition, count });
       }
     }
@@ -43,10 +47,15 @@ export function useTabCount(tab) {
       clearTimeout(debounceTimer);
       clearInterval(refreshTimer);
     };
-  }, [dispatch, definition, hasMore, firstPageIds]);
+  }, [dispatch, definition, hasMore, isOnline, firstPageIds]);
 
-  if (hasMore && serverResult?.definition === definition) {
+  if (!hasMore) {
+    return { count: documents.length, isLowerBound: false };
+  }
+  const hasResponse = serverResult?.definition === definition;
+  if (hasResponse && serverResult.count !== null) {
     return { count: serverResult.count, isLowerBound: serverResult.count === MAX_TAB_COUNT };
   }
-  return { count: documents.length, isLowerBound: hasMore };
+  // The first page's size stands in only when the server cannot answer.
+  return isOnline && !hasResponse ? { count: null } : { count: documents.length, isLowerBound: true };
 }

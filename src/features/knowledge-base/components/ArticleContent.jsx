@@ -15,7 +15,13 @@ export default function ArticleContent({ article }) {
 
   return (
     <View style={styles.content}>
-      <UserText role="heading" size="display" weight="bold" style={{ direction: getLanguageDirection(language) }}>
+      <UserText
+        isParagraph
+        role="heading"
+        size="display"
+        weight="bold"
+        style={{ direction: getLanguageDirection(language) }}
+      >
         {title}
       </UserText>
       <View style={styles.pills}>

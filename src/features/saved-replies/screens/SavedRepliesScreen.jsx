@@ -16,6 +16,10 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { SAVED_REPLIES_QUERY } from '../../../store/savedReplies/savedReplyQueries';
 import { SPACING } from '../../../theme/metrics';
 
+function nameVariables(t, body) {
+  return body.replace(/\{(\w+)\}/g, (match, name) => `[${t(`savedReplies.variables.${name}`)}]`);
+}
+
 export default function SavedRepliesScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -49,7 +53,9 @@ export default function SavedRepliesScreen({ navigation }) {
             message: t('savedReplies.emptyMessage'),
             action: { label: t('savedReplies.new'), onPress: () => openForm(null) },
           }}
-          renderItem={({ item }) => <SavedReplyRow reply={item} onPress={openForm} />}
+          renderItem={({ item }) => (
+            <SavedReplyRow reply={item} previewText={nameVariables(t, item.body)} onPress={openForm} />
+          )}
         />
       )}
       {hasReplies && (

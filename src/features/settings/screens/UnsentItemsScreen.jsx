@@ -5,15 +5,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import IconTile from '../../../components/IconTile';
 import ListRow from '../../../components/ListRow';
+import NavigationRow from '../../../components/NavigationRow';
 import QueryList from '../../../components/QueryList';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import DiscardEntryDialog from '../../../components/thread/DiscardEntryDialog';
-import { describeMessage } from '../../../components/thread/messageLabels';
+import { describeMessage, getConversationTitle } from '../../../components/thread/messageLabels';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useDiscardEntry } from '../../../hooks/useDiscardEntry';
+import { isolateText } from '../../../i18n/textDirection';
 import { translateError } from '../../../i18n/translateError';
+import { selectCollection } from '../../../store/documents/documentSelectors';
 import { selectOutboxEntries } from '../../../store/outbox/outboxSlice';
 import { retryOutboxEntry } from '../../../store/outbox/outboxThunks';
 import { SPACING } from '../../../theme/metrics';
@@ -28,15 +31,19 @@ export default function UnsentItemsScreen({ navigation }) {
   const dispatch = useDispatch();
   const copyText = useCopyText();
   const entries = useSelector(selectOutboxEntries);
+  const conversationsById = useSelector((state) => selectCollection(state, 'conversations'));
   const { requestDiscard, dialogProps } = useDiscardEntry();
   const retry = useAsyncAction(({ id }) => dispatch(retryOutboxEntry(id)));
 
   function renderEntry({ item: entry }) {
     const hasFailed = entry.status !== 'pending';
     const text = getEntryText(t, entry);
+    const statusText = hasFailed ? translateError(t, entry.failure) : t('unsent.waiting');
+    const conversation = conversationsById[entry.document?.conversationId];
+    const Row = conversation ? NavigationRow : ListRow;
     return (
       <View>
-        <ListRow
+        <Row
           leading={
             <IconTile
               icon={hasFailed ? 'alert-circle-outline' : 'time-outline'}
@@ -44,7 +51,8 @@ export default function UnsentItemsScreen({ navigation }) {
             />
           }
           title={text}
-          subtitle={hasFailed ? translateError(t, entry.failure) : t('unsent.waiting')}
+          subtitle={conversation ? `${statusText}\n${isolateText(getConversationTitle(t, conversation))}` : statusText}
+          onPress={conversation && (() => navigation.navigate('Conversation', { conversationId: conversation.id }))}
         />
         {hasFailed && (
           <View style={styles.actions}>

@@ -7,7 +7,7 @@ import AppText from '../../../components/AppText';
 import CountBadge from '../../../components/CountBadge';
 import Icon from '../../../components/Icon';
 import RecordRow from '../../../components/RecordRow';
-import { describeMessage } from '../../../components/thread/messageLabels';
+import { describeMessage, prefixAuthorName } from '../../../components/thread/messageLabels';
 import { removeFormatting } from '../../../components/thread/parseFormattedText';
 import { useUserNameLookup } from '../../../hooks/useUserNameLookup';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -43,7 +43,7 @@ function usePreviewText(thread, userId) {
   const value = removeFormatting(describeMessage(t, message).text);
   const isOwn = message.authorId === userId;
   const label = isOwn ? t('conversation.you') : getUserName(message.authorId);
-  return isOwn || thread.kind === 'group' ? t('common.labelledValue', { label, value }) : value;
+  return isOwn || thread.kind === 'group' ? prefixAuthorName(t, label, value) : value;
 }
 
 export default function TeamThreadRow({ thread, now, onPress }) {

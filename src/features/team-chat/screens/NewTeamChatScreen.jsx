@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import EmptyState from '../../../components/EmptyState';
 import IconTile from '../../../components/IconTile';
 import NavigationRow from '../../../components/NavigationRow';
 import QueryList from '../../../components/QueryList';
@@ -12,7 +13,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import SearchField from '../../../components/SearchField';
 import SectionTitle from '../../../components/SectionTitle';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { selectUserId } from '../../../store/session/sessionSlice';
+import { selectHasRole, selectUserId } from '../../../store/session/sessionSlice';
 import { openDirectThread } from '../../../store/teamChat/teamChatThunks';
 import { selectActiveUsers } from '../../../store/workspace/workspaceSelectors';
 import { RADII, SPACING } from '../../../theme/metrics';
@@ -23,15 +24,29 @@ export default function NewTeamChatScreen({ navigation }) {
   const dispatch = useDispatch();
   const userId = useSelector(selectUserId);
   const [searchText, setSearchText] = useState('');
-  const teammates = useSelector(selectActiveUsers).filter(
-    ({ id, name }) => id !== userId && normalizeSearchText(name).includes(normalizeSearchText(searchText)),
-  );
+  const isAdmin = useSelector((state) => selectHasRole(state, 'admin'));
+  const teammates = useSelector(selectActiveUsers).filter(({ id }) => id !== userId);
+  const matches = teammates.filter(({ name }) => normalizeSearchText(name).includes(normalizeSearchText(searchText)));
   const opening = useAsyncAction(async (teammateId) => {
     const threadId = await dispatch(openDirectThread(teammateId));
     if (navigation.isFocused()) {
       navigation.replace('TeamThread', { threadId });
     }
   });
+
+  if (teammates.length === 0) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('teamChat.new')} onBack={navigation.goBack} />
+        <EmptyState
+          icon="people-outline"
+          title={t('teamChat.noTeammatesTitle')}
+          message={t('teamChat.noTeammates')}
+          action={isAdmin && { label: t('invite.title'), onPress: () => navigation.navigate('Invite') }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>
@@ -49,11 +64,11 @@ export default function NewTeamChatScreen({ navigation }) {
         onPress={() => navigation.replace('GroupForm', {})}
       />
       <QueryList
-        query={opening.isPending ? { status: 'loading', documents: [] } : { status: 'ready', documents: teammates }}
+        query={opening.isPending ? { status: 'loading', documents: [] } : { status: 'ready', documents: matches }}
         emptyState={{
-          icon: 'people-outline',
+          icon: 'search-outline',
           title: t('search.noResultsTitle'),
-          message: searchText ? t('search.noResultsMessage') : t('teamChat.noTeammates'),
+          message: t('search.noResultsMessage'),
         }}
         ListHeaderComponent={<SectionTitle title={t('transfer.teammates')} />}
         renderItem={({ item }) => <TeammateRow teammate={item} onPress={() => opening.runAction(item.id)} />}

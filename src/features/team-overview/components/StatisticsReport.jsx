@@ -18,7 +18,7 @@ export default function StatisticsReport({ statistics, isHourly }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatNumber, formatDate, formatTime } = useFormatters();
-  const { totals, intervals, callOutcomes, closeTags, timeZone } = statistics;
+  const { totals, intervals, callOutcomes, closeTags } = statistics;
   const labels = intervals.map(({ localTime }) =>
     isHourly ? formatTime(localTime) : formatDate(localTime, localTime),
   );
@@ -77,7 +77,7 @@ export default function StatisticsReport({ statistics, isHourly }) {
         title={t('teamOverview.closeTags')}
         rows={closeTags.map(({ label, count }) => ({ label: label || t('teamOverview.noTag'), count }))}
       />
-      <ListHint text={t('teamOverview.footnote', { timeZone })} />
+      <ListHint text={t('teamOverview.footnote')} />
     </ScrollArea>
   );
 }

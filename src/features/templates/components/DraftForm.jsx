@@ -13,6 +13,7 @@ import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
 import { getTemplateLanguageName, getTemplateTitle } from '../../../components/templates/templateLabels';
 import { SPACING } from '../../../theme/metrics';
+import { useScreenSize } from '../../../theme/useScreenSize';
 import { useDraftForm } from '../hooks/useDraftForm';
 import ContentFields from './ContentFields';
 import DraftPreview from './DraftPreview';
@@ -24,7 +25,8 @@ export default function DraftForm({ target, initialDraft, template, language }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, isDirty, pendingAction, errorText, saveDraft, submitDraft } = useDraftForm(target, initialDraft);
-  const [isPreviewShown, setIsPreviewShown] = useState(true);
+  const { isShort } = useScreenSize();
+  const [isPreviewShown, setIsPreviewShown] = useState(!isShort);
 
   const previewToggle = (
     <IconButton

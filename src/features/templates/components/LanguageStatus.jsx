@@ -2,6 +2,7 @@ import { getEditRefusalReason } from '@dostika/domain/templateEditing';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../../../components/Banner';
+import { isolateText } from '../../../i18n/textDirection';
 import { getRejectionText, STATUS_APPEARANCES } from '../templateStatuses';
 
 export default function LanguageStatus({ language }) {
@@ -9,7 +10,7 @@ export default function LanguageStatus({ language }) {
   const { status, category, reviewNote, externalId, draft } = language;
   const lines = [
     status === 'rejected' && getRejectionText(t, language),
-    reviewNote,
+    reviewNote && isolateText(reviewNote),
     t(`templates.statusHints.${status}`),
   ];
 

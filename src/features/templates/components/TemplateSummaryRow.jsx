@@ -1,3 +1,4 @@
+import { renderTemplate } from '@dostika/domain/templateValues';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +25,7 @@ export default function TemplateSummaryRow({ template, onPress }) {
           {getTemplateTitle(template)}
         </UserText>
         <UserText color="textSecondary" numberOfLines={1}>
-          {removeFormatting(languages[0].body)}
+          {removeFormatting(renderTemplate(languages[0], languages[0].samples).body)}
         </UserText>
         <View style={styles.statuses}>
           {languages.map(({ code, status }) => (

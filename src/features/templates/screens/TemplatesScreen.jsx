@@ -10,6 +10,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useToast } from '../../../hooks/useToast';
+import { isolateText } from '../../../i18n/textDirection';
 import { runOperation } from '../../../store/operations/runOperation';
 import { CHANNELS_QUERY } from '../../../store/workspace/workspaceQueries';
 import TemplateList from '../components/TemplateList';
@@ -40,7 +41,12 @@ export default function TemplatesScreen({ navigation, route: { params } }) {
         title={t('templates.title')}
         actions={
           channelId && (
-            <IconButton icon="sync-outline" label={t('templates.sync')} onPress={synchronization.runAction} />
+            <IconButton
+              icon="sync-outline"
+              label={t('templates.sync')}
+              isPending={synchronization.isPending}
+              onPress={synchronization.runAction}
+            />
           )
         }
         onBack={navigation.goBack}
@@ -50,8 +56,8 @@ export default function TemplatesScreen({ navigation, route: { params } }) {
           {channels.map(({ id, displayName, accountLabel }) => (
             <Chip
               key={id}
-              // Numbers of one business share its name. The isolate keeps the digit groups in order in Arabic.
-              label={accountLabel ? `${displayName} · \u2066${accountLabel}\u2069` : displayName}
+              // Numbers of one business share its name.
+              label={accountLabel ? `${displayName} · ${isolateText(accountLabel)}` : displayName}
               isActive={id === channelId}
               onPress={() => navigation.setParams({ channelId: id })}
             />

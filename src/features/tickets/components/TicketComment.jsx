@@ -35,7 +35,7 @@ export default function TicketComment({ comment, now, onDiscard }) {
               {deliveryStatus === 'pending' ? t('unsent.waiting') : formatListTime(at, now)}
             </AppText>
           </View>
-          <UserText selectable size="message">
+          <UserText isParagraph selectable size="message">
             {body}
           </UserText>
         </View>

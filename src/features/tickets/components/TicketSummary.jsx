@@ -28,7 +28,7 @@ export default function TicketSummary({ ticket, user, now }) {
           {subject}
         </UserText>
         {description !== '' && (
-          <UserText selectable size="message" color="textSecondary">
+          <UserText isParagraph selectable size="message" color="textSecondary">
             {description}
           </UserText>
         )}

@@ -1,3 +1,5 @@
+import { completeShortcutInHtml } from '@dostika/domain/emailHtml';
+import { findShortcutQuery } from '@dostika/domain/savedReplies';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +19,7 @@ import { useAttachmentActions } from '../../../../hooks/useAttachmentActions';
 import { usePlatformAdapters } from '../../../../hooks/usePlatformAdapters';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../theme/metrics';
 import { useEmailDraft } from '../../hooks/useEmailDraft';
+import SavedReplySuggestions from '../replyTools/SavedReplySuggestions';
 import EmailHeaderFields from './EmailHeaderFields';
 import EmailToolbar from './EmailToolbar';
 
@@ -33,6 +36,7 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
   const [areHeadersExpanded, setAreHeadersExpanded] = useState(!hasDefaultHeaders);
   const [activeFormats, setActiveFormats] = useState([]);
   const [editorContent, setEditorContent] = useState({ version: 0, html: draft.initialHtml });
+  const shortcutQuery = findShortcutQuery(draft.text);
   const canSend = (draft.text !== '' || files.length > 0) && !errorText && !isPicking;
 
   // The editor reads `initialHtml` only when it mounts.
@@ -66,12 +70,19 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
             ref={editorRef}
             label={t('email.bodyLabel')}
             initialHtml={editorContent.html}
-            shouldAutoFocus={hasDefaultHeaders}
+            shouldAutoFocus={hasDefaultHeaders || editorContent.version > 0}
             onChangeHtml={(html) => form.setValue('html', html)}
             onChangeFormats={setActiveFormats}
             onFocus={() => setAreHeadersExpanded(false)}
           />
           <View style={styles.footer}>
+            {shortcutQuery && (
+              <SavedReplySuggestions
+                conversationId={conversationId}
+                shortcutQuery={shortcutQuery}
+                onSelect={({ body }) => replaceHtml(completeShortcutInHtml(form.getValues('html'), body))}
+              />
+            )}
             {Boolean(signature) && (
               <UserText size="label" color="textSecondary" numberOfLines={1}>
                 {t('common.labelledValue', { label: t('email.signature'), value: signature.replace(/\n+/g, ' · ') })}
@@ -85,6 +96,7 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
           <EmailToolbar
             conversationId={conversationId}
             text={draft.text}
+            control={form.control}
             editorRef={editorRef}
             activeFormats={activeFormats}
             onPickFiles={draft.pickFiles}

@@ -1,6 +1,7 @@
 import { convertTextToHtml } from '@dostika/domain/emailHtml';
 import { convertMarkdownToEditorHtml } from '@dostika/domain/markdownHtml';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,12 +16,21 @@ import ReplyToolSheet from '../replyTools/ReplyToolSheet';
 import FormatButton, { FORMATS } from './FormatButton';
 import LinkSheet from './LinkSheet';
 
-export default function EmailToolbar({ conversationId, text, editorRef, activeFormats, onPickFiles, onReplaceHtml }) {
+export default function EmailToolbar({
+  conversationId,
+  text,
+  control,
+  editorRef,
+  activeFormats,
+  onPickFiles,
+  onReplaceHtml,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const html = useWatch({ control, name: 'html' });
   const tools = useReplyTools({ conversationId, text });
   const attachTiles = [...listFileSourceTiles(t, onPickFiles), ...tools.tiles];
 
@@ -47,10 +57,11 @@ export default function EmailToolbar({ conversationId, text, editorRef, activeFo
       <ReplyToolSheet
         tools={tools}
         conversationId={conversationId}
-        text={text}
+        text={html}
+        isHtml
         onInsertMarkdown={(markdown) => editorRef.current.insertHtml(convertMarkdownToEditorHtml(markdown))}
         onInsertText={(addedText) => editorRef.current.insertHtml(convertTextToHtml(addedText))}
-        onReplaceText={(newText) => onReplaceHtml(convertTextToHtml(newText))}
+        onReplaceText={onReplaceHtml}
       />
     </View>
   );

@@ -1,20 +1,23 @@
+import { convertEditorHtmlToText } from '@dostika/domain/emailHtml';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import AppText from '../../../../components/AppText';
 import Banner from '../../../../components/Banner';
 import Button from '../../../../components/Button';
+import { removeFormatting } from '../../../../components/thread/parseFormattedText';
 import { useErrorText } from '../../../../hooks/useErrorText';
 import { getTextDirection } from '../../../../i18n/textDirection';
 import { RADII, SPACING } from '../../../../theme/metrics';
 import { useTheme } from '../../../../theme/useTheme';
 
 /** Shows the text or the state of `request`, the result of useRequest. Its button closes the sheet and accepts the text. */
-export default function AiResult({ request, acceptLabel, onAccept, onClose, children }) {
+export default function AiResult({ request, isHtml = false, acceptLabel, onAccept, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getErrorText = useErrorText();
   const { status, result, error, retryLoad } = request;
+  const previewText = isHtml && result ? removeFormatting(convertEditorHtmlToText(result.text)) : result?.text;
   const cardStyle = [styles.card, { backgroundColor: colors.surface }];
 
   function acceptText() {
@@ -37,8 +40,8 @@ export default function AiResult({ request, acceptLabel, onAccept, onClose, chil
       {status === 'ready' && (
         <>
           <View aria-live="polite" style={cardStyle}>
-            <AppText selectable size="message" textDirection={getTextDirection(result.text)}>
-              {result.text}
+            <AppText selectable size="message" textDirection={getTextDirection(previewText)}>
+              {previewText}
             </AppText>
           </View>
           <AppText size="caption" color="textSecondary">

@@ -8,15 +8,21 @@ import AiResult from './AiResult';
 import LanguageChips from './LanguageChips';
 
 /** A new email has no `conversationId`, so its customer's language is unknown. */
-export default function DraftTranslationSheet({ conversationId = null, text, onReplace, onClose }) {
+export default function DraftTranslationSheet({ conversationId = null, text, isHtml = false, onReplace, onClose }) {
   const { t, i18n } = useTranslation();
   const [language, setLanguage] = useState(conversationId ? null : i18n.language);
-  const request = useRequest(translateDraft, { conversationId, text, language });
+  const request = useRequest(translateDraft, { conversationId, text, isHtml, language });
 
   return (
     <Sheet title={t('assistant.translationTitle')} onClose={onClose}>
       <LanguageChips hasCustomerOption={conversationId !== null} value={language} onChange={setLanguage} />
-      <AiResult request={request} acceptLabel={t('assistant.replaceDraft')} onAccept={onReplace} onClose={onClose} />
+      <AiResult
+        request={request}
+        isHtml={isHtml}
+        acceptLabel={t('assistant.replaceDraft')}
+        onAccept={onReplace}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }

@@ -4,7 +4,15 @@ import SavedReplyPicker from './SavedReplyPicker';
 import SuggestionSheet from './SuggestionSheet';
 
 /** Shows the open sheet of `tools`, the result of useReplyTools. Its callbacks change only the draft. */
-export default function ReplyToolSheet({ tools, conversationId, text, onInsertMarkdown, onInsertText, onReplaceText }) {
+export default function ReplyToolSheet({
+  tools,
+  conversationId,
+  text,
+  isHtml,
+  onInsertMarkdown,
+  onInsertText,
+  onReplaceText,
+}) {
   const sheetProps = { conversationId, onClose: () => tools.setToolName(null) };
 
   switch (tools.toolName) {
@@ -15,7 +23,7 @@ export default function ReplyToolSheet({ tools, conversationId, text, onInsertMa
     case 'suggestion':
       return <SuggestionSheet {...sheetProps} onInsert={onInsertText} />;
     case 'translation':
-      return <DraftTranslationSheet {...sheetProps} text={text} onReplace={onReplaceText} />;
+      return <DraftTranslationSheet {...sheetProps} text={text} isHtml={isHtml} onReplace={onReplaceText} />;
     default:
       return null;
   }

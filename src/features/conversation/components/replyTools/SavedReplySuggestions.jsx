@@ -7,17 +7,19 @@ import { useSavedReplySearch } from '../../hooks/useSavedReplySearch';
 
 const MAX_SUGGESTION_COUNT = 20;
 
-/** Offers the replies that match `shortcutQuery`, the result of findShortcutQuery. */
-export default function SavedReplySuggestions({ conversationId, shortcutQuery, onChangeText }) {
+/** Offers the replies that match `shortcutQuery`, the result of findShortcutQuery. `onSelect` receives a reply. */
+export default function SavedReplySuggestions({ conversationId, shortcutQuery, onSelect }) {
   const { colors } = useTheme();
   const { matches } = useSavedReplySearch(conversationId, shortcutQuery.searchText);
-  const completeShortcut = ({ body }) => onChangeText(shortcutQuery.precedingText + body);
 
   return (
     matches.length > 0 && (
-      <ScrollView keyboardShouldPersistTaps="always" style={[styles.list, { backgroundColor: colors.incomingBubble }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        style={[styles.list, { backgroundColor: colors.incomingBubble, borderColor: colors.border }]}
+      >
         {matches.slice(0, MAX_SUGGESTION_COUNT).map((reply) => (
-          <SavedReplyRow key={reply.id} reply={reply} numberOfLines={1} onPress={completeShortcut} />
+          <SavedReplyRow key={reply.id} reply={reply} numberOfLines={1} onPress={onSelect} />
         ))}
       </ScrollView>
     )
@@ -25,5 +27,5 @@ export default function SavedReplySuggestions({ conversationId, shortcutQuery, o
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, maxHeight: 170, borderRadius: RADII.lg },
+  list: { flexGrow: 0, maxHeight: 170, borderWidth: 1, borderRadius: RADII.lg },
 });
