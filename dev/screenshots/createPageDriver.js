@@ -3,10 +3,9 @@ import path from 'node:path';
 import { getMfaCredentialRef, getWorkspaceRef } from '../../functions/src/database/references.js';
 import { PROJECT_ROOT } from '../scripts/commands.js';
 import { generateTotpCode } from '../seed/generateTotpCode.js';
+import { matchWhole } from './labelPatterns.js';
 import { STACK_ROUTES_BY_SCREENSHOT } from './routeScreenshots.js';
-
-const TRANSITION_MS = 500;
-const THEME_CHANGE_MS = 250;
+import { waitUntilSettled } from './waitUntilSettled.js';
 
 /** Returns what a scenario uses to operate the preview and save its screenshots. */
 export function createPageDriver({ page, t, backend, variants }) {
@@ -17,7 +16,7 @@ export function createPageDriver({ page, t, backend, variants }) {
   async function pressControl(name, role) {
     await findControl(name, role).click();
     // Playwright would scroll a sheet that is still opening into view, which displaces it.
-    await page.waitForTimeout(TRANSITION_MS);
+    await waitUntilSettled(page);
   }
 
   async function submitPassword(userId) {
@@ -51,12 +50,17 @@ export function createPageDriver({ page, t, backend, variants }) {
   }
 
   async function saveScreenshot(screenName) {
-    await page.waitForTimeout(TRANSITION_MS);
+    await waitUntilSettled(page);
+    if (!screenName.endsWith('-loading')) {
+      await findControl(matchWhole(t('common.loading')), 'progressbar').waitFor({ state: 'hidden' });
+    }
     await assertRoute(screenName);
     for (const [index, { name }] of variants.entries()) {
       await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', name, `${screenName}.png`) });
-      await page.emulateMedia({ colorScheme: variants[(index + 1) % variants.length].colorScheme });
-      await page.waitForTimeout(variants.length > 1 ? THEME_CHANGE_MS : 0);
+      if (variants.length > 1) {
+        await page.emulateMedia({ colorScheme: variants[(index + 1) % variants.length].colorScheme });
+        await waitUntilSettled(page);
+      }
     }
   }
 

@@ -50,7 +50,14 @@ async function seedShop({ urls, services, fakeMeta, language }) {
 }
 
 export async function seedDemoData({ urls, services, fakeMeta, language = 'en' }) {
-  const { workspaceRef, members, channels } = await seedShop({ urls, services, fakeMeta, language });
+  // The shop includes a refused reply and an expired video on purpose, and the handlers warn about each.
+  const logger = { ...services.logger, warn: () => {} };
+  const { workspaceRef, members, channels } = await seedShop({
+    urls,
+    services: { ...services, logger },
+    fakeMeta,
+    language,
+  });
   const accountWithoutWorkspace = await createAccount(services, ACCOUNT_WITHOUT_WORKSPACE);
   const emptyWorkspaceRef = await createWorkspace(services, { id: 'atolye', name: 'Atölye Mira' });
   const emptyWorkspaceAdmin = await createMember(services, emptyWorkspaceRef, { ...EMPTY_WORKSPACE_ADMIN, language });

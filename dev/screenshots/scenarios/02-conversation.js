@@ -1,3 +1,5 @@
+import { matchStart } from '../labelPatterns.js';
+
 export async function captureConversation({ t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
   await signIn('deniz');
   await pressControl('Elif Şahin');
@@ -25,7 +27,7 @@ export async function captureConversationStates({ t, signIn, pressControl, saveS
   await captureThread('Mateo Álvarez', 'conversation-message-kinds');
   await captureThread('Ирина Соколова', 'conversation-failed');
   await captureThread('Burak Öztürk', 'conversation-window-closed');
-  await pressControl(new RegExp(`^${t('inbox.tabs.all')}`), 'tab');
+  await pressControl(matchStart(t('inbox.tabs.all')), 'tab');
   await captureThread('Murat Şahinoğlu', 'conversation-unassigned-group');
   await pressControl('Oʻktam Yusupov');
   await saveScreenshot('conversation-assigned-to-teammate');

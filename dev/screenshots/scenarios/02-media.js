@@ -1,4 +1,5 @@
 import { SAMPLE_MEDIA } from '../../seed/media/sampleMedia.js';
+import { matchWhole } from '../labelPatterns.js';
 
 // The browser has no microphone, so a tone stands in for it.
 const FAKE_MICROPHONE_SCRIPT = `navigator.mediaDevices.getUserMedia = async () => {
@@ -26,7 +27,7 @@ export async function captureReceivedMedia({ page, t, signIn, pressControl, save
   await waitForImage();
   await pressControl(t('attachments.play'));
   await saveScreenshot('conversation-media');
-  await pressControl(new RegExp(`^${t('messageTypes.image')}$`));
+  await pressControl(matchWhole(t('messageTypes.image')));
   await saveScreenshot('conversation-viewer');
 }
 
@@ -42,6 +43,7 @@ export async function captureComposer(driver) {
   await page.context().grantPermissions(['microphone']);
   await page.evaluate(FAKE_MICROPHONE_SCRIPT);
   await pressControl(t('voiceNotes.record'));
+  await findControl(t('voiceNotes.stop')).waitFor();
   await saveScreenshot('conversation-recording');
   await pressControl(t('voiceNotes.stop'));
   await saveScreenshot('conversation-recording-review');
@@ -49,7 +51,7 @@ export async function captureComposer(driver) {
 
   await findControl('', 'article').click({ delay: 700 });
   await saveScreenshot('conversation-message-menu');
-  await pressControl(new RegExp(`^${t('thread.reply')}$`));
+  await pressControl(matchWhole(t('thread.reply')));
   await pressControl(t('attachments.attach'));
   await saveScreenshot('conversation-attach');
   await chooseSamples(driver, t('attachments.sources.gallery'), ['sample-image', 'sample-image-coral']);
@@ -92,6 +94,6 @@ export async function captureTemplates(driver) {
   await pressControl('Order shipped');
   await fillValues(['58190', 'Ece', 'Monday', 'TR58190']);
   await saveScreenshot('template-values');
-  await pressControl(t('templatePicker.sendTo', { name: '+90 555 111 22 44' }));
+  await pressControl('555 111 22 44');
   await saveScreenshot('conversation-templates');
 }

@@ -31,11 +31,22 @@ export async function captureSecondFactor({ t, pressControl, fillField, submitPa
   await saveScreenshot('recovery-code');
 }
 
-export async function captureEnrolment({ page, t, fillField, submitPassword, waitForText, saveScreenshot }) {
+export async function captureEnrolment({
+  page,
+  t,
+  pressControl,
+  fillField,
+  submitPassword,
+  waitForText,
+  saveScreenshot,
+}) {
   await submitPassword('lena');
   const setupKey = await page.getByText(/^([A-Z2-7]{4} ?){8}$/).textContent();
   await saveScreenshot('enrolment');
   await fillField(t('auth.totpCode'), generateTotpCode(setupKey.replaceAll(' ', '')));
   await waitForText(t('auth.saveCodesTitle'));
   await saveScreenshot('save-recovery-codes');
+  await pressControl(t('auth.codesSaved'));
+  await waitForText(t('inbox.emptyMineMessage'));
+  await saveScreenshot('inbox-new-agent');
 }

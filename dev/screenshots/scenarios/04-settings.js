@@ -1,8 +1,10 @@
+import { matchWhole } from '../labelPatterns.js';
+
 export async function captureMore({ t, signIn, pressControl, saveScreenshot }) {
   await signIn('deniz');
   await pressControl(t('more.title'), 'tab');
   await saveScreenshot('more');
-  await pressControl(new RegExp(`^${t('settings.title')}$`));
+  await pressControl(matchWhole(t('settings.title')));
   await saveScreenshot('settings');
   await pressControl(t('settings.appearance'));
   await saveScreenshot('settings-appearance');
@@ -46,4 +48,9 @@ export async function captureOfflineWork({ page, t, signIn, pressControl, fillFi
   await pressControl(t('common.back'));
   await pressControl(t('settings.signOut'));
   await saveScreenshot('sign-out');
+  await pressControl(t('common.cancel'));
+  await pressControl(t('unsent.title'));
+  await page.context().setOffline(false);
+  await waitForText(t('unsent.emptyTitle'));
+  await saveScreenshot('unsent-items-empty');
 }

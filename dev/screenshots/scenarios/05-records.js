@@ -1,6 +1,7 @@
 import { getDocument } from '../../../functions/src/database/documents.js';
 import { getUserRef, getWorkspaceRef } from '../../../functions/src/database/references.js';
 import { runOperationInProcess } from '../../seed/inProcessCalls.js';
+import { matchWhole } from '../labelPatterns.js';
 
 export async function captureLargeCompany({ t, backend, signIn, pressControl, saveScreenshot }) {
   const { workspaceId } = backend.demoData;
@@ -75,7 +76,7 @@ export async function captureTickets({ t, signIn, pressControl, waitForText, sav
 
 export async function captureSearch({ t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
   await signIn('deniz');
-  await pressControl(new RegExp(`^${t('search.title')}$`));
+  await pressControl(matchWhole(t('search.title')));
   await saveScreenshot('search-start');
   await fillField(t('search.field'), 'sahin');
   await waitForText('We need 200 towels');
@@ -83,14 +84,4 @@ export async function captureSearch({ t, signIn, pressControl, fillField, waitFo
   await fillField(t('search.field'), 'zeppelin');
   await waitForText(t('search.noResultsTitle'));
   await saveScreenshot('search-no-results');
-}
-
-export async function captureEmptyRecords({ t, signIn, pressControl, waitForText, saveScreenshot }) {
-  await signIn('mira');
-  await pressControl(t('contacts.title'), 'tab');
-  await waitForText(t('directory.contacts.emptyTitle'));
-  await saveScreenshot('contacts-empty');
-  await pressControl(t('tickets.title'), 'tab');
-  await waitForText(t('tickets.emptyTitle'));
-  await saveScreenshot('tickets-empty');
 }

@@ -1,3 +1,5 @@
+import { matchWhole } from '../labelPatterns.js';
+
 export async function captureEmail({ page, t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
   await signIn('deniz');
   await pressControl('Jonas Weber');
@@ -13,6 +15,9 @@ export async function captureEmail({ page, t, signIn, pressControl, fillField, w
   await pressControl(t('email.formats.bold'));
   await page.keyboard.insertText('today');
   await saveScreenshot('email-reply');
+  await pressControl(t('email.formats.bold'));
+  await page.keyboard.insertText('. /');
+  await saveScreenshot('email-saved-replies');
   await pressControl(t('common.back'));
   await pressControl(t('common.back'));
 
@@ -37,7 +42,7 @@ export async function captureSocialChannels({ t, signIn, pressControl, fillField
   await pressControl(t('comments.statuses.done'), 'tab');
   await saveScreenshot('comments-empty');
   await pressControl(t('comments.statuses.flagged'), 'tab');
-  await pressControl(new RegExp(`^${t('thread.reply')}$`));
+  await pressControl(matchWhole(t('thread.reply')));
   await fillField(t('comments.replyLabel'), 'Sorry, Peter. We are checking it now.');
   await saveScreenshot('comments-reply');
 }

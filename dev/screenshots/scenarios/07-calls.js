@@ -1,6 +1,4 @@
-function matchWhole(text) {
-  return new RegExp(`^${text}$`);
-}
+import { matchWhole } from '../labelPatterns.js';
 
 // The preview server has no page at the path that navigation leaves in the address bar.
 function restartApp(page) {
@@ -23,6 +21,8 @@ async function saveWrapUp({ page, t, pressControl }, outcomeLabel) {
   await pressControl(outcomeLabel, 'radio');
   await pressControl(t('common.save'));
   await page.getByText(t('wrapUp.title')).waitFor({ state: 'detached' });
+  // A wrap-up that is still in the outbox when the page closes would show as pending in every later scenario.
+  await page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('outbox')));
 }
 
 export async function captureCallHistory(driver) {
@@ -116,13 +116,4 @@ export async function capturePhoneSystem({ page, t, signIn, pressControl, waitFo
   await saveScreenshot('outcome-codes');
   await pressControl(/^Sale/);
   await saveScreenshot('outcome-code-form');
-}
-
-export async function captureWorkspaceWithoutPbx({ t, signIn, pressControl, waitForText, saveScreenshot }) {
-  await signIn('mira');
-  await pressControl(t('calls.title'), 'tab');
-  await saveScreenshot('calls-empty');
-  await pressControl(matchWhole(t('calls.setUp')));
-  await waitForText(t('phoneSystem.emptyTitle'));
-  await saveScreenshot('phone-system-empty');
 }

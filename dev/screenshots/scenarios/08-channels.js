@@ -1,10 +1,7 @@
 import { setChannelStatus } from '../../../functions/src/channels/setChannelStatus.js';
 import { getWorkspaceRef } from '../../../functions/src/database/references.js';
 import { SAMPLE_MEDIA } from '../../seed/media/sampleMedia.js';
-
-function matchStart(text) {
-  return new RegExp(`^${text}`);
-}
+import { matchStart } from '../labelPatterns.js';
 
 export async function captureChannelConnection({
   page,
@@ -37,6 +34,18 @@ export async function captureChannelConnection({
   await pressControl(t('channelQr.create'));
   await waitForText(t('channelQr.copyLink'));
   await saveScreenshot('channel-qr-code');
+  await pressControl(t('common.back'));
+  await pressControl(t('templates.title'));
+  await saveScreenshot('templates-empty');
+  await pressControl(t('common.back'));
+  await pressControl(t('common.back'));
+
+  await pressControl(t('inbox.tabs.unassigned'), 'tab');
+  await saveScreenshot('inbox-unassigned-empty');
+  await pressControl(t('startConversation.title'));
+  await fillField(t('startConversation.orPhone'), '0555 111 22 44');
+  await pressControl(t('templatePicker.title'));
+  await saveScreenshot('template-picker-empty');
 }
 
 export async function captureChannelSettings({ t, backend, signIn, pressControl, saveScreenshot }) {

@@ -1,3 +1,5 @@
+import { matchWhole } from '../labelPatterns.js';
+
 async function openFromMore({ t, pressControl }, titleKey) {
   await pressControl(t('more.title'), 'tab');
   await pressControl(t(titleKey));
@@ -10,6 +12,7 @@ export async function captureKnowledgeBase(driver) {
   await waitForText('Goodwill discounts');
   await saveScreenshot('articles');
   await fillField(t('articles.search'), 'deliver');
+  await page.getByText('Washing linen').waitFor({ state: 'hidden' });
   await saveScreenshot('articles-search');
   await pressControl('times and costs');
   await saveScreenshot('article');
@@ -28,7 +31,7 @@ export async function captureCalendar(driver) {
   await openFromMore(driver, 'calendar.title');
   await waitForText('Spring collection review');
   await saveScreenshot('calendar-month');
-  await pressControl(new RegExp(`^${t('unsent.review')}$`));
+  await pressControl(matchWhole(t('unsent.review')));
   await saveScreenshot('calendar-overdue');
   await pressControl(t('common.back'));
   await pressControl('Call back about the invoice');
@@ -43,6 +46,13 @@ export async function captureCalendar(driver) {
   await pressControl(t('calendar.add'));
   await pressControl(t('common.save'));
   await saveScreenshot('calendar-form');
+  await pressControl(matchWhole(t('common.back')));
+  await pressControl(matchWhole(t('unsent.review')));
+  const overdueTasks = driver.page.getByRole('checkbox');
+  while ((await overdueTasks.count()) > 0) {
+    await pressControl('', 'checkbox');
+  }
+  await saveScreenshot('calendar-overdue-empty');
 }
 
 export async function captureTeamChat({ t, page, signIn, pressControl, waitForText, saveScreenshot }) {
@@ -67,21 +77,6 @@ export async function captureTeamChat({ t, page, signIn, pressControl, waitForTe
   await saveScreenshot('team-chat-new');
   await pressControl('Selin Demir');
   await saveScreenshot('team-thread-direct');
-}
-
-export async function captureEmptyTeamwork(driver) {
-  const { t, signIn, pressControl, waitForText, saveScreenshot } = driver;
-  await signIn('mira');
-  for (const [titleKey, emptyKey, screenName] of [
-    ['articles.title', 'articles.emptyTitle', 'articles-empty'],
-    ['calendar.title', 'calendar.emptyDay', 'calendar-empty'],
-    ['teamChat.title', 'teamChat.emptyTitle', 'team-chat-empty'],
-  ]) {
-    await openFromMore(driver, titleKey);
-    await waitForText(t(emptyKey));
-    await saveScreenshot(screenName);
-    await pressControl(t('common.back'));
-  }
 }
 
 export async function captureArticlePicker({ t, signIn, pressControl, waitForText, saveScreenshot }) {

@@ -1,4 +1,6 @@
-export async function captureUsersAndTeams({ t, signIn, pressControl, waitForText, saveScreenshot }) {
+import { matchWhole } from '../labelPatterns.js';
+
+export async function captureUsersAndTeams({ t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
   await signIn('deniz');
   await pressControl(t('more.title'), 'tab');
   await pressControl(t('workspaceSettings.title'));
@@ -10,6 +12,8 @@ export async function captureUsersAndTeams({ t, signIn, pressControl, waitForTex
 
   await pressControl(t('people.title'));
   await saveScreenshot('people');
+  await fillField(t('people.search'), 'zeppelin');
+  await saveScreenshot('people-no-results');
   await pressControl(t('people.tabs.teams'), 'tab');
   await saveScreenshot('teams');
   await pressControl('Customer care');
@@ -78,7 +82,7 @@ export async function captureWithMfaReset({
   await pressControl(t('people.title'));
   await pressControl('Lena Fischer');
   await pressControl(t('user.resetMfa'));
-  await pressControl(new RegExp(`^${t('user.resetMfaConfirm')}$`));
+  await pressControl(matchWhole(t('user.resetMfaConfirm')));
   await waitForText(t('invite.copyCode'));
   await saveScreenshot('user-reset-code');
 

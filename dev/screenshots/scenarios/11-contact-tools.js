@@ -28,7 +28,7 @@ export async function captureContactImport(driver) {
   await saveScreenshot('import-preview');
 
   await page.context().setOffline(true);
-  await pressControl(t('contactImport.start', { count: 4 }));
+  await pressControl(t('contactImport.start'));
   await waitForText(t('contactImport.paused'));
   await saveScreenshot('import-paused');
   await page.context().setOffline(false);

@@ -10,7 +10,7 @@ export async function captureTeamOverview({ page, t, signIn, pressControl, waitF
   await pressControl(t('teamOverview.periods.month'));
   await waitForText(t('teamOverview.volume'));
   await saveScreenshot('team-reports');
-  await page.getByText('Europe/Istanbul').scrollIntoViewIfNeeded();
+  await page.getByText(t('teamOverview.footnote')).scrollIntoViewIfNeeded();
   await saveScreenshot('team-reports-end');
   await pressControl(t('common.back'));
 
