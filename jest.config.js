@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -29,6 +27,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/limitStackTraces.js'],
 };
 
 // `.test.js` runs in Node; `.test.jsx` runs on both phone presets.
@@ -44,6 +43,9 @@ const nodeProject = {
 };
 
 function createPhoneProject(displayName, { watchPlugins, ...preset }) {
+  // With the engine that Metro names, Babel compiles as it does for the phone, and not down to ES5.
+  const [transformerName, { caller }] = preset.transform['\\.[jt]sx?$'];
+  const transformer = [transformerName, { caller: { ...caller, engine: 'hermes' } }];
   return {
     ...preset,
     ...sharedOptions,
@@ -51,12 +53,13 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
     testEnvironment: '<rootDir>/tests/support/app/PhoneTestEnvironment.cjs',
     resolver: '<rootDir>/tests/support/app/resolveModule.cjs',
     testMatch: ['**/*.test.jsx'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
     ],
     setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
       '<rootDir>/tests/support/app/setUpRuntime.js',
       '<rootDir>/tests/support/app/mockNativeModules.js',
       '<rootDir>/tests/support/app/mockCallModules.js',
@@ -66,7 +69,8 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios', iosPreset), createPhoneProject('android', androidPreset)],
-  testTimeout: 120000,
-  maxWorkers: Math.min(4, availableParallelism()),
+  testTimeout: 240000,
+  // Two workers and the emulators fill two cores. With more, the Functions emulator keeps starting new processes.
+  maxWorkers: 2,
   workerIdleMemoryLimit: '2GB',
 };

@@ -1,16 +1,16 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createChannel } from '../../dev/seed/factories';
 import { createWorkspace } from '../support/app/devBackend';
 import { interceptOperation } from '../support/app/network';
 import { launchSignedIn } from '../support/app/phone';
-import { pressControl } from '../support/app/userActions';
+import { fireWhenPresent, pressControl } from '../support/app/userActions';
 
 const MINUTE_MS = 60000;
 
 // The swipe gesture and this accessibility action run the same callback.
 async function swipeRow(contactName) {
-  fireEvent(await screen.findByRole('button', { name: contactName }), 'accessibilityAction', {
+  await fireWhenPresent(() => screen.getByRole('button', { name: contactName }), 'accessibilityAction', {
     nativeEvent: { actionName: 'swipe' },
   });
 }
@@ -169,7 +169,7 @@ describe('with more conversations than one page', () => {
   test('scrolling to the end loads the next page', async () => {
     await openLongQueue();
 
-    fireEvent.scroll(await screen.findByLabelText('Conversations'), {
+    await fireWhenPresent(() => screen.getByLabelText('Conversations'), 'scroll', {
       nativeEvent: {
         contentOffset: { x: 0, y: 400 },
         contentSize: { height: 1150 },

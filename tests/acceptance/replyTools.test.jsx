@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
 import { interceptOperation } from '../support/app/network';
 import { openFromMore } from '../support/app/openFromMore';
 import { openOwnConversation } from '../support/app/openOwnConversation';
 import { launchSignedIn } from '../support/app/phone';
-import { fillField, pressControl } from '../support/app/userActions';
+import { fillField, fireWhenPresent, pressControl } from '../support/app/userActions';
 
 test('a supervisor creates a saved reply with a variable', async () => {
   const { supervisor, listDocuments } = await createWorkspace();
@@ -55,7 +55,7 @@ test('a suggested reply and its translation change only the draft', async () => 
 test("an agent translates a customer's message", async () => {
   await openOwnConversation({ body: 'Wo ist mein Paket?' });
 
-  fireEvent(await screen.findByRole('article', { name: 'Wo ist mein Paket?' }), 'longPress');
+  await fireWhenPresent(() => screen.getByRole('article', { name: 'Wo ist mein Paket?' }), 'longPress');
   await pressControl('Translate');
 
   expect(await screen.findByText('[Translated] Wo ist mein Paket?')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test('without an AI endpoint, the AI actions are hidden', async () => {
   await phone.waitUntilCached('hasAi');
 
   await fillField('Message', 'Hello');
-  fireEvent(await screen.findByRole('article', { name: 'Hallo' }), 'longPress');
+  await fireWhenPresent(() => screen.getByRole('article', { name: 'Hallo' }), 'longPress');
   await pressControl(/^Attach/);
 
   expect(await screen.findByText('Saved replies')).toBeOnTheScreen();

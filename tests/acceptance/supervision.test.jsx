@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
 import { openFromMore } from '../support/app/openFromMore';
 import { launchSignedIn } from '../support/app/phone';
-import { pressControl } from '../support/app/userActions';
+import { fireWhenPresent, pressControl } from '../support/app/userActions';
 
 async function launchWithConversations(memberName) {
   const workspace = await createWorkspace();
@@ -19,7 +19,7 @@ async function launchWithConversations(memberName) {
 test('a bulk transfer moves only the selected conversations', async () => {
   const { agent, otherAgent, readField } = await launchWithConversations('agent');
 
-  fireEvent(await screen.findByRole('button', { name: 'Elif' }), 'longPress');
+  await fireWhenPresent(() => screen.getByRole('button', { name: 'Elif' }), 'longPress');
   await pressControl('Mateo', 'checkbox');
   await pressControl('Transfer selected');
   await pressControl('Bora Agent', 'radio');
@@ -31,7 +31,7 @@ test('a bulk transfer moves only the selected conversations', async () => {
 
 test('a bulk close reports the conversation whose customer has just written', async () => {
   const { conversations, receiveMessage, readField } = await launchWithConversations('agent');
-  fireEvent(await screen.findByRole('button', { name: 'Elif' }), 'longPress');
+  await fireWhenPresent(() => screen.getByRole('button', { name: 'Elif' }), 'longPress');
   await pressControl('Select all');
   await pressControl('Close selected');
 

@@ -4,7 +4,7 @@ import { callDevConsole, createWorkspace } from '../support/app/devBackend';
 import { launchEmptyWorkspace } from '../support/app/launchEmptyWorkspace';
 import { launchSignedIn } from '../support/app/phone';
 import { chooseInSheet } from '../support/app/sheetActions';
-import { fillField, pressControl } from '../support/app/userActions';
+import { fillField, fireWhenPresent, pressControl } from '../support/app/userActions';
 
 async function openNewTemplate() {
   const workspace = await createWorkspace();
@@ -19,7 +19,7 @@ async function openNewTemplate() {
 async function choosePhoto({ adapters }, name) {
   const uri = adapters.attachmentFiles.controls.createUri(Buffer.from(name), 'image/jpeg');
   adapters.mediaPicker.controls.selectFiles([{ uri, name, mime: 'image/jpeg' }]);
-  fireEvent.press((await screen.findAllByLabelText(/Choose a file$/))[0]);
+  await fireWhenPresent(() => screen.getAllByLabelText(/Choose a file$/)[0], 'press');
   await screen.findByText(name);
 }
 
@@ -59,7 +59,7 @@ test('removing a card keeps the texts and samples of the others', async () => {
   for (const number of [1, 2, 3]) {
     const card = within(await screen.findByLabelText(`Card ${number}`));
     fireEvent.changeText(card.getByLabelText('Card text'), `Towel ${number} costs {{1}}.`);
-    fireEvent.changeText(await card.findByLabelText('Sample for {{1}}'), `€${number}`);
+    await fireWhenPresent(() => card.getByLabelText('Sample for {{1}}'), 'changeText', `€${number}`);
   }
 
   await pressControl('Remove: Card 1');

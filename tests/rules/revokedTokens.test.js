@@ -4,7 +4,7 @@ import { createEmulatorServices } from '../../dev/backend/createEmulatorServices
 import { getBasePort } from '../../dev/environment.js';
 import { callOperation } from '../../src/services/firebase/callOperation.js';
 import { readQueryFromServer } from '../../src/services/firebase/firestoreReads.js';
-import { USERS_QUERY } from '../../src/store/workspace/workspaceQueries.js';
+import { ALL_USERS_QUERY } from '../../src/store/workspace/workspaceQueries.js';
 import { createTestWorkspace } from '../support/createTestWorkspace.js';
 import { signInClient } from '../support/signInClient.js';
 
@@ -23,10 +23,10 @@ test.each([
 ])('after %s, the rules and operations refuse the existing token at once', async (operationName, fields) => {
   const { admin, supervisor, runOperationAs } = await createTestWorkspace(services);
   client = await signInClient({ services, basePort }, supervisor);
-  await readQueryFromServer(client, USERS_QUERY);
+  await readQueryFromServer(client, ALL_USERS_QUERY);
 
   await runOperationAs(admin, operationName, { userId: supervisor.id, ...fields });
 
-  await expect(readQueryFromServer(client, USERS_QUERY)).rejects.toMatchObject({ reason: 'permission-denied' });
+  await expect(readQueryFromServer(client, ALL_USERS_QUERY)).rejects.toMatchObject({ reason: 'permission-denied' });
   await expect(callOperation(client, 'getDeploymentCapabilities')).rejects.toMatchObject({ reason: 'session-revoked' });
 });

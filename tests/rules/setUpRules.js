@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, doc, getFirestore, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { getBasePort, getPorts, LOOPBACK_HOST } from '../../dev/environment.js';
 
@@ -39,16 +40,23 @@ async function isAllowed(request) {
   }
 }
 
+// One client serves the whole file; `withSecurityRulesDisabled` would start a new one for each call.
+function connectWithoutRules({ projectId, emulators }) {
+  const database = getFirestore(initializeApp({ projectId }, projectId));
+  connectFirestoreEmulator(database, emulators.firestore.host, emulators.firestore.port, { mockUserToken: 'owner' });
+  return database;
+}
+
 /** Loads firestore.rules into a project of the test file's own, with one workspace at `workspaces/shop`. */
 export function setUpRules() {
   let environment;
   let databasesByCaller;
+  let databaseWithoutRules;
 
-  function storeDocuments(fieldsByPath) {
-    return environment.withSecurityRulesDisabled(async (context) => {
-      const database = context.firestore();
-      await Promise.all(Object.entries(fieldsByPath).map(([path, fields]) => setDoc(doc(database, path), fields)));
-    });
+  async function storeDocuments(fieldsByPath) {
+    await Promise.all(
+      Object.entries(fieldsByPath).map(([path, fields]) => setDoc(doc(databaseWithoutRules, path), fields)),
+    );
   }
 
   beforeAll(async () => {
@@ -61,6 +69,7 @@ export function setUpRules() {
         rules: readFileSync('firestore.rules', 'utf8'),
       },
     });
+    databaseWithoutRules = connectWithoutRules(environment);
     databasesByCaller = Object.entries(createCallers('shop')).map(([name, caller]) => {
       const context = caller
         ? environment.authenticatedContext(caller.userId, caller.claims)
@@ -78,7 +87,7 @@ export function setUpRules() {
     });
   });
 
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(databaseWithoutRules.app)]));
 
   /** Sends `sendRequest(database)` as each kind of caller in turn, and returns the names of those allowed. */
   async function listAllowedCallers(sendRequest) {

@@ -1,9 +1,10 @@
-const TIMEOUT_MS = 20000;
+// Only a failing test waits this long. On a busy machine the Functions emulator needs tens of seconds to start a process.
+export const WAIT_TIMEOUT_MS = 60000;
 const POLL_INTERVAL_MS = 25;
 
 /** Polls `getValue` and returns its first truthy result. */
 export async function waitUntil(getValue) {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = Date.now() + WAIT_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const value = await getValue();
     if (value) {
@@ -11,5 +12,5 @@ export async function waitUntil(getValue) {
     }
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   }
-  throw new Error(`The condition was not met within ${TIMEOUT_MS} ms: ${getValue}`);
+  throw new Error(`The condition was not met within ${WAIT_TIMEOUT_MS} ms: ${getValue}`);
 }

@@ -8,7 +8,7 @@ import { launchChromium } from '../../dev/screenshots/launchChromium.js';
 import { WIDGET_TEXTS } from '../../functions/src/channels/livechat/widget/texts.js';
 import { addTestChannel } from '../support/addTestChannel.js';
 import { createTestWorkspace } from '../support/createTestWorkspace.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { WAIT_TIMEOUT_MS, waitUntil } from '../support/waitUntil.js';
 
 const MARKUP = '<img src=x onerror="document.title=1">';
 const { consoleUrl } = getUrls(getBasePort());
@@ -22,6 +22,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   page = await browser.newPage();
+  page.setDefaultTimeout(WAIT_TIMEOUT_MS);
 });
 
 afterEach(() => page.close());

@@ -8,7 +8,7 @@ import { postPbxEvent } from '../../../dev/servers/pbx/postPbxEvent';
 import { waitUntil } from '../waitUntil';
 import { createWorkspace } from './devBackend';
 import { createPhone } from './phone';
-import { pressControl, signIn } from './userActions';
+import { pressControl } from './userActions';
 
 const runningPbxs = [];
 
@@ -29,8 +29,7 @@ export async function launchSoftphone() {
 
   const phone = createPhone();
   phone.adapters.softphoneGateway = createFakeSoftphoneGateway(pbx.openConnection);
-  await phone.launchApp();
-  await signIn(agent);
+  await phone.launchApp({ signedInMember: agent });
   await pressControl('Calls', 'tab');
   await screen.findByText('Extension 1001 · Ready');
 

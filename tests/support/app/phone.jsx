@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
@@ -9,14 +9,17 @@ import { AppState } from 'react-native';
 import { connectToEmulators, DEV_FIREBASE_SETTINGS } from '../../../dev/app/connectToEmulators';
 import { getBasePort } from '../../../dev/environment';
 import { createListenerSet } from '../../../dev/fakes/createListenerSet';
+import { createSessionToken, findMember } from '../../../functions/src/auth/sessions';
 import { createFirebaseClient } from '../../../src/adapters/createFirebaseClient';
 import { createPushGateway } from '../../../src/adapters/createPushGateway';
 import App from '../../../src/App';
+import { authenticateWithToken } from '../../../src/services/firebase/authentication';
+import { writeStoredSession } from '../../../src/services/storage/storedSession';
 import { createRecordStorage } from '../../../src/services/storage/userStorage';
 import { waitUntil } from '../waitUntil';
 import { createTestAdapters } from './createTestAdapters';
+import { services } from './devBackend';
 import { setNetworkAvailable } from './network';
-import { signIn } from './userActions';
 
 const appStateListeners = createListenerSet();
 AppState.addEventListener.mockImplementation((eventName, listener) => ({
@@ -43,12 +46,21 @@ export function createPhone() {
   const appName = randomUUID();
   let isOnline = true;
 
-  async function launchApp() {
+  async function storeSession(member) {
+    const customToken = await createSessionToken(services.auth, await findMember(services.firestore, member.id));
+    await writeStoredSession(adapters.keyValueStorage, await authenticateWithToken(runningClient, customToken));
+  }
+
+  /** With `signedInMember`, the app starts with that member's session already stored. */
+  async function launchApp({ signedInMember } = {}) {
     runningClient = createFirebaseClient(DEV_FIREBASE_SETTINGS, {
       appName,
       persistence: getReactNativePersistence(adapters.keyValueStorage),
     });
     connectToEmulators(runningClient, { basePort: getBasePort() });
+    if (signedInMember) {
+      await storeSession(signedInMember);
+    }
     if (!isOnline) {
       await disableNetwork(runningClient.firestore);
     }
@@ -88,9 +100,10 @@ export async function launchSignedOut() {
   return phone;
 }
 
-/** Launches the app on a new phone and signs `member` in through the screens. */
+/** Launches the app on a new phone that holds a session of `member`. */
 export async function launchSignedIn(member) {
-  const phone = await launchSignedOut();
-  await signIn(member);
+  const phone = createPhone();
+  await phone.launchApp({ signedInMember: member });
+  await screen.findAllByRole('tab');
   return phone;
 }

@@ -1,17 +1,9 @@
-import { Agent } from 'node:http';
-
 import { configure } from '@testing-library/react-native';
-import NodeXmlHttpRequest from 'xhr2';
 
-Object.assign(globalThis, globalThis.nodeGlobals);
+import { WAIT_TIMEOUT_MS } from '../waitUntil';
+import { StreamingXmlHttpRequest } from './StreamingXmlHttpRequest';
 
-// Firestore's React Native build uses XMLHttpRequest. A reused socket intermittently reads as "client is offline".
-NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
-globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
-  send(body) {
-    super.send(body || undefined);
-  }
-};
+Object.assign(globalThis, globalThis.nodeGlobals, { XMLHttpRequest: StreamingXmlHttpRequest });
 
 // Hermes lacks these, so code that uses them must fail here too.
 ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].forEach((name) => delete Intl[name]);
@@ -31,10 +23,7 @@ for (const level of ['warn', 'error']) {
   };
 }
 
-// React captures a stack trace for every element, and Jest's limit of 100 frames makes that slow.
-Error.stackTraceLimit = 10;
-
-configure({ asyncUtilTimeout: 20000 });
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 // Listeners update the app whenever the emulators answer, as on a phone, so updates cannot be wrapped in act().
 beforeEach(() => {

@@ -1,22 +1,26 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-// Under Jest a closed sheet can stay mounted, so these take the element that `openSheet` adds.
-async function findAddedElement(openSheet, queryElements) {
+import { fireWhenPresent } from './userActions';
+
+// Under Jest a closed sheet can stay mounted, so the event goes to the element that `openSheet` adds.
+async function fireInOpenedSheet(openSheet, queryElements, ...event) {
   const earlierElements = queryElements();
   await openSheet();
-  return waitFor(() => {
+
+  function getAddedElement() {
     const element = queryElements().find((candidate) => !earlierElements.includes(candidate));
     expect(element).toBeDefined();
     return element;
-  });
+  }
+  await fireWhenPresent(getAddedElement, ...event);
 }
 
-export async function chooseInSheet(openSheet, text) {
-  fireEvent.press(await findAddedElement(openSheet, () => screen.queryAllByText(text)));
+export function chooseInSheet(openSheet, text) {
+  return fireInOpenedSheet(openSheet, () => screen.queryAllByText(text), 'press');
 }
 
 /** `time` has the format YYYY-MM-DD HH:mm. */
 export async function pickDateTime(openPicker, time) {
-  fireEvent.changeText(await findAddedElement(openPicker, () => screen.queryAllByLabelText('YYYY-MM-DD HH:mm')), time);
+  await fireInOpenedSheet(openPicker, () => screen.queryAllByLabelText('YYYY-MM-DD HH:mm'), 'changeText', time);
   fireEvent.press(screen.getAllByLabelText('Done').at(-1));
 }

@@ -1,16 +1,23 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { generateTotpCode } from '../../../dev/seed/generateTotpCode';
 
 // Each action waits for its control. A string matches a whole label or text; a RegExp, a part.
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+/** Fires in the same task as the query. After `await findBy…` the element may be unmounted, and ignores events. */
+export async function fireWhenPresent(getElement, eventName, ...eventData) {
+  await waitFor(() => {
+    fireEvent(getElement(), eventName, ...eventData);
+  });
 }
 
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export function pressControl(name, role = 'button') {
+  return fireWhenPresent(() => screen.getByRole(role, { name, disabled: false }), 'press');
+}
+
+export function fillField(label, text) {
+  return fireWhenPresent(() => screen.getByLabelText(label), 'changeText', text);
 }
 
 export async function submitPassword({ email, password }) {
