@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+// Pinned to 6.3.1: later releases bundle 550 KB of CSS or text encoding tables that a plain QR code does not use.
 import QRCode from 'react-native-qrcode-svg';
 
 import { RADII, SPACING } from '../theme/metrics';
