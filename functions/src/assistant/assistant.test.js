@@ -88,6 +88,7 @@ test.each([{ httpStatus: 500 }, { text: 'Es ko', finishReason: 'length' }])(
 );
 
 test("rejects a user's 21st request in a minute", async () => {
+  jest.spyOn(backend.services, 'getNow').mockReturnValue(Date.now());
   const { runAsAgent } = await createFixture();
   const requestTranslation = () => runAsAgent('translateDraft', { text: 'Hello', language: 'de' });
   for (let index = 0; index < 20; index += 1) {

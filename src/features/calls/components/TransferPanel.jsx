@@ -15,16 +15,14 @@ import ListHint from '../../../components/ListHint';
 import SearchField from '../../../components/SearchField';
 import { useDefaultCountry } from '../../../hooks/useDefaultCountry';
 import { selectUserId } from '../../../store/session/sessionSlice';
-import { selectActiveUsers } from '../../../store/workspace/workspaceSelectors';
+import { selectUsersByAvailability } from '../../../store/workspace/workspaceSelectors';
 import { SPACING } from '../../../theme/metrics';
 import { useScreenSize } from '../../../theme/useScreenSize';
 import { useTheme } from '../../../theme/useTheme';
 
-const AVAILABILITY_ORDER = ['available', 'busy', 'offline'];
-
 /** Returns the teammates that match `searchText`, available ones first, and then the number that it spells. */
 function useTransferTargets(searchText) {
-  const users = useSelector(selectActiveUsers);
+  const users = useSelector(selectUsersByAvailability);
   const userId = useSelector(selectUserId);
   const typedNumber = normalizeDialString(searchText, useDefaultCountry());
   const query = normalizeSearchText(searchText);
@@ -33,10 +31,6 @@ function useTransferTargets(searchText) {
     .filter(
       ({ id, name, extension }) =>
         id !== userId && extension && normalizeSearchText(`${name} ${extension}`).includes(query),
-    )
-    .sort(
-      (first, second) =>
-        AVAILABILITY_ORDER.indexOf(first.availability) - AVAILABILITY_ORDER.indexOf(second.availability),
     )
     .map((teammate) => ({ number: teammate.extension, teammate }));
   const isOtherNumber = typedNumber !== null && !users.some(({ extension }) => extension === typedNumber);
