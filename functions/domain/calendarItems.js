@@ -70,3 +70,9 @@ export function getReminderTime({ start, reminderMin, done }) {
   const { count, unit } = getReminderOffset(reminderMin);
   return moment(start).subtract(count, unit).valueOf();
 }
+
+/** A `callbackNumber` belongs to the item's contact, so it is dropped when that contact is replaced. */
+export function applyItemEdits(item, edits) {
+  const isContactReplaced = Boolean(item.contactId) && edits.contactId !== item.contactId;
+  return { ...item, ...edits, ...(isContactReplaced && { callbackNumber: null }) };
+}

@@ -1,4 +1,4 @@
-import { calendarItemSchema, getReminderTime, MAX_APPOINTMENT_MS } from './calendarItems.js';
+import { applyItemEdits, calendarItemSchema, getReminderTime, MAX_APPOINTMENT_MS } from './calendarItems.js';
 
 // Tests run in Europe/Istanbul, whose clocks last went forward on 27 March 2016 at 03:00.
 const MORNING_AFTER_CHANGE = Date.parse('2016-03-27T09:00+03:00');
@@ -38,4 +38,14 @@ test.each([
 
 test('the end of a task is not checked', () => {
   expect(calendarItemSchema.safeParse({ ...VALUES, kind: 'task', end: 9 }).success).toBe(true);
+});
+
+test.each([
+  ['elif', 'elif', '+905551112233'],
+  [null, 'elif', '+905551112233'],
+  ['elif', 'derya', null],
+])('editing contactId from %s to %s gives callbackNumber %s', (contactId, editedContactId, expectedNumber) => {
+  const item = applyItemEdits({ contactId, callbackNumber: '+905551112233' }, { contactId: editedContactId });
+
+  expect(item.callbackNumber).toBe(expectedNumber);
 });

@@ -2,6 +2,7 @@ import { roleSchema } from '@dostika/domain/administrationSchemas';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
+import { replaceCodesKnownTo } from './replaceInvitationCodes.js';
 import { revokeSessions } from './revokeSessions.js';
 import { assertNotLastAdmin } from './userGuards.js';
 
@@ -16,6 +17,7 @@ export const changeUserRole = {
         return null;
       }
       await assertNotLastAdmin(transaction, context.workspaceRef, user);
+      await replaceCodesKnownTo(transaction, context, user);
       return { role };
     }
     return revokeSessions(context, { userId, reason: 'role-changed', prepareChange });

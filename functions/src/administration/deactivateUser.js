@@ -6,6 +6,7 @@ import { encodeWithUpdatedAt, getRequiredDocument } from '../database/documents.
 import { getUserRef } from '../database/references.js';
 import { addJob } from '../jobs/addJob.js';
 import { OperationError } from '../operations/OperationError.js';
+import { replaceCodesKnownTo } from './replaceInvitationCodes.js';
 import { revokeSessions } from './revokeSessions.js';
 import { assertNotLastAdmin } from './userGuards.js';
 
@@ -29,6 +30,7 @@ export const deactivateUser = {
       if (successor && (successor.status !== 'active' || successorId === userId)) {
         throw new OperationError('assignee-deactivated', `successorId ${successorId} is not an active user`);
       }
+      await replaceCodesKnownTo(transaction, context, user);
       addSipPasswordDeletion(transaction, workspaceRef, userId);
       addJob(transaction, context, 'userDeactivated', { userId, successorId, actorId: context.user.id });
       return { status: 'deactivated', availability: 'offline', extension: '' };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createAccount, createTeam } from '../../../dev/seed/factories.js';
+import { createAccount, createMember, createTeam } from '../../../dev/seed/factories.js';
 import { setUpBackend } from '../../../tests/support/setUpBackend.js';
 import { findMember } from '../auth/sessions.js';
 import { createSystemMailer } from '../gateways/createSystemMailer.js';
@@ -137,5 +137,42 @@ test('an invitation reserves its extension', async () => {
 
   await expect(inviteNewAddress(workspace, { extension: '207' })).rejects.toMatchObject({
     details: { reason: 'extension-in-use' },
+  });
+});
+
+describe.each([
+  ['deactivateUser', {}],
+  ['changeUserRole', { role: 'agent' }],
+])('after %s', (operationName, input) => {
+  async function inviteThenRemove(role) {
+    const workspace = await backend.createWorkspace();
+    const { id: userId } = await createMember(backend.services, workspace.workspaceRef, { role });
+    const { email } = await inviteNewAddress(workspace);
+    const earlierCode = readEmailedCode(email);
+    await workspace.runOperationAs(workspace.admin, operationName, { userId, ...input });
+    return { ...workspace, email, earlierCode };
+  }
+
+  test('a code that the former admin could read is refused', async () => {
+    const { earlierCode } = await inviteThenRemove('admin');
+
+    await expect(acceptCode(earlierCode)).rejects.toMatchObject(INVALID_INVITATION);
+  });
+
+  test('the invitee joins with a newly emailed code', async () => {
+    const { email, runPendingJobs, listDocuments } = await inviteThenRemove('admin');
+    await runPendingJobs();
+
+    await acceptCode(readEmailedCode(email));
+
+    expect(await listDocuments('users')).toContainEqual(expect.objectContaining({ email }));
+  });
+
+  test('a code stays valid when the user was no admin', async () => {
+    const { email, earlierCode, listDocuments } = await inviteThenRemove('supervisor');
+
+    await acceptCode(earlierCode);
+
+    expect(await listDocuments('users')).toContainEqual(expect.objectContaining({ email }));
   });
 });

@@ -1,1 +1,2 @@
 export { reassignOpenWork as userDeactivated } from './reassignOpenWork.js';
+export { emailReplacedCode as invitationCodeReplaced } from './replaceInvitationCodes.js';

@@ -1,11 +1,20 @@
 import { documentIdSchema } from '@dostika/domain/schemas';
-import { createMembership, GROUP_FIELD_SCHEMAS } from '@dostika/domain/teamChat';
+import { createMembership, GROUP_FIELD_SCHEMAS, listTeammateIds } from '@dostika/domain/teamChat';
 import * as z from 'zod/mini';
 
 import { commitWithRetry } from '../database/commitWithRetry.js';
-import { encodeWithUpdatedAt } from '../database/documents.js';
+import { encodeWithUpdatedAt, getDocument } from '../database/documents.js';
 import { createLookupId } from '../database/references.js';
 import { addGroupEvent, assertActiveUsers, getTeamThreadRef } from './teamThreads.js';
+import { updateTeamGroup } from './updateTeamGroup.js';
+
+// After a lost response, the user can edit the form before saving it again.
+function applyRepeatedRequest(context, thread, { name, teammateIds }) {
+  const storedIds = listTeammateIds(thread, context.user.id);
+  const addedIds = teammateIds.filter((id) => !storedIds.includes(id));
+  const removedIds = storedIds.filter((id) => !teammateIds.includes(id));
+  return updateTeamGroup.handleRequest({ threadId: thread.id, name, addedIds, removedIds }, context);
+}
 
 /** Returns `threadId`. `requestId` is the idempotency key. */
 export const createTeamGroup = {
@@ -18,8 +27,9 @@ export const createTeamGroup = {
     const threadRef = getTeamThreadRef(workspaceRef, createLookupId('group', user.id, requestId));
     await assertActiveUsers(context, teammateIds);
 
-    await commitWithRetry(firestore, async (batch) => {
-      if (!(await threadRef.get()).exists) {
+    const earlierThread = await commitWithRetry(firestore, async (batch) => {
+      const storedThread = await getDocument(threadRef);
+      if (!storedThread) {
         const thread = {
           kind: 'group',
           name,
@@ -29,7 +39,11 @@ export const createTeamGroup = {
         };
         batch.create(threadRef, encodeWithUpdatedAt(thread));
       }
+      return storedThread;
     });
+    if (earlierThread) {
+      await applyRepeatedRequest(context, earlierThread, { name, teammateIds });
+    }
     return { threadId: threadRef.id };
   },
 };

@@ -17,6 +17,16 @@ async function createGroupWithFile() {
   return { ...group, file };
 }
 
+test('a repeated request to create a group applies the edits made in between', async () => {
+  const { owner, supervisor, runOperationAs, listDocuments } = await createGroup();
+
+  await runOperationAs(owner, 'createTeamGroup', { requestId: 'one', name: 'Day shift', teammateIds: [supervisor.id] });
+
+  expect(await listDocuments('teamThreads')).toMatchObject([
+    { name: 'Day shift', memberIds: [owner.id, supervisor.id] },
+  ]);
+});
+
 describe('direct threads', () => {
   test('two users who open each other at the same moment get one thread', async () => {
     const { agent, otherAgent, runOperationAs, listDocuments } = await backend.createWorkspace();

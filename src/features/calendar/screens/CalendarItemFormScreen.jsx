@@ -1,4 +1,9 @@
-import { CALENDAR_ITEM_KINDS, calendarItemSchema, MAX_ITEM_TITLE_LENGTH } from '@dostika/domain/calendarItems';
+import {
+  applyItemEdits,
+  CALENDAR_ITEM_KINDS,
+  calendarItemSchema,
+  MAX_ITEM_TITLE_LENGTH,
+} from '@dostika/domain/calendarItems';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -37,7 +42,7 @@ function ItemForm({ item }) {
   const [defaultValues] = useState(() => createFormValues(item));
   const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(calendarItemSchema), defaultValues });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
-  const saving = useQueuedSave((values) => saveCalendarItem({ ...item, ...values }));
+  const saving = useQueuedSave((values) => saveCalendarItem(applyItemEdits(item, values)));
 
   return (
     <RecordForm
