@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { capitalizeText } from '../i18n/capitalizeText';
-import { joinLabels } from './callLabels';
+import { joinLabels } from './joinLabels';
 import SearchableOptionSheet from './SearchableOptionSheet';
 import SelectField from './SelectField';
 

@@ -17,7 +17,3 @@ export function formatCallDuration(t, durationSec) {
 export function getCallKindLabel(t, { status, direction }) {
   return t(`calls.kinds.${status === 'missed' ? status : direction}`);
 }
-
-export function joinLabels(labels) {
-  return labels.filter(Boolean).join(' · ');
-}

@@ -43,10 +43,12 @@ export function useDraft(draftId, defaultText = '') {
     setText('');
     try {
       await sendText(submittedText.trim());
-      saveLatestText();
     } catch (error) {
       setText(submittedText + latestTextRef.current);
       throw error;
+    } finally {
+      // The component may have unmounted while `sendText` was pending.
+      saveLatestText();
     }
   }
 

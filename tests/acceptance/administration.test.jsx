@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 
 import { PROJECT_ID } from '../../dev/environment';
 import { callDevConsole, createWorkspace } from '../support/app/devBackend';
+import { openFromMore } from '../support/app/openFromMore';
 import { launchSignedIn, launchSignedOut } from '../support/app/phone';
 import { completeEnrolment, fillField, pressControl, submitPassword } from '../support/app/userActions';
 
@@ -35,8 +36,7 @@ async function createAccountAndEnrol(name) {
 async function openPeople() {
   const workspace = await createWorkspace();
   await launchSignedIn(workspace.admin);
-  await pressControl('More', 'tab');
-  await pressControl('People and teams');
+  await openFromMore('People and teams');
   return workspace;
 }
 
@@ -58,8 +58,7 @@ test('the operator command, run twice, leads to a first admin whose emailed invi
   await pressControl('I have an invitation');
   await fillField('Invitation code', output.match(CODE_PATTERN)[0]);
   await createAccountAndEnrol('Mira Aksoy');
-  await pressControl('More', 'tab');
-  await pressControl('People and teams');
+  await openFromMore('People and teams');
   await pressControl('Invite people');
   await fillField('Email addresses', agentEmail);
   await pressControl('Send invitations');
@@ -143,8 +142,7 @@ test('an admin creates a team', async () => {
 test('an admin changes the SLA target', async () => {
   const { admin, workspaceRef } = await createWorkspace();
   await launchSignedIn(admin);
-  await pressControl('More', 'tab');
-  await pressControl('Workspace settings');
+  await openFromMore('Workspace settings');
 
   await fillField('Reply target, in minutes', '30');
   await pressControl('Save');

@@ -91,8 +91,10 @@ test('the in-call controls reach the PBX and the system', async () => {
   await pressControl('Keypad');
   await pressControl('#');
 
-  expect(pbx.listCalls()).toMatchObject([{ isMuted: true, isHeld: true, digits: '#' }]);
-  expect(systemCalls.controls.listCalls()).toMatchObject([{ isMuted: true, isSpeakerOn: true }]);
+  await waitFor(() => {
+    expect(pbx.listCalls()).toMatchObject([{ isMuted: true, isHeld: true, digits: '#' }]);
+    expect(systemCalls.controls.listCalls()).toMatchObject([{ isMuted: true, isSpeakerOn: true }]);
+  });
 });
 
 test('a new layout direction waits until the call has ended', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { callDevConsole, createWorkspace } from '../support/app/devBackend';
 import { launchEmptyWorkspace } from '../support/app/launchEmptyWorkspace';
+import { openFromMore } from '../support/app/openFromMore';
 import { launchSignedIn } from '../support/app/phone';
 import { chooseInSheet } from '../support/app/sheetActions';
 import { fillField, fireWhenPresent, pressControl } from '../support/app/userActions';
@@ -9,8 +10,7 @@ import { fillField, fireWhenPresent, pressControl } from '../support/app/userAct
 async function openNewTemplate() {
   const workspace = await createWorkspace();
   await launchSignedIn(workspace.admin);
-  await pressControl('More', 'tab');
-  await pressControl('Templates');
+  await openFromMore('Templates');
   await pressControl('New template');
   await fillField('Name', 'offer');
   return workspace;

@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/useTheme';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import IconTile from '../IconTile';
+import { joinLabels } from '../joinLabels';
 import { describeMessageType } from '../thread/messageLabels';
 import Touchable from '../Touchable';
 import UserText from '../UserText';
@@ -20,7 +21,7 @@ export default function FileCard({ attachment, palette, note, action, isBusy = f
   const { formatNumber } = useFormatters();
   const { name, mime, size } = attachment;
   const extension = /\.(\w{1,5})$/.exec(name ?? '')?.[1].toUpperCase();
-  const summary = [size && formatFileSize({ t, formatNumber }, size), extension].filter(Boolean).join(' · ');
+  const summary = joinLabels([size && formatFileSize({ t, formatNumber }, size), extension]);
   const Body = onPress ? Touchable : View;
 
   return (

@@ -1,12 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { scrollListToEnd } from '../scrollListToEnd';
+
 const NEAR_END_DISTANCE = 200;
 const HIGHLIGHT_MS = 2500;
-
-// FlashList's own scrollToEnd continues in a timer, which throws when the list has unmounted meanwhile.
-function scrollListToEnd(listRef, options) {
-  listRef.current?.getNativeScrollRef()?.scrollToEnd(options);
-}
 
 /**
  * Scrolls a list of thread `rows` to the user's own new message, and to `focus.messageId` once for each `focus` object.

@@ -1,7 +1,7 @@
 import { getReminderOffset } from '@dostika/domain/calendarItems';
 import moment from 'moment';
 
-import { joinLabels } from '../../components/callLabels';
+import { joinLabels } from '../../components/joinLabels';
 
 /** Returns "15:00–15:45", preceded by the day with `shouldShowDay` or when the item ends on another day. */
 export function formatItemTime(

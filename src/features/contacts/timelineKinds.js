@@ -1,4 +1,5 @@
-import { formatCallDuration, getCallKindLabel, joinLabels } from '../../components/callLabels';
+import { formatCallDuration, getCallKindLabel } from '../../components/callLabels';
+import { joinLabels } from '../../components/joinLabels';
 import { describeMessage } from '../../components/thread/messageLabels';
 import { translateError } from '../../i18n/translateError';
 import { CHANNEL_APPEARANCES } from '../../theme/colors';

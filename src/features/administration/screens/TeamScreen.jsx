@@ -30,16 +30,21 @@ export default function TeamScreen({ navigation, route }) {
     defaultValues: { name: team?.name ?? '', memberIds: team?.memberIds ?? [] },
   });
 
+  function leaveForm() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   async function saveTeam(values) {
     await dispatch(runOperation('saveTeam', { teamId, ...values }));
-    navigation.goBack();
+    leaveForm();
   }
   const deletion = useAsyncAction(
     async () => {
-      form.reset();
       await dispatch(runOperation('deleteTeam', { teamId }));
       setIsConfirmingDelete(false);
-      navigation.goBack();
+      leaveForm();
     },
     { isErrorInline: true },
   );
@@ -52,6 +57,7 @@ export default function TeamScreen({ navigation, route }) {
       title={isNew ? t('team.newTitle') : t('team.editTitle')}
       actions={deleteButton}
       form={form}
+      isDirty={form.formState.isDirty && !deletion.isPending}
       onSubmit={saveTeam}
     >
       <FormTextField control={form.control} name="name" label={t('team.name')} />

@@ -30,7 +30,9 @@ export default function UserScreen({ navigation, route }) {
   async function submitUser(values) {
     await dispatch(saveUser(user, values));
     showToast(t('people.saved'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (

@@ -67,7 +67,7 @@ function WorkspaceForm({ workspace: { name, defaultLanguage, defaultCountry, tim
 export default function WorkspaceSettingsScreen({ navigation }) {
   const query = useLiveDocument(WORKSPACES_PATH, useSelector(selectWorkspaceId));
   return query.document ? (
-    <WorkspaceForm workspace={query.document} onSaved={navigation.goBack} />
+    <WorkspaceForm workspace={query.document} onSaved={() => navigation.isFocused() && navigation.goBack()} />
   ) : (
     <RecordLoadScreen query={query} />
   );

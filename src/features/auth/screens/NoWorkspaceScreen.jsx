@@ -19,7 +19,9 @@ export default function NoWorkspaceScreen({ navigation }) {
       throw new RequestError('no-workspace');
     }
     const route = getSignInRoute(signInState);
-    navigation.replace(route.name, route.params);
+    if (navigation.isFocused()) {
+      navigation.replace(route.name, route.params);
+    }
   });
 
   return (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import CallButton from '../../../components/CallButton';
-import { joinLabels } from '../../../components/callLabels';
 import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
+import { joinLabels } from '../../../components/joinLabels';
 import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { useFormatters } from '../../../i18n/useFormatters';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { joinLabels } from '../../../components/callLabels';
+import { joinLabels } from '../../../components/joinLabels';
 import { useListener } from '../../../hooks/useListener';
 import { useNow } from '../../../hooks/useNow';
 import { useStableValue } from '../../../hooks/useStableValue';

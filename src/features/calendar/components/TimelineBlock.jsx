@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinLabels } from '../../../components/callLabels';
+import { joinLabels } from '../../../components/joinLabels';
 import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { useFormatters } from '../../../i18n/useFormatters';

@@ -2,9 +2,10 @@ import { formatPhoneNumber } from '@dostika/domain/phoneNumbers';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatCallDuration, getCallerName, getCallKindLabel, joinLabels } from '../../../components/callLabels';
+import { formatCallDuration, getCallerName, getCallKindLabel } from '../../../components/callLabels';
 import FieldCard from '../../../components/FieldCard';
 import IconButton from '../../../components/IconButton';
+import { joinLabels } from '../../../components/joinLabels';
 import ListRow from '../../../components/ListRow';
 import RecordProfile from '../../../components/RecordProfile';
 import Screen from '../../../components/Screen';

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useListener } from '../../../hooks/useListener';
 import { useStableValue } from '../../../hooks/useStableValue';
+import { pushRoute } from '../../../services/routes';
 import { createChangedCallsQuery, OUTCOME_CODES_QUERY } from '../../../store/calls/callQueries';
 import {
   callUpdated,
@@ -47,7 +48,7 @@ export default function CallHost() {
 
   function openRoute(routeName, params) {
     minimizeCall();
-    navigationRef.navigate(routeName, params);
+    pushRoute(navigationRef, { name: routeName, params });
   }
 
   function closeWrapUp() {

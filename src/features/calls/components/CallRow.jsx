@@ -5,8 +5,9 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import CallButton from '../../../components/CallButton';
-import { formatCallDuration, getCallerName, getCallKindLabel, joinLabels } from '../../../components/callLabels';
+import { formatCallDuration, getCallerName, getCallKindLabel } from '../../../components/callLabels';
 import Icon from '../../../components/Icon';
+import { joinLabels } from '../../../components/joinLabels';
 import Touchable from '../../../components/Touchable';
 import UserText from '../../../components/UserText';
 import { useFormatters } from '../../../i18n/useFormatters';

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
-import { joinLabels } from '../../../components/callLabels';
+import { joinLabels } from '../../../components/joinLabels';
 import { useNow } from '../../../hooks/useNow';
 
 const TICK_INTERVAL_MS = 500;

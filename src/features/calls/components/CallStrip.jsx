@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Banner from '../../../components/Banner';
-import { formatCallDuration, getCallerName, joinLabels } from '../../../components/callLabels';
+import { formatCallDuration, getCallerName } from '../../../components/callLabels';
+import { joinLabels } from '../../../components/joinLabels';
 import TopStrip from '../../../components/TopStrip';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { isolateText } from '../../../i18n/textDirection';

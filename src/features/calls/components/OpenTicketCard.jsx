@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinLabels } from '../../../components/callLabels';
 import IconTile from '../../../components/IconTile';
+import { joinLabels } from '../../../components/joinLabels';
 import NavigationRow from '../../../components/NavigationRow';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
-import { joinLabels } from '../../../components/callLabels';
+import { joinLabels } from '../../../components/joinLabels';
 import StatusPill from '../../../components/StatusPill';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { translateError } from '../../../i18n/translateError';

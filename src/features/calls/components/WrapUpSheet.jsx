@@ -5,8 +5,9 @@ import { useDispatch } from 'react-redux';
 
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
-import { formatCallDuration, getCallerName, getCallKindLabel, joinLabels } from '../../../components/callLabels';
+import { formatCallDuration, getCallerName, getCallKindLabel } from '../../../components/callLabels';
 import { playErrorHaptic, playSuccessHaptic } from '../../../components/haptics';
+import { joinLabels } from '../../../components/joinLabels';
 import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import CallButton from '../../../components/CallButton';
 import FieldCard from '../../../components/FieldCard';
 import IconButton from '../../../components/IconButton';
+import { joinLabels } from '../../../components/joinLabels';
 import ListRow from '../../../components/ListRow';
 import { useCallContact } from '../../../hooks/useCallContact';
 import { useCopyText } from '../../../hooks/useCopyText';
@@ -84,7 +85,7 @@ export default function ContactAddresses({ contact: { id, name, phones, emails, 
       {channelTypes.length > 0 && (
         <AddressRow
           icon={channelTypes.length === 1 ? CHANNEL_APPEARANCES[channelTypes[0]].icon : 'chatbubbles-outline'}
-          title={channelTypes.map((channelType) => t(`channelTypes.${channelType}`)).join(' · ')}
+          title={joinLabels(channelTypes.map((channelType) => t(`channelTypes.${channelType}`)))}
           subtitle={t('contacts.channels')}
         />
       )}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
-import { joinLabels } from '../../../components/callLabels';
 import FieldCard from '../../../components/FieldCard';
+import { joinLabels } from '../../../components/joinLabels';
 import ListHint from '../../../components/ListHint';
 import ListRow from '../../../components/ListRow';
 import SectionTitle from '../../../components/SectionTitle';

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
+import { joinLabels } from '../../../components/joinLabels';
 import RecordRow from '../../../components/RecordRow';
 import { useUserNameLookup } from '../../../hooks/useUserNameLookup';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -32,7 +33,7 @@ export default function TimelineRow({ entry, isContactNameVisible, now, onPress 
     outcomeCodesById,
   });
 
-  const subtitle = [isContactNameVisible && contactName, ...details].filter(Boolean).join(' · ');
+  const subtitle = joinLabels([isContactNameVisible && contactName, ...details]);
   return (
     <RecordRow
       leading={<IconTile icon={icon} tone={tone} />}

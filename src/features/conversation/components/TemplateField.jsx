@@ -3,6 +3,7 @@ import { getFieldSection, isMediaField, MAX_TEMPLATE_VALUE_LENGTH } from '@dosti
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { joinLabels } from '../../../components/joinLabels';
 import TextField from '../../../components/TextField';
 import { translateError } from '../../../i18n/translateError';
 import { findFieldViolation } from '../templateFormValues';
@@ -25,13 +26,11 @@ function getValueName(t, field) {
 
 function getFieldLabel(t, language, field) {
   const { cardIndex, part, buttonIndex } = field;
-  return [
+  return joinLabels([
     cardIndex !== null && t('templatePicker.card', { number: cardIndex + 1 }),
     part === 'button' ? getFieldSection(language, field).buttons[buttonIndex].text : t(`templatePicker.parts.${part}`),
     getValueName(t, field),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** The input for one entry of `listTemplateFields`. */

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import IconTile from '../../../components/IconTile';
+import { joinLabels } from '../../../components/joinLabels';
 import StatusPill from '../../../components/StatusPill';
 import { APPEARANCES_BY_CATEGORY } from '../../../components/templates/templateIcons';
 import { getTemplateLanguageName, getTemplateTitle } from '../../../components/templates/templateLabels';
@@ -18,7 +19,7 @@ export default function TemplateRow({ template, languages, target, onPress }) {
   const { t } = useTranslation();
   const [language] = languages;
   const isRefused = languages.every((candidate) => isRefusedByCustomer(candidate, target));
-  const languageNames = languages.map(({ code }) => getTemplateLanguageName(code)).join(' · ');
+  const languageNames = joinLabels(languages.map(({ code }) => getTemplateLanguageName(code)));
 
   return (
     <Touchable hasHighlight disabled={isRefused} style={styles.row} onPress={onPress}>

@@ -24,7 +24,9 @@ export default function NewEmailScreen({ navigation, route }) {
       startEmailConversation({ requestId, channelId, to, subject, contactId: to === address ? contactId : null }),
     );
     await dispatch(sendEmail(conversationId, content));
-    navigation.replace('Conversation', { conversationId });
+    if (navigation.isFocused()) {
+      navigation.replace('Conversation', { conversationId });
+    }
   }
 
   return (

@@ -49,7 +49,9 @@ export default function TemplateValuesScreen({ navigation, route: { params } }) 
       ? await dispatch(startConversation({ channelId, contactId: recipient.contactId, phone: recipient.phone }))
       : params;
     await dispatch(sendTemplate(conversationId, { ...content, template }));
-    openConversation(conversationId);
+    if (navigation.isFocused()) {
+      openConversation(conversationId);
+    }
   }
 
   return (

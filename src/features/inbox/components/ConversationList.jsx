@@ -31,7 +31,9 @@ export default function ConversationList({ query, selection }) {
   const takeOver = useAsyncAction(async ({ id }) => {
     setTakeOverId(id);
     await dispatch(takeOverConversation(id));
-    navigation.navigate('Conversation', { conversationId: id, shouldFocusComposer: true });
+    if (navigation.isFocused()) {
+      navigation.navigate('Conversation', { conversationId: id, shouldFocusComposer: true });
+    }
   });
 
   function renderRow({ item }) {

@@ -6,11 +6,12 @@ import { playSuccessHaptic } from '../../../components/haptics';
 import { useNotifications } from '../../../hooks/useNotifications';
 import { usePlatformAdapters } from '../../../hooks/usePlatformAdapters';
 import { reportError, reportUnlessRetryable } from '../../../services/reportError';
+import { isRouteOpen } from '../../../services/routes';
 import { selectIsInForeground } from '../../../store/device/deviceSlice';
 import { markNotificationRead } from '../../../store/notifications/notificationThunks';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useSystemNotificationState } from '../hooks/useSystemNotificationState';
-import { isRouteOpen, openFromInbox } from '../notificationRoutes';
+import { openFromInbox } from '../openFromInbox';
 import NotificationBanner from './NotificationBanner';
 
 function useCurrentRoute(navigationRef) {

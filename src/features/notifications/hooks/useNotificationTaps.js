@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { usePlatformAdapters } from '../../../hooks/usePlatformAdapters';
 import { selectUserId } from '../../../store/session/sessionSlice';
-import { openFromInbox } from '../notificationRoutes';
+import { openFromInbox } from '../openFromInbox';
 
 export function useNotificationTaps(navigationRef, isNavigationReady) {
   const { systemNotifications } = usePlatformAdapters();

@@ -16,7 +16,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { SAVED_REPLIES_QUERY } from '../../../store/savedReplies/savedReplyQueries';
 import { SPACING } from '../../../theme/metrics';
 
-function nameVariables(t, body) {
+function replaceVariablesWithLabels(t, body) {
   return body.replace(/\{(\w+)\}/g, (match, name) => `[${t(`savedReplies.variables.${name}`)}]`);
 }
 
@@ -54,7 +54,7 @@ export default function SavedRepliesScreen({ navigation }) {
             action: { label: t('savedReplies.new'), onPress: () => openForm(null) },
           }}
           renderItem={({ item }) => (
-            <SavedReplyRow reply={item} previewText={nameVariables(t, item.body)} onPress={openForm} />
+            <SavedReplyRow reply={item} previewText={replaceVariablesWithLabels(t, item.body)} onPress={openForm} />
           )}
         />
       )}

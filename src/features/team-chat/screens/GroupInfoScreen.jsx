@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { joinLabels } from '../../../components/callLabels';
 import ConfirmDialog from '../../../components/ConfirmDialog';
+import { joinLabels } from '../../../components/joinLabels';
 import RecordProfile from '../../../components/RecordProfile';
 import Screen from '../../../components/Screen';
 import ScreenHeader from '../../../components/ScreenHeader';
@@ -39,9 +39,12 @@ export default function GroupInfoScreen({ navigation, route }) {
     },
     { isErrorInline: true },
   );
-  const { runAction: messageMember } = useAsyncAction(async (memberId) =>
-    navigation.push('TeamThread', { threadId: await dispatch(openDirectThread(memberId)) }),
-  );
+  const { runAction: messageMember } = useAsyncAction(async (memberId) => {
+    const directThreadId = await dispatch(openDirectThread(memberId));
+    if (navigation.isFocused()) {
+      navigation.push('TeamThread', { threadId: directThreadId });
+    }
+  });
 
   if (!thread) {
     return <ThreadLoadScreen query={query} />;

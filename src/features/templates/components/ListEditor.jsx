@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
+import { joinLabels } from '../../../components/joinLabels';
 import { SPACING } from '../../../theme/metrics';
 
 /** The buttons or cards of a draft, with their count, the error at `errorPath` or `refusalText`, and an Add button. */
@@ -15,7 +16,7 @@ export default function ListEditor({ label, hint, count, limit, errorPath, refus
   return (
     <View style={styles.list}>
       <AppText size="label" weight="medium" color="textSecondary">
-        {[label, t('templateEditor.usage', { used: count, limit })].join(' · ')}
+        {joinLabels([label, t('templateEditor.usage', { used: count, limit })])}
       </AppText>
       {Boolean(hint) && (
         <AppText size="caption" color="textSecondary">

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import Button from '../../../components/Button';
 import InlineLoadState from '../../../components/InlineLoadState';
+import { scrollListToEnd } from '../../../components/scrollListToEnd';
 import SectionTitle from '../../../components/SectionTitle';
 import DiscardEntryDialog from '../../../components/thread/DiscardEntryDialog';
 import { useDiscardEntry } from '../../../hooks/useDiscardEntry';
@@ -28,7 +29,7 @@ export default function TicketActivity({ ticketId, now, header }) {
 
   useEffect(() => {
     if (lastUnsentId) {
-      listRef.current.scrollToEnd({ animated: true });
+      scrollListToEnd(listRef, { animated: true });
     }
   }, [lastUnsentId]);
 

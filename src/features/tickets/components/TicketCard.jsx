@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Avatar from '../../../components/Avatar';
 import Icon from '../../../components/Icon';
+import { joinLabels } from '../../../components/joinLabels';
 import StatusPill from '../../../components/StatusPill';
 import TicketStatusPill from '../../../components/TicketStatusPill';
 import Touchable from '../../../components/Touchable';
@@ -33,7 +34,7 @@ function TicketCard({ ticket, now, onOpen }) {
     >
       <View style={styles.line}>
         <UserText size="label" weight="medium" color="textSecondary" numberOfLines={1} style={styles.wideText}>
-          {[`#${number}`, contactName].filter(Boolean).join(' · ')}
+          {joinLabels([`#${number}`, contactName])}
         </UserText>
         {priority !== 'normal' && (
           <StatusPill
