@@ -7,6 +7,8 @@ import StaleDataBanner from './StaleDataBanner';
 
 // At the top, a new first row comes into view; further down, the visible rows stay still.
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 10 };
+// In viewport heights. With the default of 0.5, a tall phone loads the second page as soon as the list opens.
+const END_REACHED_THRESHOLD = 0.2;
 
 function getDocumentId(document) {
   return document.id;
@@ -31,6 +33,7 @@ export default function QueryList({ query, emptyState, ...listProps }) {
           <View style={styles.footer}>{query.isLoadingMore && <ActivityIndicator color={colors.primary} />}</View>
         }
         onEndReached={query.loadMore}
+        onEndReachedThreshold={END_REACHED_THRESHOLD}
         {...listProps}
       />
     </>
