@@ -17,9 +17,11 @@ export function useDraft(draftId, defaultText = '') {
   const isInForeground = useSelector(selectIsInForeground);
   const [text, setTextState] = useState(() => selectDraft(store.getState(), draftId) || defaultText);
   const latestTextRef = useRef(text);
+  // Stays in the stored draft until its send has settled, in case the app is killed meanwhile.
+  const sendingTextRef = useRef('');
 
   const saveLatestText = useCallback(() => {
-    store.dispatch(saveDraft(draftId, latestTextRef.current)).catch(reportError);
+    store.dispatch(saveDraft(draftId, sendingTextRef.current + latestTextRef.current)).catch(reportError);
   }, [store, draftId]);
 
   useEffect(() => {
@@ -40,6 +42,7 @@ export function useDraft(draftId, defaultText = '') {
     if (submittedText.trim() === '' && !canBeEmpty) {
       return;
     }
+    sendingTextRef.current = submittedText;
     setText('');
     try {
       await sendText(submittedText.trim());
@@ -47,6 +50,7 @@ export function useDraft(draftId, defaultText = '') {
       setText(submittedText + latestTextRef.current);
       throw error;
     } finally {
+      sendingTextRef.current = '';
       // The component may have unmounted while `sendText` was pending.
       saveLatestText();
     }

@@ -17,7 +17,7 @@ function DraftOwner({ onRender }) {
   return null;
 }
 
-test('a send that fails after its screen has closed restores the draft', async () => {
+async function submitThenCloseScreen() {
   const store = createAppStore({ database: createFakeDatabase(), keyValueStorage: createFakeKeyValueStorage() });
   store.dispatch(sessionStarted({ userId: 'agent', workspaceId: 'shop', role: 'agent' }));
   const onRender = jest.fn();
@@ -25,15 +25,36 @@ test('a send that fails after its screen has closed restores the draft', async (
     createRenderer(createElement(Provider, { store }, createElement(DraftOwner, { onRender }))),
   );
   const [{ submitDraft }] = onRender.mock.lastCall;
-  let rejectSend;
-  const pendingSend = new Promise((resolve, reject) => {
-    rejectSend = reject;
+  let sendControls;
+  const pendingSend = new Promise((resolveSend, rejectSend) => {
+    sendControls = { resolveSend, rejectSend };
   });
   const { submission } = await act(async () => ({ submission: submitDraft(() => pendingSend) }));
-
   await act(async () => renderer.unmount());
+
+  return { ...sendControls, submission, getStoredDraft: () => selectDraft(store.getState(), 'email') };
+}
+
+test('the stored draft stays while its send is pending', async () => {
+  const { getStoredDraft } = await submitThenCloseScreen();
+
+  expect(getStoredDraft()).toBe('Our offer');
+});
+
+test('a send that succeeds after its screen has closed removes the draft', async () => {
+  const { submission, resolveSend, getStoredDraft } = await submitThenCloseScreen();
+
+  resolveSend();
+  await submission;
+
+  expect(getStoredDraft()).toBe('');
+});
+
+test('a send that fails after its screen has closed keeps the draft', async () => {
+  const { submission, rejectSend, getStoredDraft } = await submitThenCloseScreen();
+
   rejectSend(new Error('Network request failed'));
 
   await expect(submission).rejects.toThrow('Network request failed');
-  expect(selectDraft(store.getState(), 'email')).toBe('Our offer');
+  expect(getStoredDraft()).toBe('Our offer');
 });
