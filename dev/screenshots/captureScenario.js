@@ -33,7 +33,7 @@ export async function captureScenario({ browser, previewUrl, backend, pass }, { 
   try {
     await page.addInitScript(`globalThis.DOSTIKA_BASE_PORT = ${backend.basePort}`);
     await page.goto(previewUrl);
-    await runScenario(createPageDriver({ page, t: createTranslator(language), backend, variants }));
+    await runScenario(createPageDriver({ page, language, t: createTranslator(language), backend, variants }));
   } catch (error) {
     problems.push(error.message);
     await page.screenshot({

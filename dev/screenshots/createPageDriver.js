@@ -8,7 +8,7 @@ import { STACK_ROUTES_BY_SCREENSHOT } from './routeScreenshots.js';
 import { waitUntilSettled } from './waitUntilSettled.js';
 
 /** Returns what a scenario uses to operate the preview and save its screenshots. */
-export function createPageDriver({ page, t, backend, variants }) {
+export function createPageDriver({ page, language, t, backend, variants }) {
   const findControl = (name, role = 'button') => page.getByRole(role, { name }).filter({ visible: true }).last();
   const fillField = (label, text) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
@@ -66,6 +66,7 @@ export function createPageDriver({ page, t, backend, variants }) {
 
   return {
     page,
+    language,
     t,
     backend,
     findControl,

@@ -140,3 +140,16 @@ test('an admin deletes a contact', async () => {
 
   expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
 });
+
+test("Message opens the contact's open conversation", async () => {
+  const { agent, createConversation } = await createWorkspace();
+  await createConversation({ name: 'Elif Şahin', assignee: agent });
+  await launchSignedIn(agent);
+  await screen.findByText('Where is my order?');
+  await pressControl('Contacts', 'tab');
+  await pressControl('Elif Şahin');
+
+  await pressControl('Message');
+
+  expect(await screen.findByRole('article', { name: 'Where is my order?' })).toBeOnTheScreen();
+});

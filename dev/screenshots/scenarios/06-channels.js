@@ -1,3 +1,4 @@
+import { WIDGET_TEXTS } from '../../../functions/src/channels/livechat/widget/texts.js';
 import { matchWhole } from '../labelPatterns.js';
 
 export async function captureEmail({ page, t, signIn, pressControl, fillField, waitForText, saveScreenshot }) {
@@ -47,12 +48,19 @@ export async function captureSocialChannels({ t, signIn, pressControl, fillField
   await saveScreenshot('comments-reply');
 }
 
-export async function captureLiveChatWidget({ page, backend, pressControl, fillField, waitForText, saveScreenshot }) {
-  await page.goto(`${backend.urls.consoleUrl}/shop?site=kumsal-shop`);
-  await pressControl('Open chat');
+export async function captureLiveChatWidget(driver) {
+  const { page, language, backend, pressControl, fillField, waitForText, saveScreenshot } = driver;
+  const texts = WIDGET_TEXTS[language];
+  const shopUrl = `${backend.urls.consoleUrl}/shop?site=kumsal-shop`;
+  // The widget takes the language of its page.
+  await page.addInitScript(
+    `document.addEventListener('readystatechange', () => { document.documentElement.lang = '${language}'; })`,
+  );
+  await page.goto(shopUrl);
+  await pressControl(texts.open);
   await saveScreenshot('widget-start');
-  await fillField('Write a message', 'Do you ship to Milan?');
-  await pressControl('Send');
-  await waitForText('Automatic reply');
+  await fillField(texts.write, 'Do you ship to Milan?');
+  await pressControl(texts.send);
+  await waitForText('Welcome to Kumsal Store');
   await saveScreenshot('widget');
 }

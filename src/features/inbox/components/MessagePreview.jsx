@@ -50,7 +50,11 @@ export default function MessagePreview({ conversation }) {
     );
   }
   if (!message) {
-    return null;
+    return (
+      <UserText color="textSecondary" numberOfLines={1}>
+        {t('thread.emptyTitle')}
+      </UserText>
+    );
   }
 
   const { icon, text } = describeMessage(t, message);
