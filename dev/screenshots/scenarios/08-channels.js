@@ -48,7 +48,7 @@ export async function captureChannelConnection({
   await saveScreenshot('template-picker-empty');
 }
 
-export async function captureChannelSettings({ t, backend, signIn, pressControl, saveScreenshot }) {
+export async function captureChannelSettings({ page, t, backend, signIn, pressControl, saveScreenshot }) {
   async function captureSetting(title, screenName) {
     await pressControl(title);
     await saveScreenshot(screenName);
@@ -59,6 +59,7 @@ export async function captureChannelSettings({ t, backend, signIn, pressControl,
   await signIn('deniz');
   await pressControl(t('more.title'), 'tab');
   await pressControl(matchStart(t('channelSetup.title')));
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await saveScreenshot('channels');
 
   await pressControl('@kumsal.store');
