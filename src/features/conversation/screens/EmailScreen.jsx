@@ -69,7 +69,10 @@ export default function EmailScreen({ navigation, route: { params } }) {
           </View>
         </View>
       ) : (
-        <LoadState query={query} emptyState={{ icon: 'mail-outline', title: t('errors.not-found') }} />
+        <LoadState
+          query={query}
+          emptyState={{ icon: 'mail-outline', title: t('records.missingTitle'), message: t('errors.not-found') }}
+        />
       )}
     </Screen>
   );
