@@ -7,7 +7,8 @@ import { useStableValue } from './useStableValue';
 
 /**
  * Dispatches the thunk `createRequest(input)` when `input` changes or the connection returns, and ignores a response
- * to an earlier input. Returns `{ result, status, error, retryLoad }`, with the statuses of `useListener`.
+ * to an earlier input. Returns `{ result, lastResult, status, error, retryLoad }`, with the statuses of `useListener`.
+ * `lastResult` is the previous input's result until the current input has a response.
  */
 export function useRequest(createRequest, input) {
   const dispatch = useDispatch();
@@ -42,5 +43,5 @@ export function useRequest(createRequest, input) {
 
   const pendingState = { status: isOnline ? 'loading' : 'offline' };
   const { status, result, error = null } = response?.input === stableInput ? response : pendingState;
-  return { status, result, error, retryLoad };
+  return { status, result, lastResult: response?.result, error, retryLoad };
 }

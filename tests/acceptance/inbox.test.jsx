@@ -4,7 +4,7 @@ import { createChannel } from '../../dev/seed/factories';
 import { createWorkspace } from '../support/app/devBackend';
 import { interceptOperation } from '../support/app/network';
 import { launchSignedIn } from '../support/app/phone';
-import { fireWhenPresent, pressControl } from '../support/app/userActions';
+import { fireWhenPresent, pressControl, scrollToListEnd } from '../support/app/userActions';
 
 const MINUTE_MS = 60000;
 
@@ -169,13 +169,7 @@ describe('with more conversations than one page', () => {
   test('scrolling to the end loads the next page', async () => {
     await openLongQueue();
 
-    await fireWhenPresent(() => screen.getByLabelText('Conversations'), 'scroll', {
-      nativeEvent: {
-        contentOffset: { x: 0, y: 400 },
-        contentSize: { height: 1150 },
-        layoutMeasurement: { height: 844 },
-      },
-    });
+    await scrollToListEnd('Conversations');
 
     expect(await screen.findByText('Customer 16')).toBeOnTheScreen();
   });

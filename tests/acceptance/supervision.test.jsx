@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { createMember } from '../../dev/seed/factories';
 import { createWorkspace } from '../support/app/devBackend';
 import { openFromMore } from '../support/app/openFromMore';
 import { launchSignedIn } from '../support/app/phone';
-import { fireWhenPresent, pressControl } from '../support/app/userActions';
+import { fireWhenPresent, pressControl, scrollToListEnd } from '../support/app/userActions';
 
 async function launchWithConversations(memberName) {
   const workspace = await createWorkspace();
@@ -56,4 +57,17 @@ test("a supervisor reads the reports, then transfers all of an agent's conversat
 
   expect(await screen.findByLabelText('Transfer all from Bora Agent')).toBeOnTheScreen();
   expect(await readField('assigneeId')).toEqual([otherAgent.id, otherAgent.id, otherAgent.id]);
+});
+
+test('the team overview counts the next page of teammates at the end of the list', async () => {
+  const { services, workspaceRef, supervisor, createConversation } = await createWorkspace();
+  const names = [...Array.from({ length: 11 }, (_, index) => `Teammate ${index}`), 'Zeynep Arslan'];
+  const members = await Promise.all(names.map((name) => createMember(services, workspaceRef, { name })));
+  await createConversation({ assignee: members.at(-1) });
+  await launchSignedIn(supervisor);
+  await openFromMore('Team overview');
+
+  await scrollToListEnd('Teammates');
+
+  expect(await screen.findByLabelText('Transfer all from Zeynep Arslan')).toBeOnTheScreen();
 });

@@ -20,6 +20,13 @@ export function fillField(label, text) {
   return fireWhenPresent(() => screen.getByLabelText(label), 'changeText', text);
 }
 
+/** Scrolls to the end of a list that has 15 rows. */
+export function scrollToListEnd(label) {
+  return fireWhenPresent(() => screen.getByLabelText(label), 'scroll', {
+    nativeEvent: { contentOffset: { x: 0, y: 400 }, contentSize: { height: 1150 }, layoutMeasurement: { height: 844 } },
+  });
+}
+
 export async function submitPassword({ email, password }) {
   await fillField('Work email', email);
   await fillField('Password', password);

@@ -7,18 +7,19 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useNow } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { DEFAULT_INBOX_FILTERS, inboxViewChanged } from '../../../store/inbox/inboxSlice';
-import { selectSlaTargetMinutes } from '../../../store/workspace/workspaceSelectors';
-import { NO_VALUE, sumValues } from '../chartValues';
+import { selectActiveUsers, selectSlaTargetMinutes } from '../../../store/workspace/workspaceSelectors';
+import { NO_VALUE } from '../chartValues';
 import MetricGrid from './MetricGrid';
 
-export default function WorkloadMetrics({ workload, users }) {
+export default function WorkloadMetrics({ workload }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const now = useNow();
   const { formatNumber, formatShortDuration } = useFormatters();
   const targetMinutes = useSelector(selectSlaTargetMinutes);
-  const { queueCount, longestWait, openCountsByUserId } = workload;
+  const users = useSelector(selectActiveUsers);
+  const { queueCount, longestWait, assignedCount } = workload;
 
   function openQueue() {
     dispatch(inboxViewChanged({ ...DEFAULT_INBOX_FILTERS, tab: 'unassigned', sort: 'longestWaiting' }));
@@ -35,7 +36,7 @@ export default function WorkloadMetrics({ workload, users }) {
       metrics={[
         { label: t('teamOverview.queue'), value: formatNumber(queueCount), onPress: openQueue },
         { label: t('teamOverview.longestWait'), value: NO_VALUE, ...waitMetric },
-        { label: t('teamOverview.assigned'), value: formatNumber(sumValues(Object.values(openCountsByUserId))) },
+        { label: t('teamOverview.assigned'), value: formatNumber(assignedCount) },
         { label: t('teamOverview.availableMembers'), value: formatNumber(users.filter(isAvailableUser).length) },
       ]}
     />
