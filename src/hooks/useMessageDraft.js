@@ -15,7 +15,7 @@ const FILE_COUNT_VIOLATION = { reason: 'too-many-files', details: { limit: MAX_A
  * Returns the `draft` of MediaComposer: text, picked files and a voice note, checked against `policy`.
  * `onSend({ body, files })` queues them. When it rejects, the draft stays as it was.
  */
-export function useMessageDraft({ draftId, policy, onSend }) {
+export function useMessageDraft({ draftId, policy, isHidden = false, onSend }) {
   const getErrorText = useErrorText();
   const { text, setText, submitDraft } = useDraft(draftId);
   const [files, setFiles] = useState([]);
@@ -24,7 +24,11 @@ export function useMessageDraft({ draftId, policy, onSend }) {
   const addFiles = (newFiles) => setFiles((current) => [...current, ...newFiles]);
   const removeFiles = (removedFiles) => setFiles((current) => current.filter((file) => !removedFiles.includes(file)));
   const picker = useFilePicker({ onPick: addFiles, onPermissionDenied: setDeniedPermission });
-  const recorder = useVoiceRecorder({ onRecord: (file) => addFiles([file]), onPermissionDenied: setDeniedPermission });
+  const recorder = useVoiceRecorder({
+    isHidden,
+    onRecord: (file) => addFiles([file]),
+    onPermissionDenied: setDeniedPermission,
+  });
 
   const sending = useAsyncAction(async () => {
     await submitDraft((body) => onSend({ body, files }), { canBeEmpty: files.length > 0 });

@@ -28,9 +28,10 @@ function setRecordingAllowed(allowsRecording) {
 
 /**
  * `recording` is null or `{ durationMs, recentLevels }`. A finished recording goes to `onRecord` as a draft file.
- * When the microphone is not allowed, `startRecording` calls `onPermissionDenied('microphone')`.
+ * When the microphone is not allowed, `startRecording` calls `onPermissionDenied('microphone')`. A recording finishes
+ * when `isHidden` becomes true.
  */
-export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
+export function useVoiceRecorder({ isHidden, onRecord, onPermissionDenied }) {
   const dispatch = useDispatch();
   const isInForeground = useSelector(selectIsInForeground);
   // Recording changes the audio session, which a call owns.
@@ -87,7 +88,7 @@ export function useVoiceRecorder({ onRecord, onPermissionDenied }) {
         },
     );
     // iOS halts the recorder for a mobile call, and when a voice message starts to play.
-    if (!isRecorderRunning || durationMillis >= MAX_DURATION_MS || !isInForeground || isInCall) {
+    if (!isRecorderRunning || durationMillis >= MAX_DURATION_MS || !isInForeground || isInCall || isHidden) {
       stopRecording();
     }
   });

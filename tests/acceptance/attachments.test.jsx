@@ -21,6 +21,11 @@ async function attachFiles({ adapters }, files) {
   await screen.findByRole('button', { name: `Remove ${files[0].name}` });
 }
 
+async function closeAsSupervisor({ supervisor, conversation, runOperationAs }) {
+  await runOperationAs(supervisor, 'closeConversation', { conversationId: conversation.id });
+  await screen.findByRole('button', { name: 'Reopen' });
+}
+
 test('files that were queued offline are sent in order after a restart, the first with the caption', async () => {
   const { agent, phone, listDeliveredMessages } = await openOwnConversation();
   await phone.setOnline(false);
@@ -123,6 +128,42 @@ test('a recording that the system halts is kept for review', async () => {
   EXPO_AUDIO_MOCK.useAudioRecorder().getStatus.mockReturnValueOnce({ isRecording: false, durationMillis: 0 });
 
   expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+describe('when a supervisor closes the conversation', () => {
+  test('a picked file is still in the draft after Reopen', async () => {
+    const fixture = await openOwnConversation();
+    await attachFiles(fixture.phone, [INVOICE]);
+    await closeAsSupervisor(fixture);
+
+    await pressControl('Reopen');
+
+    expect(await screen.findByRole('button', { name: `Remove ${INVOICE.name}` })).toBeOnTheScreen();
+  });
+
+  test('a running recording stops and is kept for review', async () => {
+    const fixture = await openOwnConversation();
+    const { stop } = EXPO_AUDIO_MOCK.useAudioRecorder();
+    await pressControl('Record a voice message');
+    await screen.findByRole('timer');
+    stop.mockClear();
+    await closeAsSupervisor(fixture);
+    await waitFor(() => expect(stop).toHaveBeenCalled());
+
+    await pressControl('Reopen');
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  test('leaving asks before it discards a picked file', async () => {
+    const fixture = await openOwnConversation();
+    await attachFiles(fixture.phone, [INVOICE]);
+    await closeAsSupervisor(fixture);
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 test('audio that the system cannot decode says so and offers the share sheet', async () => {

@@ -45,7 +45,7 @@ export default function ConversationView({ conversation, focusedMessageId, shoul
     setIsWritingNote(false);
   }
 
-  const ChannelComposer = conversation.channelType === 'email' ? EmailReplyBar : ReplyComposer;
+  const isEmail = conversation.channelType === 'email';
   const composerProps = { conversation, quotedMessage, onClearQuote: () => setQuotedMessage(null) };
   const alternativeActions = {
     onWriteNote: () => setIsWritingNote(true),
@@ -68,7 +68,15 @@ export default function ConversationView({ conversation, focusedMessageId, shoul
             onQuote={quoteMessage}
           />
           {isWritingNote && <NoteComposer {...composerProps} onClose={closeNote} />}
-          {isReplying && <ChannelComposer autoFocus={shouldFocusComposer} {...composerProps} {...alternativeActions} />}
+          {isEmail && isReplying && <EmailReplyBar conversation={conversation} {...alternativeActions} />}
+          {!isEmail && (
+            <ReplyComposer
+              isHidden={!isReplying}
+              autoFocus={shouldFocusComposer}
+              {...composerProps}
+              {...alternativeActions}
+            />
+          )}
           {!isWritingNote && refusalReason && (
             <ReplyBlockedBar conversation={conversation} refusalReason={refusalReason} {...alternativeActions} />
           )}

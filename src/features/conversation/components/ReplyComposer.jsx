@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import IconButton from '../../../components/IconButton';
+import LeaveFormGuard from '../../../components/LeaveFormGuard';
 import { useMessageDraft } from '../../../hooks/useMessageDraft';
 import { sendReply } from '../../../store/messages/messageThunks';
 import { useScreenSize } from '../../../theme/useScreenSize';
@@ -15,9 +16,11 @@ import ReplyLimitNotice from './ReplyLimitNotice';
 import ReplyToolSheet from './replyTools/ReplyToolSheet';
 import SavedReplySuggestions from './replyTools/SavedReplySuggestions';
 
+/** While `isHidden`, it shows nothing and keeps its picked files and voice note. */
 export default function ReplyComposer({
   conversation,
   quotedMessage,
+  isHidden,
   autoFocus,
   onClearQuote,
   onChooseTemplate,
@@ -30,10 +33,15 @@ export default function ReplyComposer({
   const draft = useMessageDraft({
     draftId: getMessagesPath(conversation.id),
     policy,
+    isHidden,
     onSend: (content) => dispatch(sendReply(conversation, { ...content, quotedMessage })).then(onClearQuote),
   });
   const tools = useReplyTools({ conversationId: conversation.id, text: draft.text });
   const shortcutQuery = findShortcutQuery(draft.text);
+
+  if (isHidden) {
+    return <LeaveFormGuard isActive={draft.hasUnsentMedia} />;
+  }
 
   function appendText(text) {
     draft.setText(`${draft.text.trimEnd()}\n\n${text}`.trimStart());
