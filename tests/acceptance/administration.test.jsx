@@ -6,7 +6,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { PROJECT_ID } from '../../dev/environment';
+import { createTeam } from '../../dev/seed/factories';
 import { callDevConsole, createWorkspace } from '../support/app/devBackend';
+import { dropNextRequest, holdNextRequest } from '../support/app/network';
 import { openFromMore } from '../support/app/openFromMore';
 import { launchSignedIn, launchSignedOut } from '../support/app/phone';
 import { completeEnrolment, fillField, pressControl, submitPassword } from '../support/app/userActions';
@@ -37,6 +39,14 @@ async function openPeople() {
   const workspace = await createWorkspace();
   await launchSignedIn(workspace.admin);
   await openFromMore('People and teams');
+  return workspace;
+}
+
+async function openTeamForm() {
+  const workspace = await openPeople();
+  await createTeam(workspace.workspaceRef, { id: 'care', name: 'Care', members: [workspace.agent] });
+  await pressControl('Teams', 'tab');
+  await pressControl('Care');
   return workspace;
 }
 
@@ -137,6 +147,49 @@ test('an admin creates a team', async () => {
   await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: 'Returns' })).toHaveTextContent(/1 member/);
+});
+
+test('renaming a team keeps a member who was added meanwhile', async () => {
+  const { admin, agent, otherAgent, runOperationAs, readDocument } = await openTeamForm();
+  const memberIds = [agent.id, otherAgent.id];
+  await fillField('Team name', 'Customer care');
+  await runOperationAs(admin, 'saveTeam', { teamId: 'care', name: 'Care', memberIds });
+  await screen.findByRole('checkbox', { name: 'Bora Agent', checked: true });
+
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await readDocument('teams/care')).toMatchObject({ name: 'Customer care', memberIds }),
+  );
+});
+
+test("a team's edits survive its failed deletion", async () => {
+  await openTeamForm();
+  await fillField('Team name', 'Customer care');
+  dropNextRequest('deleteTeam');
+
+  await pressControl('Delete team');
+  await pressControl('Delete');
+  await screen.findByRole('alert');
+  await pressControl('Cancel');
+
+  expect(await screen.findByLabelText('Team name')).toHaveDisplayValue('Customer care');
+});
+
+test('a save that finishes after the user has left its form does not close the current screen', async () => {
+  await launchSignedIn((await createWorkspace()).admin);
+  await openFromMore('Workspace settings');
+  const releaseRequest = holdNextRequest('updateWorkspace');
+  await fillField('Reply target, in minutes', '30');
+  await pressControl('Save');
+  await screen.findByRole('button', { name: 'Save', busy: true });
+  await pressControl('Back');
+  await pressControl('People and teams');
+
+  releaseRequest();
+  await screen.findByText('Changes saved');
+
+  expect(screen.getByRole('heading', { name: 'People and teams' })).toBeOnTheScreen();
 });
 
 test('an admin changes the SLA target', async () => {

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { encodeWithUpdatedAt } from '../../functions/src/database/documents';
 import { createWorkspace } from '../support/app/devBackend';
+import { setDaytimeTimeZone, setDeviceTimeZone } from '../support/app/deviceTimeZone';
 import { launchSoftphone } from '../support/app/launchSoftphone';
 import { openFromMore } from '../support/app/openFromMore';
 import { openOwnConversation } from '../support/app/openOwnConversation';
@@ -11,8 +12,6 @@ import { fillField, pressControl, signOut } from '../support/app/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const HOUR_MS = 3600000;
-
-afterEach(() => globalThis.setDeviceTimeZone(process.env.TZ));
 
 /** Stores the agent's task "Send the quote", as another device would. */
 function storeTask({ agent, workspaceRef }, start) {
@@ -47,7 +46,7 @@ async function pickTime(fieldName, text) {
 }
 
 test('a reminder one day before keeps its local time across a daylight saving change', async () => {
-  globalThis.setDeviceTimeZone('Europe/Berlin');
+  setDeviceTimeZone('Europe/Berlin');
   const { phone } = await openEmptyCalendar();
   await pressControl('Create');
 
@@ -105,6 +104,7 @@ test('an overdue task of an earlier month stays visible until it is done', async
 });
 
 test("the day view shows today's items and the current time", async () => {
+  setDaytimeTimeZone();
   await storeTask(await openEmptyCalendar(), Date.now());
 
   await pressControl('Day', 'tab');
@@ -122,6 +122,22 @@ test('a reminder follows an edit and a deletion on another device', async () => 
 
   await workspace.workspaceRef.collection('calendarItems').doc('quote').delete();
   await waitFor(() => expect(listReminders(phone)).toEqual([]));
+});
+
+test('saving a new title keeps a time that another device has changed meanwhile', async () => {
+  const { workspace, phone, tapReminder } = await launchWithReminder();
+  const start = Date.now() + 5 * HOUR_MS;
+  await tapReminder();
+  await pressControl('Edit');
+  await fillField('Title', 'Send the offer');
+  await storeTask(workspace, start);
+  await waitUntil(() => listReminders(phone)[0]?.at === start);
+
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await workspace.readDocument('calendarItems/quote')).toMatchObject({ title: 'Send the offer', start }),
+  );
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { createTeam } from '../../dev/seed/factories';
 import { createWorkspace } from '../support/app/devBackend';
+import { setDaytimeTimeZone } from '../support/app/deviceTimeZone';
 import { openOwnConversation } from '../support/app/openOwnConversation';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, sendReply } from '../support/app/userActions';
@@ -120,6 +121,7 @@ test('an unknown message type shows a placeholder', async () => {
 });
 
 test('the thread shows the day and the take over', async () => {
+  setDaytimeTimeZone();
   await openOwnConversation();
 
   expect(screen.getByText('Today')).toBeOnTheScreen();

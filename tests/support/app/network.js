@@ -42,3 +42,13 @@ export function dropNextResponse(operationName) {
     throw createNetworkError();
   });
 }
+
+/** Returns the function that lets the held request continue. */
+export function holdNextRequest(operationName) {
+  let releaseRequest;
+  const release = new Promise((resolve) => {
+    releaseRequest = resolve;
+  });
+  interceptOperation(operationName, (sendRequest) => release.then(sendRequest));
+  return releaseRequest;
+}

@@ -1,7 +1,5 @@
 import { teamSchema } from '@dostika/domain/administrationSchemas';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -10,6 +8,7 @@ import ConfirmDialog from '../../../components/ConfirmDialog';
 import FormTextField from '../../../components/FormTextField';
 import IconButton from '../../../components/IconButton';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLiveForm } from '../../../hooks/useLiveForm';
 import { usePlatformAdapters } from '../../../hooks/usePlatformAdapters';
 import { selectDocument } from '../../../store/documents/documentSelectors';
 import { runOperation } from '../../../store/operations/runOperation';
@@ -25,10 +24,7 @@ export default function TeamScreen({ navigation, route }) {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const team = useSelector((state) => selectDocument(state, 'teams', teamId));
   const users = useSelector(selectActiveUsers);
-  const form = useForm({
-    resolver: zodResolver(teamSchema),
-    defaultValues: { name: team?.name ?? '', memberIds: team?.memberIds ?? [] },
-  });
+  const form = useLiveForm(teamSchema, { name: team?.name ?? '', memberIds: team?.memberIds ?? [] });
 
   function leaveForm() {
     if (navigation.isFocused()) {

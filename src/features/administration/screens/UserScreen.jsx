@@ -1,12 +1,11 @@
 import { extensionSchema, nameSchema, roleSchema } from '@dostika/domain/administrationSchemas';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import * as z from 'zod/mini';
 
 import Banner from '../../../components/Banner';
 import FormTextField from '../../../components/FormTextField';
+import { useLiveForm } from '../../../hooks/useLiveForm';
 import { useToast } from '../../../hooks/useToast';
 import { saveUser } from '../../../store/administration/administrationThunks';
 import { selectUsersById } from '../../../store/workspace/workspaceSelectors';
@@ -21,11 +20,7 @@ export default function UserScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const user = useSelector(selectUsersById)[route.params.userId];
-  const form = useForm({
-    resolver: zodResolver(userSchema),
-    values: { name: user.name, extension: user.extension, role: user.role },
-    resetOptions: { keepDirtyValues: true },
-  });
+  const form = useLiveForm(userSchema, { name: user.name, extension: user.extension, role: user.role });
 
   async function submitUser(values) {
     await dispatch(saveUser(user, values));

@@ -1,7 +1,6 @@
 import { workspaceSettingsSchema } from '@dostika/domain/administrationSchemas';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -11,6 +10,7 @@ import RecordLoadScreen from '../../../components/RecordLoadScreen';
 import SelectField from '../../../components/SelectField';
 import TimeZoneField from '../../../components/TimeZoneField';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useLiveForm } from '../../../hooks/useLiveForm';
 import { useTimeZones } from '../../../hooks/useTimeZones';
 import { useToast } from '../../../hooks/useToast';
 import { getCountryName } from '../../../i18n/countries';
@@ -26,9 +26,12 @@ function WorkspaceForm({ workspace: { name, defaultLanguage, defaultCountry, tim
   const showToast = useToast();
   const timeZones = useTimeZones();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(workspaceSettingsSchema),
-    defaultValues: { name, defaultLanguage, defaultCountry, timeZone, slaTargetMinutes: String(slaTargetMinutes) },
+  const form = useLiveForm(workspaceSettingsSchema, {
+    name,
+    defaultLanguage,
+    defaultCountry,
+    timeZone,
+    slaTargetMinutes: String(slaTargetMinutes),
   });
   const { control } = form;
   const { value: country, onChange: setCountry } = useController({ control, name: 'defaultCountry' }).field;

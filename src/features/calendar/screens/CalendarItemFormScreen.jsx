@@ -4,9 +4,8 @@ import {
   calendarItemSchema,
   MAX_ITEM_TITLE_LENGTH,
 } from '@dostika/domain/calendarItems';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getNextFullHour } from '../../../components/DateTimeField';
@@ -15,6 +14,7 @@ import RecordForm from '../../../components/RecordForm';
 import RecordLoadScreen from '../../../components/RecordLoadScreen';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useLiveForm } from '../../../hooks/useLiveForm';
 import { useQueuedSave } from '../../../hooks/useQueuedSave';
 import { saveCalendarItem } from '../../../store/calendar/calendarThunks';
 import ItemContactField from '../components/ItemContactField';
@@ -23,8 +23,8 @@ import ScheduleFields from '../components/ScheduleFields';
 const DEFAULT_DURATION_MS = 30 * 60 * 1000;
 const DEFAULT_REMINDER_MIN = 15;
 
-function createFormValues(item) {
-  const { kind = 'appointment', start = getNextFullHour(Date.now()), reminderMin = DEFAULT_REMINDER_MIN } = item;
+function createFormValues(item, defaultStart) {
+  const { kind = 'appointment', start = defaultStart, reminderMin = DEFAULT_REMINDER_MIN } = item;
   return {
     kind,
     title: item.title ?? '',
@@ -39,8 +39,8 @@ function createFormValues(item) {
 
 function ItemForm({ item }) {
   const { t } = useTranslation();
-  const [defaultValues] = useState(() => createFormValues(item));
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(calendarItemSchema), defaultValues });
+  const [defaultStart] = useState(() => getNextFullHour(Date.now()));
+  const { control, handleSubmit, formState } = useLiveForm(calendarItemSchema, createFormValues(item, defaultStart));
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const saving = useQueuedSave((values) => saveCalendarItem(applyItemEdits(item, values)));
 

@@ -1,6 +1,7 @@
 import { MAX_SHORTCUT_LENGTH, savedReplySchema } from '@dostika/domain/savedReplies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import DeleteButton from '../../../components/DeleteButton';
 import FormTextField from '../../../components/FormTextField';
@@ -8,6 +9,7 @@ import RecordForm from '../../../components/RecordForm';
 import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { useOperationForm } from '../../../hooks/useOperationForm';
 import { usePlatformAdapters } from '../../../hooks/usePlatformAdapters';
+import { selectDocument } from '../../../store/documents/documentSelectors';
 import { deleteSavedReply, saveSavedReply } from '../../../store/savedReplies/savedReplyThunks';
 import ReplyBodyField from '../components/ReplyBodyField';
 
@@ -17,10 +19,12 @@ export default function SavedReplyFormScreen({ navigation, route }) {
   const { reply } = route.params;
   const { generateId } = usePlatformAdapters();
   const [replyId] = useState(() => reply?.id ?? generateId());
+  const { shortcut = '', body = '' } =
+    useSelector((state) => selectDocument(state, 'savedReplies', replyId)) ?? reply ?? {};
   const deletion = useDeleteRecord(reply?.shortcut, () => deleteSavedReply(replyId));
   const { control, isDirty, saving, submitForm } = useOperationForm({
     schema: savedReplySchema,
-    defaultValues: reply ?? { shortcut: '', body: '' },
+    defaultValues: { shortcut, body },
     createRequest: (fields) => saveSavedReply(replyId, fields),
     onSaved: () => navigation.isFocused() && navigation.goBack(),
   });
