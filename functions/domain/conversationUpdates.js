@@ -2,6 +2,8 @@ import { isAcceptedStatus } from './deliveryStatus.js';
 import { summarizeMessage } from './messages.js';
 import { createSlaFields } from './sla.js';
 
+const REOPENED_FIELDS = { status: 'unassigned', assigneeId: null, closeTag: null };
+
 // Each get…Update function returns the conversation fields that an event changes.
 
 /** A conversation starts closed; a customer's message opens it. */
@@ -36,7 +38,7 @@ export function getLastMessageUpdate(conversation, message) {
 export function getInboundUpdate(conversation, message) {
   return {
     ...getLastMessageUpdate(conversation, message),
-    ...(conversation.status === 'closed' && { status: 'unassigned', assigneeId: null, closeTag: null }),
+    ...(conversation.status === 'closed' && REOPENED_FIELDS),
     ...createSlaFields(Math.min(conversation.slaStartedAt ?? message.at, message.at)),
     lastInboundAt: Math.max(conversation.lastInboundAt ?? message.at, message.at),
     lastInboundMessageId: message.id,
@@ -56,6 +58,16 @@ export function getReplyUpdate(conversation, message) {
   };
 }
 
+// The provider can accept a reply and report its failure later. The customer is then still waiting.
+function getFailedReplyUpdate({ status, lastMessageAt, lastReplyAt, answeredSlaStartedAt }, message) {
+  const wasAnswer = message.at === lastReplyAt && answeredSlaStartedAt !== null;
+  const slaFields = wasAnswer ? createSlaFields(answeredSlaStartedAt) : {};
+  if (status !== 'closed') {
+    return slaFields;
+  }
+  return message.at < lastMessageAt ? {} : { ...REOPENED_FIELDS, ...slaFields };
+}
+
 export function getDeliveryUpdate(conversation, previousStatus, message) {
   // The customer still waits for a person, so the row keeps their message and its SLA age.
   if (message.automaticKind) {
@@ -64,15 +76,9 @@ export function getDeliveryUpdate(conversation, previousStatus, message) {
   if (isAcceptedStatus(message.deliveryStatus) && !isAcceptedStatus(previousStatus)) {
     return getReplyUpdate(conversation, message);
   }
-  // The provider can accept a reply and report its failure later. The customer is then still waiting.
-  const shouldRestoreSla =
-    message.deliveryStatus === 'failed' &&
-    message.at === conversation.lastReplyAt &&
-    conversation.answeredSlaStartedAt !== null &&
-    conversation.status !== 'closed';
   return {
     ...getLastMessageUpdate(conversation, message),
-    ...(shouldRestoreSla && createSlaFields(conversation.answeredSlaStartedAt)),
+    ...(message.deliveryStatus === 'failed' && getFailedReplyUpdate(conversation, message)),
   };
 }
 

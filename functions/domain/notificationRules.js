@@ -4,6 +4,7 @@ const MINIMUM_ROLES_BY_KIND = {
   newMessage: 'agent',
   newConversation: 'agent',
   transfer: 'agent',
+  failedReply: 'agent',
   mention: 'agent',
   missedCall: 'agent',
   ticket: 'agent',

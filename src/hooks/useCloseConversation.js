@@ -8,7 +8,7 @@ import { useToast } from './useToast';
 
 /**
  * Returns the action behind CloseConversationSheet. `conversation` is the version that the user last saw.
- * `onUnseenMessage` runs when the customer has written since.
+ * `onUnseenMessage` runs when the customer has written, or a reply has failed, since.
  */
 export function useCloseConversation(conversation, onClosed, { onUnseenMessage = onClosed } = {}) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function useCloseConversation(conversation, onClosed, { onUnseenMessage =
     try {
       await dispatch(closeConversation(conversation, tag));
     } catch (error) {
-      if (error.reason === 'unseen-message') {
+      if (['unseen-message', 'unseen-failure'].includes(error.reason)) {
         onUnseenMessage();
       }
       throw error;

@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { dropNextRequest, dropNextResponse, interceptOperation } from '../support/app/network';
+import { dropNextRequest, dropNextResponse, holdNextRequest, interceptOperation } from '../support/app/network';
 import { openOwnConversation } from '../support/app/openOwnConversation';
 import { fillField, pressControl, sendReply } from '../support/app/userActions';
 
@@ -95,6 +95,35 @@ test('Retry after a provider refusal reaches the provider once', async () => {
   await findBubbleWithStatus('On its way', 'Read');
 
   expect(await listDeliveredTexts()).toEqual(['On its way']);
+});
+
+describe('when the provider refuses the reply that Close waits for', () => {
+  async function closeAfterRefusedReply() {
+    const { injectFault } = await openOwnConversation();
+    await injectFault({ errorCode: 131026 });
+    const releaseRequest = holdNextRequest('sendMessage');
+    await sendReply('Goodbye');
+    await pressControl('Close conversation');
+    await pressControl('Close');
+    releaseRequest();
+  }
+
+  test('the conversation stays open with the reason', async () => {
+    await closeAfterRefusedReply();
+
+    expect(await screen.findByText(/^The last reply wasn’t delivered/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  test('a second Close succeeds', async () => {
+    await closeAfterRefusedReply();
+    await screen.findByText(/^The last reply wasn’t delivered/);
+
+    await pressControl('Close conversation');
+    await pressControl('Close');
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
 });
 
 test('Close waits for the reply before it', async () => {

@@ -57,6 +57,15 @@ export async function notifyOfMessage(context, { conversationId, messageId, dire
   }
 }
 
+export async function notifyOfFailedReply(context, { conversationId, sentById, hasReopened }) {
+  const conversation = await getDocument(getConversationRef(context.workspaceRef, conversationId));
+  await notifyUsersById(context, [sentById], createConversationNotification('failedReply', conversation, {}));
+  if (hasReopened) {
+    const notification = createConversationNotification('newConversation', conversation, { actor: { id: sentById } });
+    await notifyUsers(context, await listQueueRecipients(context.workspaceRef, conversationId), notification);
+  }
+}
+
 export async function notifyOfTransfer(context, { conversationId, actorId, assigneeId }) {
   const [conversation, actor] = await Promise.all([
     getDocument(getConversationRef(context.workspaceRef, conversationId)),

@@ -1,4 +1,5 @@
 export {
+  notifyOfFailedReply as replyFailed,
   notifyOfMessage as messageStored,
   notifyOfTransfer as conversationTransferred,
 } from './conversationNotifications.js';

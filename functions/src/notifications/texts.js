@@ -4,6 +4,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'New conversation waiting',
     newConversationTitle: '{{name}} · Unassigned',
     transfer: '{{actor}} transferred this conversation to you',
+    failedReply: 'Your reply wasn’t delivered',
     unnamedCustomer: 'Customer',
   },
   tr: {
@@ -11,6 +12,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'Yeni bir görüşme bekliyor',
     newConversationTitle: '{{name}} · Atanmamış',
     transfer: '{{actor}} bu görüşmeyi size aktardı',
+    failedReply: 'Yanıtınız iletilemedi',
     unnamedCustomer: 'Müşteri',
   },
   de: {
@@ -18,6 +20,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'Ein neues Gespräch wartet',
     newConversationTitle: '{{name}} · Nicht zugewiesen',
     transfer: '{{actor}} hat Ihnen dieses Gespräch übergeben',
+    failedReply: 'Ihre Antwort wurde nicht zugestellt',
     unnamedCustomer: 'Kunde',
   },
   fr: {
@@ -25,6 +28,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'Nouvelle conversation en attente',
     newConversationTitle: '{{name}} · Non attribuée',
     transfer: '{{actor}} vous a transféré cette conversation',
+    failedReply: 'Votre réponse n’a pas été distribuée',
     unnamedCustomer: 'Client',
   },
   ru: {
@@ -32,6 +36,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'Новый диалог ждёт ответа',
     newConversationTitle: '{{name}} · В очереди',
     transfer: '{{actor}} передаёт вам этот диалог',
+    failedReply: 'Ваш ответ не доставлен',
     unnamedCustomer: 'Клиент',
   },
   es: {
@@ -39,6 +44,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'Nueva conversación en espera',
     newConversationTitle: '{{name}} · Sin asignar',
     transfer: '{{actor}} te transfirió esta conversación',
+    failedReply: 'Tu respuesta no se entregó',
     unnamedCustomer: 'Cliente',
   },
   ar: {
@@ -46,6 +52,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'محادثة جديدة بانتظار الرد',
     newConversationTitle: '{{name}} · غير مسندة',
     transfer: 'حوّل {{actor}} هذه المحادثة إليك',
+    failedReply: 'لم يتم تسليم ردك',
     unnamedCustomer: 'عميل',
   },
   uz: {
@@ -53,6 +60,7 @@ export const NOTIFICATION_TEXTS = {
     newConversation: 'Yangi suhbat kutmoqda',
     newConversationTitle: '{{name}} · Navbatda',
     transfer: '{{actor}} bu suhbatni sizga oʻtkazdi',
+    failedReply: 'Javobingiz yetkazilmadi',
     unnamedCustomer: 'Mijoz',
   },
 };

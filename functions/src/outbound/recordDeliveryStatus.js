@@ -19,8 +19,12 @@ function isSupersededUncertainty(message, { failureReason }) {
   return failureReason === 'outcome-unknown' && message.deliveryStatus !== 'pending';
 }
 
-// These failures would repeat for every agent.
-function addFailureJob(batch, context, { channelId }, { failureReason, type, details }) {
+function addFailureJobs(batch, context, { channelId, hasReopened }, message) {
+  const { conversationId, sentById, failureReason, type, details } = message;
+  if (sentById || hasReopened) {
+    addJob(batch, context, 'replyFailed', { conversationId, sentById, hasReopened });
+  }
+  // These failures would repeat for every agent.
   if (ACCOUNT_FAILURE_REASONS.includes(failureReason)) {
     addJob(batch, context, 'accountRefusedSend', { channelId, failureReason });
   } else if (failureReason === 'template-unavailable' && type === 'template') {
@@ -52,7 +56,6 @@ export function recordDeliveryStatus(context, { conversationId, messageId }, rep
     const messageUpdate = { deliveryStatus, failureReason, externalId, leaseExpiresAt: null };
     const updatedMessage = { ...message, ...messageUpdate };
     updateIfUnchanged(batch, messageSnapshot, messageUpdate);
-    addFailureJob(batch, context, conversation, updatedMessage);
     if (externalId !== message.externalId) {
       batch.set(getExternalMessageRef(workspaceRef, conversation.channelId, externalId), { conversationId, messageId });
     }
@@ -61,6 +64,10 @@ export function recordDeliveryStatus(context, { conversationId, messageId }, rep
       ...getDeliveryUpdate(conversation, message.deliveryStatus, updatedMessage),
       ...(isNewlyAccepted && countFirstResponse(batch, workspaceRef, conversation, message)),
     };
+    if (deliveryStatus === 'failed') {
+      const hasReopened = conversationUpdate.status === 'unassigned';
+      addFailureJobs(batch, context, { channelId: conversation.channelId, hasReopened }, updatedMessage);
+    }
     if (Object.keys(conversationUpdate).length > 0) {
       updateIfUnchanged(batch, conversationSnapshot, encodeWithUpdatedAt(conversationUpdate));
     }

@@ -46,6 +46,57 @@ test('played counts as read in the Inbox row', async () => {
   expect((await readConversation()).lastMessage.deliveryStatus).toBe('read');
 });
 
+test('a failure notifies the author of the reply', async () => {
+  const { agent, sendReply, reportStatus, runPendingJobs, listPushes } = await createReplyFixture(backend);
+  const { document } = await sendReply();
+
+  await reportStatus({ id: document.externalId, status: 'failed', errorCode: 131026 });
+  await runPendingJobs();
+
+  expect((await listPushes()).filter(({ payload }) => payload.kind === 'failedReply')).toMatchObject([
+    { userId: agent.id, payload: { body: 'Your reply wasn’t delivered' } },
+  ]);
+});
+
+describe('a failure after Close', () => {
+  async function failReplyAfterClose() {
+    const fixture = await createReplyFixture(backend);
+    const { slaStartedAt } = await fixture.readConversation();
+    const { document } = await fixture.sendReply();
+    await fixture.runOperationAs(fixture.agent, 'closeConversation', { conversationId: fixture.ids.conversationId });
+    await fixture.runPendingJobs();
+    await fixture.reportStatus({ id: document.externalId, status: 'failed', errorCode: 131026 });
+    return { ...fixture, slaStartedAt };
+  }
+
+  test('reopens the conversation with its SLA age', async () => {
+    const { slaStartedAt, readConversation } = await failReplyAfterClose();
+
+    expect(await readConversation()).toMatchObject({ status: 'unassigned', assigneeId: null, slaStartedAt });
+  });
+
+  test('notifies the available teammates', async () => {
+    const { otherAgent, runPendingJobs, listPushes } = await failReplyAfterClose();
+
+    await runPendingJobs();
+
+    expect((await listPushes()).filter(({ userId }) => userId === otherAgent.id)).toMatchObject([
+      { payload: { kind: 'newConversation' } },
+    ]);
+  });
+});
+
+test('the failure of an earlier reply leaves the conversation closed', async () => {
+  const { agent, ids, sendReply, runOperationAs, reportStatus, readConversation } = await createReplyFixture(backend);
+  const { document } = await sendReply();
+  await sendReply({ messageId: 'second' });
+  await runOperationAs(agent, 'closeConversation', { conversationId: ids.conversationId });
+
+  await reportStatus({ id: document.externalId, status: 'failed', errorCode: 131026 });
+
+  expect((await readConversation()).status).toBe('closed');
+});
+
 test('a failure after acceptance restores the SLA age', async () => {
   const { sendReply, reportStatus, readConversation } = await createReplyFixture(backend);
   const { slaStartedAt } = await readConversation();

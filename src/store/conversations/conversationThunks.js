@@ -37,6 +37,7 @@ export function closeConversation(conversation, tag) {
     conversationId: conversation.id,
     tag,
     lastSeenMessageId: conversation.lastInboundMessageId,
+    isFailureSeen: conversation.lastMessage?.deliveryStatus === 'failed',
   });
 }
 
