@@ -19,10 +19,29 @@ export function useDraft(draftId, defaultText = '') {
   const latestTextRef = useRef(text);
   // Stays in the stored draft until its send has settled, in case the app is killed meanwhile.
   const sendingTextRef = useRef('');
+  const storedTextRef = useRef(selectDraft(store.getState(), draftId));
+
+  const setText = useCallback((nextText) => {
+    latestTextRef.current = nextText;
+    setTextState(nextText);
+  }, []);
 
   const saveLatestText = useCallback(() => {
-    store.dispatch(saveDraft(draftId, sendingTextRef.current + latestTextRef.current)).catch(reportError);
+    storedTextRef.current = sendingTextRef.current + latestTextRef.current;
+    store.dispatch(saveDraft(draftId, storedTextRef.current)).catch(reportError);
   }, [store, draftId]);
+
+  // The navigation stack can hold one thread twice, and each composer follows what the other saves.
+  useEffect(() => {
+    function adoptStoredText() {
+      const storedText = selectDraft(store.getState(), draftId);
+      if (storedText.trim() !== storedTextRef.current.trim()) {
+        storedTextRef.current = storedText;
+        setText(storedText);
+      }
+    }
+    return store.subscribe(adoptStoredText);
+  }, [store, draftId, setText]);
 
   useEffect(() => {
     const timer = setTimeout(saveLatestText, SAVE_DELAY_MS);
@@ -30,11 +49,6 @@ export function useDraft(draftId, defaultText = '') {
   }, [text, saveLatestText]);
 
   useEffect(() => saveLatestText, [isInForeground, saveLatestText]);
-
-  function setText(nextText) {
-    latestTextRef.current = nextText;
-    setTextState(nextText);
-  }
 
   /** Empties the draft and passes its text to `sendText`. The text returns to the draft when that rejects. */
   async function submitDraft(sendText, { canBeEmpty = false } = {}) {

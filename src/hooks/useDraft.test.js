@@ -5,7 +5,7 @@ import { create as createRenderer } from 'react-test-renderer';
 import { createFakeDatabase } from '../../dev/fakes/createFakeDatabase';
 import { createFakeKeyValueStorage } from '../../dev/fakes/createFakeKeyValueStorage';
 import { createAppStore } from '../store/createAppStore';
-import { selectDraft } from '../store/drafts/draftsSlice';
+import { draftChanged, selectDraft } from '../store/drafts/draftsSlice';
 import { sessionStarted } from '../store/session/sessionSlice';
 import { useDraft } from './useDraft';
 
@@ -17,20 +17,30 @@ function DraftOwner({ onRender }) {
   return null;
 }
 
-async function submitThenCloseScreen() {
+function createSignedInStore() {
   const store = createAppStore({ database: createFakeDatabase(), keyValueStorage: createFakeKeyValueStorage() });
   store.dispatch(sessionStarted({ userId: 'agent', workspaceId: 'shop', role: 'agent' }));
+  return store;
+}
+
+async function openScreen(store) {
   const onRender = jest.fn();
   const renderer = await act(async () =>
     createRenderer(createElement(Provider, { store }, createElement(DraftOwner, { onRender }))),
   );
-  const [{ submitDraft }] = onRender.mock.lastCall;
+  return { getDraft: () => onRender.mock.lastCall[0], closeScreen: () => act(async () => renderer.unmount()) };
+}
+
+async function submitThenCloseScreen() {
+  const store = createSignedInStore();
+  const { getDraft, closeScreen } = await openScreen(store);
+  const { submitDraft } = getDraft();
   let sendControls;
   const pendingSend = new Promise((resolveSend, rejectSend) => {
     sendControls = { resolveSend, rejectSend };
   });
   const { submission } = await act(async () => ({ submission: submitDraft(() => pendingSend) }));
-  await act(async () => renderer.unmount());
+  await closeScreen();
 
   return { ...sendControls, submission, getStoredDraft: () => selectDraft(store.getState(), 'email') };
 }
@@ -57,4 +67,31 @@ test('a send that fails after its screen has closed keeps the draft', async () =
 
   await expect(submission).rejects.toThrow('Network request failed');
   expect(getStoredDraft()).toBe('Our offer');
+});
+
+describe('with one draft on two screens', () => {
+  test('closing the first screen keeps what was typed on the second', async () => {
+    const store = createSignedInStore();
+    const firstScreen = await openScreen(store);
+    const secondScreen = await openScreen(store);
+
+    await act(async () => secondScreen.getDraft().setText('Our final offer'));
+    await secondScreen.closeScreen();
+    await firstScreen.closeScreen();
+
+    expect(selectDraft(store.getState(), 'email')).toBe('Our final offer');
+  });
+
+  test('text that the second screen sent leaves the first', async () => {
+    const store = createSignedInStore();
+    store.dispatch(draftChanged({ id: 'email', text: 'Our offer' }));
+    const firstScreen = await openScreen(store);
+    const secondScreen = await openScreen(store);
+
+    await act(() => secondScreen.getDraft().submitDraft(jest.fn()));
+    await secondScreen.closeScreen();
+    await firstScreen.closeScreen();
+
+    expect(firstScreen.getDraft().text).toBe('');
+  });
 });
