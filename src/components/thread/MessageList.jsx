@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,8 +26,17 @@ function getRowType({ message }) {
 /**
  * `thread` is the result of useThread, or of useAnchoredThread together with `onShowNewest`. `renderMessage(row)`
  * returns a memoized element. Each new `focus`, which is `{ messageId }`, scrolls to that message.
+ * `onShowLastInbound(lastInboundId)` is called once the list has reached that message.
  */
-export default function MessageList({ thread, now, focus, renderMessage, onShowNewest }) {
+export default function MessageList({
+  thread,
+  now,
+  focus,
+  lastInboundId,
+  renderMessage,
+  onShowNewest,
+  onShowLastInbound,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDay } = useFormatters();
@@ -36,6 +46,14 @@ export default function MessageList({ thread, now, focus, renderMessage, onShowN
   );
   const isAnchored = Boolean(onShowNewest);
   const isAtNewest = isNearEnd && !isAnchored;
+  const isLastInboundShown =
+    isAtNewest || (isNearEnd && thread.rows.some(({ message }) => message.id === lastInboundId));
+
+  useEffect(() => {
+    if (isLastInboundShown) {
+      onShowLastInbound?.(lastInboundId);
+    }
+  }, [isLastInboundShown, lastInboundId, onShowLastInbound]);
 
   // The keyboard and a growing composer shrink the list from below.
   function handleLayout() {

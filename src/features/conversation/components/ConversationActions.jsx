@@ -15,7 +15,7 @@ import { selectSessionUser } from '../../../store/session/sessionSlice';
 import ConversationTransferSheet from './ConversationTransferSheet';
 
 /** The header's buttons and the sheets that they open. */
-export default function ConversationActions({ conversation }) {
+export default function ConversationActions({ conversation, lastSeenMessageId }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -74,7 +74,7 @@ export default function ConversationActions({ conversation }) {
         <IconButton
           icon="checkmark-circle-outline"
           label={t('close.title')}
-          onPress={() => setClosingConversation(conversation)}
+          onPress={() => setClosingConversation({ ...conversation, lastInboundMessageId: lastSeenMessageId })}
         />
       )}
       <IconButton

@@ -34,7 +34,7 @@ function useSubtitle(conversation, now) {
     : t('conversation.windowOpenSubtitle', { assignee, duration: formatShortDuration(remainingMs) });
 }
 
-export default function ConversationHeader({ conversation, now }) {
+export default function ConversationHeader({ conversation, lastSeenMessageId, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const subtitle = useSubtitle(conversation, now);
@@ -49,7 +49,7 @@ export default function ConversationHeader({ conversation, now }) {
       actions={
         <>
           <ContactCallButton contactId={contactId} />
-          <ConversationActions conversation={conversation} />
+          <ConversationActions conversation={conversation} lastSeenMessageId={lastSeenMessageId} />
         </>
       }
       onPress={contactId && (() => navigation.navigate('Contact', { contactId }))}

@@ -22,7 +22,14 @@ function AnchoredMessageList({ collectionPath, anchor, ...listProps }) {
   return <MessageList thread={useAnchoredThread(collectionPath, anchor.at)} focus={anchor.focus} {...listProps} />;
 }
 
-export default function ConversationThread({ conversation, focusedMessageId, now, canQuoteNotes, onQuote }) {
+export default function ConversationThread({
+  conversation,
+  focusedMessageId,
+  now,
+  canQuoteNotes,
+  onQuote,
+  onShowLastInbound,
+}) {
   const dispatch = useDispatch();
   const openUrl = useOpenUrl();
   const collectionPath = getMessagesPath(conversation.id);
@@ -69,6 +76,7 @@ export default function ConversationThread({ conversation, focusedMessageId, now
     );
   }
 
+  const listProps = { now, renderMessage, lastInboundId: conversation.lastInboundMessageId, onShowLastInbound };
   return (
     <>
       {anchor ? (
@@ -76,12 +84,11 @@ export default function ConversationThread({ conversation, focusedMessageId, now
           key={anchor.focus.messageId}
           collectionPath={collectionPath}
           anchor={anchor}
-          now={now}
-          renderMessage={renderMessage}
           onShowNewest={showNewest}
+          {...listProps}
         />
       ) : (
-        <MessageList thread={thread} focus={latestFocus} now={now} renderMessage={renderMessage} />
+        <MessageList thread={thread} focus={latestFocus} {...listProps} />
       )}
       {selectedMessage && (
         <MessageMenu

@@ -29,6 +29,7 @@ export default function ConversationView({ conversation, focusedMessageId, shoul
     getGroupRefusalReason(conversation, channel, user) ?? getReplyRefusalReason(conversation, user.id, now);
   const [isWritingNote, setIsWritingNote] = useState(false);
   const [quotedMessage, setQuotedMessage] = useState(null);
+  const [lastSeenMessageId, setLastSeenMessageId] = useState(conversation.lastInboundMessageId);
   const isReplying = !isWritingNote && !refusalReason;
 
   // A member who cannot reply quotes the message in a note.
@@ -54,7 +55,7 @@ export default function ConversationView({ conversation, focusedMessageId, shoul
   };
   return (
     <Screen>
-      <ConversationHeader conversation={conversation} now={now} />
+      <ConversationHeader conversation={conversation} lastSeenMessageId={lastSeenMessageId} now={now} />
       <ConversationTopic conversation={conversation} />
       <AttachmentProvider actions={attachmentActions}>
         <KeyboardAvoidingArea>
@@ -66,6 +67,7 @@ export default function ConversationView({ conversation, focusedMessageId, shoul
             now={now}
             canQuoteNotes={!isReplying}
             onQuote={quoteMessage}
+            onShowLastInbound={setLastSeenMessageId}
           />
           {isWritingNote && <NoteComposer {...composerProps} onClose={closeNote} />}
           {isEmail && isReplying && <EmailReplyBar conversation={conversation} {...alternativeActions} />}
