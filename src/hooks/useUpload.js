@@ -4,12 +4,16 @@ import { reportError } from '../services/reportError';
 import { selectUploadPercentage, UPLOAD_COMPLETE } from '../store/outbox/outboxSlice';
 import { removeOutboxEntry } from '../store/outbox/outboxThunks';
 
-/** Returns the props of UploadProgress while the files of a queued `message` wait or upload, and otherwise null. */
-export function useUpload({ id, isInOutbox, deliveryStatus, attachments }) {
+/**
+ * Returns the props of UploadProgress while the files of a queued `message` wait or upload, and otherwise null.
+ * Cancelling a message that also has text goes through `requestDiscard`, which asks first.
+ */
+export function useUpload({ id, body, isInOutbox, deliveryStatus, attachments }, requestDiscard) {
   const dispatch = useDispatch();
   const percentage = useSelector((state) => selectUploadPercentage(state, id));
   if (!isInOutbox || deliveryStatus !== 'pending' || attachments.length === 0 || percentage === UPLOAD_COMPLETE) {
     return null;
   }
-  return { percentage, onCancel: () => dispatch(removeOutboxEntry(id)).catch(reportError) };
+  const cancelUpload = () => (body ? requestDiscard({ id }) : dispatch(removeOutboxEntry(id)).catch(reportError));
+  return { percentage, onCancel: cancelUpload };
 }

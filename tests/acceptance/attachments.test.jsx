@@ -78,6 +78,18 @@ test('a cancelled upload is not sent', async () => {
   await waitFor(async () => expect(await listDeliveredTexts()).toEqual(['Never mind']));
 });
 
+test('cancelling an upload asks before it discards the caption', async () => {
+  const { phone } = await openOwnConversation();
+  await phone.setOnline(false);
+  await attachFiles(phone, [PHOTO]);
+  await fillField('Message', 'Here you are');
+  await pressControl('Send');
+
+  await pressControl('Cancel upload');
+
+  expect(await screen.findByText('Discard without sending?')).toBeOnTheScreen();
+});
+
 test('a file over the channel limit names the limit and cannot be sent', async () => {
   const { phone } = await openOwnConversation();
 

@@ -27,7 +27,7 @@ function getBubbleText({ type, body, email }) {
 }
 
 function ConversationMessage({ message, isFirstInGroup, canQuote, actions }) {
-  const upload = useUpload(message);
+  const upload = useUpload(message, actions.requestDiscard);
   if (message.type === 'event') {
     return <EventNotice message={message} />;
   }

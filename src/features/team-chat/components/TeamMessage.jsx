@@ -16,7 +16,7 @@ import TeamQuote from './TeamQuote';
 function TeamMessage({ message, isOwn, isRead, isFirstInGroup, shouldShowAuthor, actions }) {
   const authorName = useUserName(message.authorId);
   const getEventText = useEventText();
-  const upload = useUpload(message);
+  const upload = useUpload(message, actions.requestDiscard);
   if (message.type === 'event') {
     return <ThreadNotice text={getEventText(message)} />;
   }
