@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createChannel } from '../../dev/seed/factories';
-import { createWorkspace } from '../support/app/devBackend';
+import { createWorkspace, services } from '../support/app/devBackend';
 import { interceptOperation } from '../support/app/network';
 import { launchSignedIn } from '../support/app/phone';
 import { fireWhenPresent, pressControl, scrollToListEnd } from '../support/app/userActions';
@@ -147,7 +147,7 @@ describe('with more conversations than one page', () => {
     const conversations = workspaceRef.collection('conversations');
     const fields = (await conversations.doc(id).get()).data();
     // Copies add no jobs. The Functions emulator starts one process for each concurrent job.
-    await Promise.all(
+    const copyRefs = await Promise.all(
       Array.from({ length: 29 }, (_, index) =>
         conversations.add({
           ...fields,
@@ -156,14 +156,27 @@ describe('with more conversations than one page', () => {
         }),
       ),
     );
-    await launchSignedIn(agent);
+    const phone = await launchSignedIn(agent);
     await pressControl('Unassigned', 'tab');
+    return { phone, copyRefs };
   }
 
   test('the tab counts all of them', async () => {
     await openLongQueue();
 
     expect(await within(screen.getByRole('tab', { name: 'Unassigned' })).findByText('30')).toBeOnTheScreen();
+  });
+
+  test('cached rows of the second page do not return after teammates have closed them', async () => {
+    const { phone, copyRefs } = await openLongQueue();
+    await phone.waitUntilCached('Customer 29');
+    await screen.findByText('Customer 1');
+    const batch = services.firestore.batch();
+    copyRefs.forEach((copyRef) => batch.update(copyRef, { status: 'closed' }));
+
+    await batch.commit();
+
+    await waitFor(() => expect(screen.getAllByText(/^Customer \d+$/)).toHaveLength(1));
   });
 
   test('scrolling to the end loads the next page', async () => {

@@ -17,24 +17,26 @@ function getLastId(querySnapshot, { limit }) {
 
 /**
  * Calls `onResult({ documents, isFromServer })` with the changed documents. A result from the server also has the
- * fields that `findStaleIds` reads: `lastId`, and either all `resultIds` or, after such a result, only `removedIds`.
+ * fields that `findStaleIds` reads: `lastId`, and either all `resultIds` or, while an earlier such result covers its
+ * sort range, only `removedIds`.
  */
 export function subscribeToQuery(workspace, definition, { onResult, onError }) {
   let wasFromServer = false;
+  let previousLastId = null;
 
   function handleSnapshot(snapshot) {
     const changes = snapshot.docChanges();
     const documents = changes.filter(({ type }) => type !== 'removed').map((change) => decodeSnapshot(change.doc));
     const isFromServer = !snapshot.metadata.fromCache;
-    const membership = wasFromServer
-      ? { removedIds: changes.filter(({ type }) => type === 'removed').map((change) => change.doc.id) }
-      : { resultIds: snapshot.docs.map(({ id }) => id) };
+    const lastId = getLastId(snapshot, definition);
+    const canRangeHaveGrown = lastId === null ? previousLastId !== null : documents.some(({ id }) => id === lastId);
+    const membership =
+      wasFromServer && !canRangeHaveGrown
+        ? { removedIds: changes.filter(({ type }) => type === 'removed').map((change) => change.doc.id) }
+        : { resultIds: snapshot.docs.map(({ id }) => id) };
     wasFromServer = isFromServer;
-    onResult({
-      documents,
-      isFromServer,
-      ...(isFromServer && { ...membership, lastId: getLastId(snapshot, definition) }),
-    });
+    previousLastId = lastId;
+    onResult({ documents, isFromServer, ...(isFromServer && { ...membership, lastId }) });
   }
 
   return onSnapshot(buildFirestoreQuery(workspace, definition), LISTEN_OPTIONS, handleSnapshot, (error) =>
