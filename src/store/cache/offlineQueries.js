@@ -22,6 +22,7 @@ export function listOfflineQueries({ id: userId, role }) {
     createOfflineQuery('companies'),
     createOfflineQuery('contactNotes'),
     createOfflineQuery('tickets'),
+    createOfflineQuery('templates'),
     ALL_ARTICLES_QUERY,
     SAVED_REPLIES_QUERY,
     createChangedCallsQuery(userId),
