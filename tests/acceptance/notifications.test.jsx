@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
+import { openFromMore } from '../support/app/openFromMore';
 import { openOwnConversation } from '../support/app/openOwnConversation';
 import { createPhone, launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, signIn, signOut } from '../support/app/userActions';
@@ -53,6 +54,16 @@ test('a new message shows a banner that opens its conversation', async () => {
   expect(await screen.findByRole('article', { name: 'Any news?' })).toBeOnTheScreen();
 });
 
+test('a mention in the open conversation shows no banner', async () => {
+  const { agent, otherAgent, phone, conversation, runOperationAs } = await openOwnConversation();
+  const note = { messageId: 'note', body: '@Ada Agent, see this', mentionedUserIds: [agent.id] };
+
+  await runOperationAs(otherAgent, 'addConversationNote', { conversationId: conversation.id, ...note });
+  await act(() => phone.waitUntilCached('"kind":"mention"'));
+
+  expect(screen.queryByLabelText(/^Notification from/)).not.toBeOnTheScreen();
+});
+
 test('a push about the open conversation is marked read without a banner', async () => {
   const { agent, conversation, services, workspaceRef, readDocument } = await openInboxWithConversation();
   await pressControl('Elif Şahin');
@@ -93,6 +104,28 @@ test('a tap while another conversation is open shows the right one, and Back lea
   await pressControl('Back');
 
   expect(await screen.findByRole('tab', { name: 'Inbox', selected: true })).toBeOnTheScreen();
+});
+
+test('a tap above an unsaved form opens its conversation after the user discards the form', async () => {
+  const { phone, conversation } = await openInboxWithConversation();
+  await openFromMore('Calendar');
+  await pressControl('Create');
+  await fillField('Title', 'Showroom visit');
+
+  await tapNotificationFor(phone, conversation);
+  await pressControl('Discard changes');
+
+  expect(await screen.findByRole('heading', { name: 'Elif Şahin' })).toBeOnTheScreen();
+});
+
+test('Back leads to the Inbox after a tap on another tab', async () => {
+  const { phone, conversation } = await openInboxWithConversation();
+  await pressControl('More', 'tab');
+
+  await tapNotificationFor(phone, conversation);
+  await pressControl('Back');
+
+  expect(await screen.findByRole('tab', { name: /^Inbox/, selected: true })).toBeOnTheScreen();
 });
 
 test('a tap that launches the app opens its conversation', async () => {

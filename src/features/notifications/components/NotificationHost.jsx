@@ -14,6 +14,11 @@ import { useSystemNotificationState } from '../hooks/useSystemNotificationState'
 import { openFromInbox } from '../openFromInbox';
 import NotificationBanner from './NotificationBanner';
 
+// A mention in the open conversation gets no banner. It stays unread, because its note can be out of view.
+function isSubjectOpen(currentRoute, { name, params: { messageId, ...params } = {} }) {
+  return isRouteOpen(currentRoute, { name, params });
+}
+
 function useCurrentRoute(navigationRef) {
   const [currentRoute, setCurrentRoute] = useState(null);
 
@@ -44,7 +49,7 @@ export default function NotificationHost() {
     if (isRead || incomingCall) {
       return;
     }
-    if (isInForeground && !isRouteOpen(currentRoute, route)) {
+    if (isInForeground && !isSubjectOpen(currentRoute, route)) {
       playSuccessHaptic();
       setBannerNotification(notification);
     } else if (!isInForeground && !isRelayed) {
