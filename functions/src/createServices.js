@@ -12,12 +12,13 @@ export function createServices({ firebaseApp, settings, createGateways, logger }
     throw new Error(`Missing function settings: ${missingNames.join(', ')}`);
   }
   const firestore = getFirestore(firebaseApp);
+  const auth = getAuth(firebaseApp);
   return {
     firestore,
-    auth: getAuth(firebaseApp),
+    auth,
     secretCipher: createSecretCipher(settings.encryptionKey),
     settings,
-    gateways: createGateways({ firestore, logger }),
+    gateways: createGateways({ auth, firestore, logger }),
     logger,
     getNow: Date.now,
   };

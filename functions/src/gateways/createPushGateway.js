@@ -27,17 +27,24 @@ function storeNotification(userRef, payload, isRelayed) {
   });
 }
 
-// A phone whose session was revoked can no longer delete its own registration.
-async function listCurrentDevices(userRef) {
-  const [user, devices] = await Promise.all([userRef.get(), userRef.collection('devices').get()]);
+// A phone whose session was revoked can no longer delete its own registration. A password reset revokes sessions in
+// Firebase Authentication alone, and leaves `sessionVersion` unchanged.
+async function listCurrentDevices(auth, userRef) {
+  const [account, user, devices] = await Promise.all([
+    auth.getUser(userRef.id),
+    userRef.get(),
+    userRef.collection('devices').get(),
+  ]);
+  const revokedAt = new Date(account.tokensValidAfterTime ?? 0).getTime();
   return devices.docs
     .filter((device) => device.get('sessionVersion') === user.get('sessionVersion'))
+    .filter((device) => device.updateTime.toMillis() >= revokedAt)
     .sort((first, second) => second.updateTime.toMillis() - first.updateTime.toMillis())
     .slice(0, MAX_DEVICE_COUNT);
 }
 
 /** The server's side of PushGateway. `pushRelay` is null when the deployment has none. */
-export function createPushGateway({ firestore, logger, pushRelay, bundleId }) {
+export function createPushGateway({ auth, firestore, logger, pushRelay, bundleId }) {
   async function relayToDevice(deviceSnapshot, payload) {
     const entry = createRelayEntry(deviceSnapshot.data(), payload, bundleId);
     try {
@@ -56,7 +63,7 @@ export function createPushGateway({ firestore, logger, pushRelay, bundleId }) {
    */
   async function sendPush(userId, payload) {
     const userRef = getUserRef(getWorkspaceRef(firestore, payload.workspaceId), userId);
-    const devices = pushRelay ? await listCurrentDevices(userRef) : [];
+    const devices = pushRelay ? await listCurrentDevices(auth, userRef) : [];
     const isNewEvent = await storeNotification(userRef, payload, devices.length > 0);
     if (isNewEvent) {
       await Promise.all(devices.map((device) => relayToDevice(device, { ...payload, userId })));

@@ -53,6 +53,13 @@ test("relays to at most 10 of a user's devices", async () => {
   expect((await sendThroughRelay({ deviceCount: 11 })).requests).toHaveLength(10);
 });
 
+test('relays nothing to a device that registered before a password reset', async () => {
+  const tokensValidAfterTime = new Date(Date.now() + 3600000).toUTCString();
+  jest.spyOn(backend.services.auth, 'getUser').mockImplementation(async (uid) => ({ uid, tokensValidAfterTime }));
+
+  expect((await sendThroughRelay({})).requests).toEqual([]);
+});
+
 test('posts an iOS alert with the bearer secret', async () => {
   const { requests } = await sendThroughRelay({});
 
