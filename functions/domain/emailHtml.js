@@ -45,7 +45,8 @@ export function convertEditorHtmlToText(html) {
 
 /** Wraps sanitized `html` for the viewer. The policy blocks every request, apart from images once they are allowed. */
 export function createEmailDocument(html, { shouldLoadImages, shouldShowQuotes }) {
-  const policy = `default-src 'none'; style-src 'unsafe-inline'; img-src data:${shouldLoadImages ? ' https:' : ''}`;
+  const imageSources = shouldLoadImages ? 'data: https:' : 'data:';
+  const policy = `default-src 'none'; style-src 'unsafe-inline'; upgrade-insecure-requests; img-src ${imageSources}`;
   const { whole, start } = QUOTE_CLASSES;
   const quoteRule = shouldShowQuotes ? '' : `.${whole}, .${start}, .${start} ~ * { display: none !important; }`;
   return `<!doctype html>

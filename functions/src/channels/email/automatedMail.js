@@ -1,12 +1,17 @@
-const AUTOMATION_PATTERNS_BY_HEADER = {
-  'auto-submitted': /^(?!no\b)/i,
+const NOTICE_PATTERNS_BY_HEADER = {
+  'auto-submitted': /^auto-(replied|notified)/i,
   'content-type': /^multipart\/report/i,
-  precedence: /bulk|list|junk|auto_reply/i,
+  precedence: /auto_reply/i,
   'return-path': /^<\s*>/,
-  'x-auto-response-suppress': /\b(all|oof|autoreply)\b/i,
   'x-autoreply': /^/,
   'x-autorespond': /^/,
   'x-failed-recipients': /^/,
+};
+// Mailing lists and ticket systems also put these on mail that a person wrote.
+const AUTOMATION_PATTERNS_BY_HEADER = {
+  'auto-submitted': /^(?!no\b)/i,
+  precedence: /bulk|list|junk/i,
+  'x-auto-response-suppress': /\b(all|oof|autoreply)\b/i,
 };
 const DAEMON_ADDRESS_PATTERN = /^(mailer-daemon|postmaster)@/i;
 const NO_REPLY_ADDRESS_PATTERN = /(no|do[-_.]?not)[-_.]?reply[^@]*@/i;
@@ -23,13 +28,25 @@ function listCaptures(text, pattern) {
   return [...text.matchAll(pattern)].map(([, capture]) => capture);
 }
 
-/** Applies RFC 3834 and the common additional signals. `replyAddress` is where an answer would go. */
-export function isAutomatedMail(mail, replyAddress) {
+function hasMatchingHeader(mail, patternsByHeader) {
+  return Object.entries(patternsByHeader).some(([name, pattern]) => readHeader(mail, name)?.match(pattern));
+}
+
+/** Recognizes a bounce, an absence notice or a no-reply sender. `replyAddress` is where an answer would go. */
+export function isSystemNotice(mail, replyAddress) {
   return (
-    Object.entries(AUTOMATION_PATTERNS_BY_HEADER).some(([name, pattern]) => readHeader(mail, name)?.match(pattern)) ||
-    mail.headerLines.some(({ key }) => key.startsWith('list-')) ||
+    hasMatchingHeader(mail, NOTICE_PATTERNS_BY_HEADER) ||
     AUTOMATIC_SUBJECT_PATTERN.test(mail.subject ?? '') ||
     [DAEMON_ADDRESS_PATTERN, NO_REPLY_ADDRESS_PATTERN].some((pattern) => pattern.test(replyAddress))
+  );
+}
+
+/** Recognizes mail that gets no automatic reply, by RFC 3834 and the common additional signals. */
+export function isAutomatedMail(mail, replyAddress) {
+  return (
+    isSystemNotice(mail, replyAddress) ||
+    hasMatchingHeader(mail, AUTOMATION_PATTERNS_BY_HEADER) ||
+    mail.headerLines.some(({ key }) => key.startsWith('list-'))
   );
 }
 

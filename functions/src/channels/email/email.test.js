@@ -4,6 +4,7 @@ import { addTestChannel } from '../../../../tests/support/addTestChannel.js';
 import { setUpBackend } from '../../../../tests/support/setUpBackend.js';
 import { storeFile } from '../../attachments/attachmentStore.js';
 import { getChannelSecretRef } from '../../database/references.js';
+import { createConnectionError } from '../../gateways/mail/createConnectionError.js';
 import { runScheduledTasks } from '../../jobs/runScheduledTasks.js';
 import { createMailSecret } from './mailSecrets.js';
 import { pollMailbox } from './pollMailboxes.js';
@@ -96,6 +97,25 @@ describe('polling', () => {
     expect(await listDocuments('conversations')).toHaveLength(1);
   });
 
+  async function pollUnreachableMailbox({ offlineMinutes }) {
+    const { context, channel, readDocument } = await createFixture();
+    const error = createConnectionError('imap.example.org', { code: 'ENOTFOUND' });
+    jest.spyOn(context.gateways.mail, 'openInbox').mockRejectedValueOnce(error);
+    await Promise.allSettled([pollMailbox({ ...context, getNow: () => Date.now() + offlineMinutes * 60000 })]);
+    return readDocument(`channels/${channel.id}`);
+  }
+
+  test('a server that is unreachable for 5 minutes leaves the channel connected', async () => {
+    expect(await pollUnreachableMailbox({ offlineMinutes: 5 })).toMatchObject({ status: 'connected' });
+  });
+
+  test('a server that is unreachable for 31 minutes puts the channel in error', async () => {
+    expect(await pollUnreachableMailbox({ offlineMinutes: 31 })).toMatchObject({
+      status: 'error',
+      errorReason: 'mail-unreachable',
+    });
+  });
+
   test('a refused login puts the channel in error', async () => {
     const { context, channel, workspaceRef, readDocument } = await createFixture();
     const account = { ...createFakeMailAccount(channel.externalAccountId), password: REFUSED_MAIL_PASSWORD };
@@ -140,6 +160,22 @@ describe('threads', () => {
     await sendReply();
 
     expect(getSentMail().subject).toBe('Re: Neue Bestellung');
+  });
+
+  test.each([
+    ['List-Id', '<support.shop.example>', 'cem@example.org'],
+    ['Auto-Submitted', 'auto-generated', 'cem@example.org'],
+    ['Auto-Submitted', 'auto-replied', 'derya@example.org'],
+  ])("after a colleague's mail with %s: %s, the recipient is %s", async (name, value, expectedAddress) => {
+    const { receiveMessage, readConversation } = await createFixture();
+    await receiveMessage({ mail: FIRST_MAIL });
+
+    await receiveMessage({
+      email: 'cem@example.org',
+      mail: { inReplyTo: FIRST_MAIL.messageId, headers: { [name]: value } },
+    });
+
+    expect((await readConversation()).recipientAddress).toBe(expectedAddress);
   });
 
   test('a reply contains no internal note', async () => {

@@ -8,7 +8,7 @@ import { mailboxSchema, MAX_SUBJECT_LENGTH } from '@dostika/domain/emails';
 import { truncateText } from '@dostika/domain/truncateText';
 import { simpleParser } from 'mailparser';
 
-import { isAutomatedMail, parseDeliveryReport } from './automatedMail.js';
+import { isAutomatedMail, isSystemNotice, parseDeliveryReport } from './automatedMail.js';
 import { limitReferences } from './resolveEmailFields.js';
 import { sanitizeInboundHtml } from './sanitizeEmailHtml.js';
 import { splitQuotedText } from './splitQuotedText.js';
@@ -98,6 +98,7 @@ export async function parseEmail(bytes) {
     html: html.length <= MAX_HTML_LENGTH ? sanitizeInboundHtml(html).trim() : '',
     files: listFiles(mail, { bytes, text, html }),
     isAutomated: !sender || isAutomatedMail(mail, sender.address),
+    isNotice: !sender || isSystemNotice(mail, sender.address),
     deliveryReport: parseDeliveryReport(mail),
     email: {
       subject: createLine(mail.subject, MAX_SUBJECT_LENGTH),

@@ -18,6 +18,7 @@ const MAX_MAIL_BYTES = 40 * BYTES_PER_MEGABYTE;
 const CLOCK_TOLERANCE_MS = 60000;
 // Servers lock an account after repeated failed logins.
 const REFUSAL_BACKOFF_MS = 15 * 60 * 1000;
+const MAX_OUTAGE_MS = 30 * 60 * 1000;
 // An IMAP search compares whole days, in the server's time zone.
 const SEARCH_MARGIN_MS = 24 * 60 * 60 * 1000;
 
@@ -65,6 +66,14 @@ async function importNewMails(context, inbox, { channel, cursor, updateCursor, d
   await updateCursor({ uidValidity, lastUid, synchronizedAt: startedAt });
 }
 
+// Returns null for an error that the next poll can resolve without an admin.
+function getChannelErrorReason(error, outageMs) {
+  if (error.outcome === 'rejected') {
+    return error.reason;
+  }
+  return error.outcome === 'retryable' && outageMs > MAX_OUTAGE_MS ? 'mail-unreachable' : null;
+}
+
 /**
  * Imports the mail that arrived after the channel was created. The cursor advances only past stored mail.
  * Returns false when the poll was skipped.
@@ -92,10 +101,11 @@ export async function pollMailbox(context, deadline = context.getNow() + TIME_BU
     }
     await importNewMails(context, inbox, { channel, cursor, updateCursor, deadline });
   } catch (error) {
-    if (error.outcome !== 'rejected') {
+    const errorReason = getChannelErrorReason(error, getNow() - (cursor.synchronizedAt ?? channel.connectedAt));
+    if (!errorReason) {
       throw error;
     }
-    await setChannelStatus(workspaceRef, channelId, { status: 'error', errorReason: error.reason });
+    await setChannelStatus(workspaceRef, channelId, { status: 'error', errorReason });
     await updateCursor({ refusedAt: getNow() });
   } finally {
     await inbox?.closeInbox();

@@ -91,15 +91,19 @@ export async function storeEmail(context, channel, { bytes, receivedAt, isTrunca
   if (threadIds && deliveryReport?.isFailure) {
     await recordBounce(context, threadIds, deliveryReport);
   }
-  const isAutomated = mail.isAutomated || mail.sender.address === channel.externalAccountId;
+  const isOwnMail = mail.sender?.address === channel.externalAccountId;
+  // A bounce or an absence notice joins its thread without becoming the party that is answered.
+  const shouldKeepParticipants = threadIds !== null && (mail.isNotice || isOwnMail);
   return storeChannelMessage(context, {
     channelType: 'email',
     direction: 'in',
     externalId,
     at: Math.min(receivedAt, context.getNow()),
     conversationId: threadIds?.conversationId ?? null,
-    content: { ...(await storeContent(context, mail, isTruncated)), isAutoReplySuppressed: isAutomated },
-    // A bounce or an absence notice joins its thread without becoming the party that is answered.
-    ...(!(threadIds && isAutomated) && getParticipantFields(mail, channel.externalAccountId)),
+    content: {
+      ...(await storeContent(context, mail, isTruncated)),
+      isAutoReplySuppressed: mail.isAutomated || isOwnMail,
+    },
+    ...(!shouldKeepParticipants && getParticipantFields(mail, channel.externalAccountId)),
   });
 }
