@@ -1,4 +1,5 @@
 import { connectFakePbx } from '../../../dev/seed/connectFakePbx.js';
+import { addTestChannel } from '../../../tests/support/addTestChannel.js';
 import { createReplyFixture } from '../../../tests/support/createReplyFixture.js';
 import { setUpBackend } from '../../../tests/support/setUpBackend.js';
 
@@ -115,4 +116,17 @@ test('changing the prefilled message keeps the QR code’s URL', async () => {
   await runOperationAs(admin, 'saveChannelQrCode', { channelId: channel.id, message: 'Merhaba' });
 
   expect((await readChannel()).qrCode).toMatchObject({ url, message: 'Merhaba' });
+});
+
+test("a greeting over Instagram's byte limit is refused", async () => {
+  const { admin, channel, runOperationAs } = await addTestChannel(await backend.createWorkspace(), {
+    type: 'instagram',
+  });
+
+  const request = runOperationAs(admin, 'updateChannelSettings', {
+    channelId: channel.id,
+    settings: { greeting: 'я'.repeat(600) },
+  });
+
+  await expect(request).rejects.toMatchObject({ details: { reason: 'text-too-long', limit: 500 } });
 });

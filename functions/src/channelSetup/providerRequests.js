@@ -1,5 +1,5 @@
 import { getChannelAccessToken } from '../channels/getChannelAccessToken.js';
-import { setChannelStatus } from '../channels/setChannelStatus.js';
+import { recordRefusedToken } from '../channels/setChannelStatus.js';
 import { ProviderError } from '../gateways/ProviderError.js';
 import { OperationError } from '../operations/OperationError.js';
 
@@ -24,7 +24,7 @@ export async function callWithChannelToken(context, channel, sendRequests) {
     if (error.reason !== 'channel-unauthorized') {
       return throwSetupError(error);
     }
-    await setChannelStatus(context.workspaceRef, channel.id, { status: 'error', errorReason: error.reason });
+    await recordRefusedToken(context.workspaceRef, channel.id, error);
     throw new OperationError(error.reason, error.message);
   }
 }

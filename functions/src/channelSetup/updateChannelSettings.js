@@ -1,8 +1,11 @@
+import { getChannelPolicy } from '@dostika/domain/channelPolicies';
 import { channelSettingsSchema } from '@dostika/domain/channelSetup';
+import { findMessageViolation } from '@dostika/domain/messageLimits';
 import { documentIdSchema } from '@dostika/domain/schemas';
 import * as z from 'zod/mini';
 
 import { getChannelOfType, getRequiredChannel } from '../channels/requiredChannels.js';
+import { assertNoViolation } from '../conversations/writtenContent.js';
 import { encodeWithUpdatedAt } from '../database/documents.js';
 import { getChannelRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
@@ -16,12 +19,21 @@ async function changeVoiceCalling(context, channelId, isEnabled) {
   );
 }
 
+// Instagram limits a message in bytes, so a text within the schema's character limit can still be unsendable.
+function assertAutomaticTextsSendable(channel, settings) {
+  for (const field of ['greeting', 'awayMessage']) {
+    const message = { body: settings[field] ?? '', attachments: [] };
+    assertNoViolation(findMessageViolation(getChannelPolicy(channel.type), message), `Setting ${field}`);
+  }
+}
+
 export const updateChannelSettings = {
   minimumRole: 'admin',
   inputSchema: z.strictObject({ channelId: documentIdSchema, settings: channelSettingsSchema }),
 
   async handleRequest({ channelId, settings }, context) {
     const channel = await getRequiredChannel(context, channelId);
+    assertAutomaticTextsSendable(channel, settings);
     if (settings.aiEnabled && !context.gateways.ai) {
       throw new OperationError('no-ai-endpoint', 'aiEnabled is true, but the deployment has no AI endpoint');
     }

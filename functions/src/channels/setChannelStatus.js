@@ -19,3 +19,10 @@ export async function setChannelStatus(workspaceRef, channelId, { status, errorR
     }
   });
 }
+
+/** Sets the status `error` when `error` says that the provider refused the channel's credentials. */
+export async function recordRefusedToken(workspaceRef, channelId, error) {
+  if (error.reason === 'channel-unauthorized') {
+    await setChannelStatus(workspaceRef, channelId, { status: 'error', errorReason: error.reason });
+  }
+}

@@ -1,6 +1,7 @@
 import { truncateText } from '@dostika/domain/truncateText';
 
 import { getChannelAccessToken } from '../channels/getChannelAccessToken.js';
+import { recordRefusedToken } from '../channels/setChannelStatus.js';
 import { ProviderError } from '../gateways/ProviderError.js';
 import { OperationError } from '../operations/OperationError.js';
 
@@ -11,8 +12,13 @@ const APIS_BY_CHANNEL_TYPE = {
 };
 
 async function sendRequest(context, { channelId }, request) {
-  const accessToken = await getChannelAccessToken(context, channelId);
-  return context.gateways.graphApi.sendRequest({ accessToken, ...request });
+  try {
+    const accessToken = await getChannelAccessToken(context, channelId);
+    return await context.gateways.graphApi.sendRequest({ accessToken, ...request });
+  } catch (error) {
+    await recordRefusedToken(context.workspaceRef, channelId, error);
+    throw error;
+  }
 }
 
 export function postHiddenState(context, comment, isHidden) {

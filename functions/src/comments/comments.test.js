@@ -103,6 +103,21 @@ test('a comment that Meta refuses to hide stays flagged', async () => {
   expect((await readComment()).status).toBe('flagged');
 });
 
+test('an expired token during a hide puts the channel in error', async () => {
+  const { channel, postComment, refuseNextRequest, runPendingJobs, readDocument } = await createFixture({
+    action: 'hide',
+  });
+  refuseNextRequest(190);
+
+  await postComment({ body: 'indirim' });
+  await runPendingJobs();
+
+  expect(await readDocument(`channels/${channel.id}`)).toMatchObject({
+    status: 'error',
+    errorReason: 'channel-unauthorized',
+  });
+});
+
 test('a redelivery does not hide a comment that a person unhid', async () => {
   const { postComment, runPendingJobs, setStatus, listCommentRequests } = await createFixture({ action: 'hide' });
   await postComment({ body: 'indirim' });

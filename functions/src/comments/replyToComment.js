@@ -7,6 +7,7 @@ import * as z from 'zod/mini';
 import { createMessengerCustomer } from '../channels/messenger/parseMessagingItem.js';
 import { postSendRequest } from '../channels/messenger/sendMessengerMessage.js';
 import { storeMessengerMessage } from '../channels/messenger/storeMessengerMessage.js';
+import { recordRefusedToken } from '../channels/setChannelStatus.js';
 import { assertNoViolation } from '../conversations/writtenContent.js';
 import { OperationError } from '../operations/OperationError.js';
 import { getSendingChannel } from '../outbound/messageClaims.js';
@@ -39,6 +40,7 @@ async function postReply(context, { channel, comment, reply }) {
           message: { text: reply.body },
         });
   } catch (error) {
+    await recordRefusedToken(context.workspaceRef, channel.id, error);
     if (error.outcome !== 'unknown') {
       await updateComment(context, comment.id, ({ replies }) => ({
         replies: replies.filter(({ id }) => id !== reply.id),

@@ -1,5 +1,5 @@
 import { findChannelProvider } from '../channels/channelProviders.js';
-import { setChannelStatus } from '../channels/setChannelStatus.js';
+import { recordRefusedToken } from '../channels/setChannelStatus.js';
 import { ProviderError } from '../gateways/ProviderError.js';
 
 /** Calls the provider once. Returns `{ deliveryStatus, externalId?, failureReason?, isRetryable? }`. */
@@ -16,9 +16,7 @@ export async function deliverClaimedMessage(context, { channel, conversation, me
       throw error;
     }
     context.logger.warn(`Message ${message.id} has outcome ${error.outcome}: ${error.message}`);
-    if (error.reason === 'channel-unauthorized') {
-      await setChannelStatus(context.workspaceRef, channel.id, { status: 'error', errorReason: error.reason });
-    }
+    await recordRefusedToken(context.workspaceRef, channel.id, error);
     return { deliveryStatus: 'failed', failureReason: error.reason, isRetryable: error.outcome === 'retryable' };
   }
 }
