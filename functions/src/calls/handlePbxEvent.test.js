@@ -104,13 +104,29 @@ test("a user cannot report another user's call as missed", async () => {
   await expect(request).rejects.toMatchObject({ details: { reason: 'not-found' } });
 });
 
-test('a call answered on a desk phone does not become missed', async () => {
+test.each([
+  ['answered', 'cancelled'],
+  ['cancelled', 'answered'],
+])('a call on a desk phone is not missed after %s and %s', async (firstEvent, secondEvent) => {
   const { postEvent, listPushKinds } = await createPbxWorkspace();
 
-  await postEvent('answered');
-  await postEvent('cancelled');
+  await postEvent(firstEvent);
+  await postEvent(secondEvent);
 
   expect(await listPushKinds()).toEqual([]);
+});
+
+test('a missed call joins the contact that is created for its number', async () => {
+  const { agent, postEvent, runOperationAs, runPendingJobs, listCalls } = await createPbxWorkspace();
+  await postEvent('timeout', { from: '+905559998877' });
+
+  const { contactId } = await runOperationAs(agent, 'createContact', {
+    name: 'Ece Kaya',
+    phones: [{ number: '0555 999 88 77', country: 'TR' }],
+  });
+  await runPendingJobs();
+
+  expect(await listCalls()).toMatchObject([{ contactId, contactName: 'Ece Kaya' }]);
 });
 
 test('a withheld number awaits no callback', async () => {

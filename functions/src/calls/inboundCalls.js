@@ -81,7 +81,12 @@ export async function markCallMissed(context, { isDeclined = false, ...callKey }
 
 /** Stops the ring on the user's other phones. Only the phone that has the audio makes the call `active`. */
 export async function markCallAnswered(context, callKey) {
-  await upsertInboundCall(context, callKey, (call) =>
-    call.answeredAt ? null : { answeredAt: context.getNow(), isCallbackPending: false },
-  );
+  await upsertInboundCall(context, callKey, (call) => {
+    if (call.answeredAt) {
+      return null;
+    }
+    // The `cancelled` event of the same call can arrive first.
+    const status = call.status === 'missed' ? 'ringing' : call.status;
+    return { status, answeredAt: context.getNow(), isCallbackPending: false };
+  });
 }

@@ -27,6 +27,10 @@ export async function saveContact(context, batch, snapshot, fields) {
   const previous = decodeSnapshot(snapshot) ?? {};
   const next = { ...previous, ...fields };
   await updateAddressLookups(context, batch, snapshot.id, { previous, next });
+  const phones = (fields.phones ?? []).filter((phone) => !previous.phones?.includes(phone));
+  if (phones.length > 0) {
+    addJob(batch, context, 'contactPhonesAdded', { contactId: snapshot.id, phones });
+  }
   if (snapshot.exists) {
     updateContactDocument(context, batch, snapshot, fields);
   } else {

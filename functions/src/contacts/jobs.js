@@ -1,6 +1,7 @@
 export {
   copyCompanyName as companyRenamed,
   copyContactName as contactRenamed,
+  linkEarlierCalls as contactPhonesAdded,
   moveContactRecords as contactsMerged,
   unlinkCompany as companyDeleted,
   unlinkContact as contactDeleted,

@@ -64,6 +64,20 @@ export async function copyContactName(context, { contactId }) {
   );
 }
 
+/** Links the calls of `phones` that have no contact. */
+export async function linkEarlierCalls(context, { contactId, phones }) {
+  async function linkPage(batch, snapshots) {
+    const unlinkedCalls = snapshots.filter((snapshot) => !snapshot.get('contactId'));
+    const contact = await getDocument(getContactRef(context.workspaceRef, contactId));
+    if (contact) {
+      updateRecords(context, batch, unlinkedCalls, { contactId, contactName: contact.name });
+    }
+  }
+  await Promise.all(
+    phones.map((phone) => writeLinkedPages(context, { collectionName: 'calls', field: 'number', id: phone }, linkPage)),
+  );
+}
+
 /** Records keep `contactName` as part of their history. Notes exist only on the contact, and are deleted with it. */
 export async function unlinkContact(context, { contactId }) {
   await Promise.all([

@@ -39,9 +39,23 @@ function enqueueCallWrite(call, changes) {
   return enqueueOwnerWrite({ collectionPath: 'calls', id: call.id, fields, summary });
 }
 
+// The server may have linked a contact that the phone does not know, so an unknown contact is not written.
 function enqueueCallDocument(callDocument) {
-  const { id, ...fields } = callDocument;
-  return enqueueCallWrite(callDocument, fields);
+  const { id, contactId, contactName, ...fields } = callDocument;
+  return enqueueCallWrite(callDocument, {
+    ...fields,
+    ...(contactId && { contactId }),
+    ...(contactName && { contactName }),
+  });
+}
+
+export function saveCallContact(callId, { contactId, contactName }) {
+  return enqueueOwnerWrite({
+    collectionPath: 'calls',
+    id: callId,
+    fields: { contactId, contactName },
+    summary: contactName,
+  });
 }
 
 export function saveCallCheckpoint() {

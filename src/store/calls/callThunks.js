@@ -5,7 +5,7 @@ import { reportError, reportUnlessRetryable } from '../../services/reportError';
 import { RequestError } from '../../services/RequestError';
 import { runOperation } from '../operations/runOperation';
 import { selectWorkspace } from '../workspace/workspaceSelectors';
-import { recordCurrentCall, startWrapUp } from './callRecordThunks';
+import { recordCurrentCall, saveCallContact, startWrapUp } from './callRecordThunks';
 import {
   callFinished,
   callStarted,
@@ -26,11 +26,15 @@ export function requestMicrophone() {
   };
 }
 
-export function loadCallerDetails({ id, number, contactId, contactName }) {
-  return async (dispatch) => {
+export function loadCallerDetails({ id, direction, number, contactId, contactName }) {
+  return async (dispatch, getState) => {
     const details = await dispatch(runOperation('getCallerDetails', { number, contactId }));
     // A shared contact card has a name that the server does not know.
     dispatch(callUpdated({ ...details, id, contactName: details.contactName || contactName }));
+    // A dialed call can end, and be recorded, before its contact is known.
+    if (direction === 'out' && details.contactId && !selectIsCurrentCall(getState(), id)) {
+      await dispatch(saveCallContact(id, details));
+    }
   };
 }
 
