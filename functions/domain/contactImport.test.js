@@ -59,6 +59,7 @@ test('a file of 50,000 rows is read in full', () => {
 
 test.each([
   ['no header', 'Ece,05551112233', ['', '']],
+  ['one known header below a title', 'Kundenliste;01.05.2025\nKunde;Telefon\nEce;05551112233', ['Kunde', 'Telefon']],
   ['unknown headers below a title', 'Klanten\nNaam,Nummer\nEce,05551112233', ['Naam', 'Nummer']],
 ])('a file with %s keeps its first contact', (description, text, headers) => {
   expect(readContactTable(Buffer.from(text))).toMatchObject({ headers, rows: [{ cells: ['Ece', '05551112233'] }] });
@@ -88,13 +89,19 @@ test('phones in one cell and in several columns are combined', async () => {
 
 test.each([
   [['0151 23456789', 'Germany'], { contact: { phones: ['+4915123456789'] } }],
+  [['15123456789', 'Germany'], { contact: { phones: ['+4915123456789'] } }],
+  [['4915123456789', 'Germany'], { contact: { phones: ['+4915123456789'] } }],
+  [['49 30 1234567', 'Germany'], { contact: { phones: ['+49301234567'] } }],
+  [['905551112233', 'Germany'], { refusal: { reason: 'invalid-phone' } }],
+  [['41791234567', 'Germany'], { refusal: { reason: 'invalid-phone' } }],
+  [['55991234567', 'Brazil'], { contact: { phones: ['+5555991234567'] } }],
   [['0555 111 22 33', ''], { contact: { phones: ['+905551112233'] } }],
   [['0555 111 22 33', 'Atlantis'], { refusal: { reason: 'unknown-country', value: 'Atlantis' } }],
 ])('the country column decides how %j is read', (cells, expectedResult) => {
   const options = {
     columnFields: ['phones', 'country'],
     defaultCountry: 'TR',
-    findCountry: (name) => ({ Germany: 'DE' })[name],
+    findCountry: (name) => ({ Brazil: 'BR', Germany: 'DE' })[name],
   };
 
   expect(convertContactRow(cells, options)).toMatchObject(expectedResult);

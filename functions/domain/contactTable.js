@@ -47,9 +47,11 @@ function findHeaderRow(sampleRows) {
     return findMaxBy(sampleRows, countFilledCells);
   }
   // Of the rows above the data, a title has fewer cells than a header.
-  return sampleRows
-    .slice(0, sampleRows.indexOf(firstDataRow))
-    .find((row) => countKnownHeaders(row) > 0 || countFilledCells(row) >= countFilledCells(firstDataRow));
+  const leadingRows = sampleRows.slice(0, sampleRows.indexOf(firstDataRow));
+  return (
+    leadingRows.find((row) => countKnownHeaders(row) > 0) ??
+    leadingRows.find((row) => countFilledCells(row) >= countFilledCells(firstDataRow))
+  );
 }
 
 function assertRowCount(rowCount) {

@@ -2,10 +2,28 @@ import { getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 
 
 export const PHONE_COUNTRIES = getCountries();
 
-/** Returns `text` in E.164, reading a national number as one of `country`, or null when it is not a valid number. */
-export function normalizePhoneNumber(text, country) {
-  const phoneNumber = parsePhoneNumberFromString(text.trim(), { defaultCountry: country, extract: false });
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+// Numbers in these countries vary in length, so an international number without its + is also a valid national one.
+const MOBILE_PREFIXES_BY_COUNTRY = { AT: /^6/, DE: /^1[5-7]/ };
+const ELEVEN_DIGITS_PATTERN = /^[1-9](\D*\d){10}/;
+
+function parseValidNumber(text, country) {
+  const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry: country, extract: false });
+  return phoneNumber?.isValid() ? phoneNumber : null;
+}
+
+function canLackPlusSign(text, country) {
+  const mobilePrefix = MOBILE_PREFIXES_BY_COUNTRY[country];
+  return Boolean(mobilePrefix) && !mobilePrefix.test(text) && ELEVEN_DIGITS_PATTERN.test(text);
+}
+
+/** Returns a number in E.164, reading a national one in `country`, or null when it is invalid or ambiguous. */
+export function normalizePhoneNumber(untrimmedText, country) {
+  const text = untrimmedText.trim();
+  const international = canLackPlusSign(text, country) ? parseValidNumber(`+${text}`) : null;
+  if (international) {
+    return international.country === country ? international.number : null;
+  }
+  return parseValidNumber(text, country)?.number ?? null;
 }
 
 /** Groups the digits of an E.164 number. Anything else, such as an extension, is returned unchanged. */
