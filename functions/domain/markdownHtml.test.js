@@ -7,6 +7,10 @@ test.each([
   ['[a](https://shop.example/?b=1&c=2)', '<p><a href="https://shop.example/?b=1&amp;c=2">a</a></p>'],
   ['| a |\n| - |\n| b |', '<table><tr><th>a</th></tr><tr><td>b</td></tr></table>'],
   ['![Towel](https://shop.example/a.png)', '<img src="https://shop.example/a.png" alt="Towel">'],
+  [
+    'Step 1:\n![Towel](https://shop.example/a.png)\nDone',
+    '<p>Step 1:</p><img src="https://shop.example/a.png" alt="Towel"><p>Done</p>',
+  ],
 ])('renders %j', (markdown, expected) => {
   expect(convertMarkdownToHtml(markdown)).toBe(expected);
 });

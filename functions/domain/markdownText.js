@@ -7,11 +7,16 @@ function applyMarker(text, marker = '') {
   return text.replace(/\S(.*\S)?/g, (line) => `${marker}${line}${marker}`);
 }
 
+function removeScheme(url) {
+  return url.replace(/^(https?:\/\/|mailto:|tel:)/i, '');
+}
+
 function formatSpans(spans, format) {
   return spans
     .map(({ text, styles, url }, index) => {
       const markedText = styles.reduce((result, style) => applyMarker(result, format.markers[style]), text);
-      const needsUrl = format.hasUrls && url && url !== spans[index + 1]?.url && !url.endsWith(text);
+      const needsUrl =
+        format.hasUrls && url && url !== spans[index + 1]?.url && removeScheme(url) !== removeScheme(text);
       return needsUrl ? `${markedText} (${url.replace(/^(mailto|tel):/, '')})` : markedText;
     })
     .join('');

@@ -19,6 +19,12 @@ test('a bare address appears once', () => {
   expect(convertMarkdownToMessage('See www.shop.example', 'livechat')).toBe('See www.shop.example');
 });
 
+test('a link keeps an address that ends with its label', () => {
+  expect(convertMarkdownToMessage('[returns](https://shop.example/returns)', 'livechat')).toBe(
+    'returns (https://shop.example/returns)',
+  );
+});
+
 test('plain text omits link addresses', () => {
   expect(convertMarkdownToPlainText('See [the **form**](https://shop.example)')).toBe('See the form');
 });

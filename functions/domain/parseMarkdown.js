@@ -22,11 +22,35 @@ function convertSpans(tokens, parent = { styles: [] }) {
   });
 }
 
+function isVisibleToken({ type, raw }) {
+  return type !== 'br' && raw.trim() !== '';
+}
+
+// Returns blocks, because each `https` image divides its paragraph.
 function convertParagraph({ tokens }) {
-  const [{ type, href, text } = {}] = tokens;
-  return tokens.length === 1 && type === 'image' && href.startsWith('https://')
-    ? { type: 'image', url: href, text }
-    : { type: 'paragraph', spans: convertSpans(tokens) };
+  const blocks = [];
+  let textTokens = [];
+  function addTextBlock() {
+    const visibleTokens = textTokens.slice(
+      textTokens.findIndex(isVisibleToken),
+      textTokens.findLastIndex(isVisibleToken) + 1,
+    );
+    if (visibleTokens.length > 0) {
+      blocks.push({ type: 'paragraph', spans: convertSpans(visibleTokens) });
+    }
+    textTokens = [];
+  }
+
+  for (const token of tokens) {
+    if (token.type === 'image' && token.href.startsWith('https://')) {
+      addTextBlock();
+      blocks.push({ type: 'image', url: token.href, text: token.text });
+    } else {
+      textTokens.push(token);
+    }
+  }
+  addTextBlock();
+  return blocks;
 }
 
 function convertBlock(token, depth) {
@@ -64,7 +88,7 @@ function convertBlock(token, depth) {
 function convertBlocks(tokens, depth) {
   return tokens
     .filter(({ type }) => !['space', 'def', 'checkbox'].includes(type))
-    .map((token) => convertBlock(token, depth));
+    .flatMap((token) => convertBlock(token, depth));
 }
 
 /**
