@@ -171,3 +171,15 @@ test('a comment notifies the assignee and the creator', async () => {
   const commentPushes = (await listPushes()).filter(({ payload }) => payload.body === 'Bora Agent: Shipped');
   expect(commentPushes.map(({ userId }) => userId).sort()).toEqual([agent.id, supervisor.id].sort());
 });
+
+test('a reopened ticket of a deactivated user becomes unassigned', async () => {
+  const { agent, supervisor, workspaceRef, ticketId, updateTicketAs, readDocument } = await createTicketFixture({
+    assigneeName: 'agent',
+  });
+  await getTicketRef(workspaceRef, ticketId).update({ status: 'closed' });
+  await getUserRef(workspaceRef, agent.id).update({ status: 'deactivated' });
+
+  await updateTicketAs(supervisor, { status: 'open' });
+
+  expect(await readDocument(`tickets/${ticketId}`)).toMatchObject({ status: 'open', assigneeId: null });
+});

@@ -10,7 +10,8 @@ import {
 import * as z from 'zod/mini';
 
 import { commitWithRetry } from '../database/commitWithRetry.js';
-import { decodeRequiredSnapshot } from '../database/documents.js';
+import { decodeRequiredSnapshot, getDocument } from '../database/documents.js';
+import { getUserRef } from '../database/references.js';
 import { OperationError } from '../operations/OperationError.js';
 import { updateIndexedRecord } from '../search/indexedRecords.js';
 import { addAssignment, addHistoryEntry, getContactName, getTicketRef } from './ticketWrites.js';
@@ -29,6 +30,14 @@ function assertChangesAllowed(user, ticket, changes) {
       `Ticket ${id} cannot move from status ${status} to ${changes.status}`,
     );
   }
+}
+
+// A deactivation leaves closed tickets with their assignee.
+async function isReopenedForInactiveUser(workspaceRef, ticket, changes) {
+  if (changes.status !== 'open' || 'assigneeId' in changes || ticket.assigneeId === null) {
+    return false;
+  }
+  return (await getDocument(getUserRef(workspaceRef, ticket.assigneeId))).status !== 'active';
 }
 
 /** `changes` holds only the edited fields. Each one that differs from the stored value is added to the history. */
@@ -52,6 +61,9 @@ export const updateTicket = {
       }
       const changes = Object.fromEntries(changedEntries);
       assertChangesAllowed(user, ticket, changes);
+      if (await isReopenedForInactiveUser(workspaceRef, ticket, changes)) {
+        changes.assigneeId = null;
+      }
 
       if (changes.assigneeId) {
         await addAssignment(context, batch, ticketId, changes.assigneeId);
@@ -63,7 +75,7 @@ export const updateTicket = {
         contactName,
         isUrgentUnassigned: isUrgentUnassigned({ ...ticket, ...changes }),
       });
-      for (const [field, to] of changedEntries) {
+      for (const [field, to] of Object.entries(changes)) {
         const change = { field, from: ticket[field], to, ...(field === 'contactId' && { contactName }) };
         addHistoryEntry(context, batch, ticketId, change);
       }
