@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { FAKE_SIP_PASSWORD } from '../../dev/fakes/calls/createFakePbx';
 import { createWorkspace } from '../support/app/devBackend';
 import { launchSoftphone } from '../support/app/launchSoftphone';
+import { holdNextRequest } from '../support/app/network';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl } from '../support/app/userActions';
 
@@ -32,6 +33,22 @@ test('a pasted national number is dialled in E.164 and linked to its contact', a
   await pressControl('End');
 
   expect(await waitForCall('wrapUpPending')).toMatchObject({ direction: 'out', number: '+905551112233', contactId });
+});
+
+test('a call that ends before its lookup is linked to its contact', async () => {
+  const { contactId, waitForCall, listDocuments } = await launchSoftphone();
+  const releaseRequest = holdNextRequest('getCallerDetails');
+  getStringAsync.mockResolvedValueOnce('05551112233');
+  await pressControl('Dialpad');
+  await pressControl('Paste');
+  await screen.findByText('0555 111 22 33');
+  await pressControl('Call');
+  await pressControl('End');
+  await waitForCall('wrapUpPending');
+
+  releaseRequest();
+
+  await waitFor(async () => expect(await listDocuments('calls')).toMatchObject([{ contactId }]));
 });
 
 test('a suggested contact is called', async () => {

@@ -21,6 +21,18 @@ test('acceptance 3: 25 hours after the last inbound message, free text is disabl
   expect(await screen.findByRole('button', { name: 'Order shipped' })).toBeOnTheScreen();
 });
 
+test('templates are listed offline although the picker was never opened', async () => {
+  const { phone } = await openExpiredConversation();
+  await phone.restartApp();
+  await phone.waitUntilCached(DEMO_TEMPLATES.orderShipped.name);
+  await phone.setOnline(false);
+
+  await pressControl('Elif Şahin');
+  await pressControl('Choose a template');
+
+  expect(await screen.findByRole('button', { name: 'Order shipped' })).toBeOnTheScreen();
+});
+
 test('a template is sent once every value is filled in, and the thread shows what the customer saw', async () => {
   const { listDeliveredMessages } = await openExpiredConversation();
   await pressControl('Choose a template');
