@@ -63,7 +63,7 @@ export function createAttachmentReference({ id, width, height, durationMs, wavef
 
 /** Removes parameters such as `; codecs=opus`. A missing or malformed type becomes the generic binary type. */
 export function normalizeMime(mime) {
-  const essence = (mime ?? '').split(';')[0].trim().toLowerCase().replace('audio/x-m4a', 'audio/mp4');
+  const essence = (mime || '').split(';')[0].trim().toLowerCase().replace('audio/x-m4a', 'audio/mp4');
   return /^[\w.+-]{1,127}\/[\w.+-]{1,127}$/.test(essence) ? essence : FALLBACK_MIME;
 }
 

@@ -6,6 +6,7 @@ const NOTICE_PATTERNS_BY_HEADER = {
   'x-autoreply': /^/,
   'x-autorespond': /^/,
   'x-failed-recipients': /^/,
+  'x-ms-exchange-generated-message-source': /mailbox rules agent/i,
 };
 // Mailing lists and ticket systems also put these on mail that a person wrote.
 const AUTOMATION_PATTERNS_BY_HEADER = {
@@ -15,7 +16,8 @@ const AUTOMATION_PATTERNS_BY_HEADER = {
 };
 const DAEMON_ADDRESS_PATTERN = /^(mailer-daemon|postmaster)@/i;
 const NO_REPLY_ADDRESS_PATTERN = /(no|do[-_.]?not)[-_.]?reply[^@]*@/i;
-const AUTOMATIC_SUBJECT_PATTERN = /^(auto(matic)?[ -]?reply|out of office|automatische antwort|otomatik yanıt)/i;
+const AUTOMATIC_SUBJECT_PATTERN =
+  /^(auto(matic)?[ -]?reply|out of office|automatische antwort|otomatik yanıt|réponse automatique|respuesta automática)/i;
 
 // These take the result of mailparser's `simpleParser`.
 

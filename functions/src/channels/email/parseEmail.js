@@ -78,16 +78,25 @@ function parseMime(bytes) {
   }).catch(() => ({ isUnreadable: true, headerLines: [], attachments: [] }));
 }
 
-/** Parses an RFC 822 source. One that is not readable yields no text, and itself as a file. */
-export async function parseEmail(bytes) {
+// The parser converts HTML to text only when the HTML is the whole mail, not one part of it.
+async function extractText({ text = '', html }) {
+  if (text.trim() !== '' || !html) {
+    return text;
+  }
+  const htmlMail = await parseMime(Buffer.from(`Content-Type: text/html; charset=utf-8\r\n\r\n${html}`));
+  return htmlMail.text ?? '';
+}
+
+/** Parses an RFC 822 source that `ownAddress` received. One that is not readable yields no text, and itself as a file. */
+export async function parseEmail(bytes, ownAddress) {
   const mail = { headerLines: [], ...(await parseMime(bytes)) };
   // Apple Mail marks the position of each attachment with U+FFFC.
-  const text = (mail.text ?? '').replaceAll('\uFFFC', '');
+  const text = (await extractText(mail)).replaceAll('\uFFFC', '');
   const html = (mail.html || '').trim();
   const { ownText, quotedText } = splitQuotedText(text);
   const [from = null] = listMailboxes(mail.from);
   // A web form sends from the business's own address, and names the customer in Reply-To.
-  const [replyTo = from] = listMailboxes(mail.replyTo);
+  const [replyTo = from] = listMailboxes(mail.replyTo).filter(({ address }) => address !== ownAddress);
   const sender = replyTo?.address === from?.address ? from : replyTo;
 
   return {

@@ -71,7 +71,10 @@ function getChannelErrorReason(error, outageMs) {
   if (error.outcome === 'rejected') {
     return error.reason;
   }
-  return error.outcome === 'retryable' && outageMs > MAX_OUTAGE_MS ? 'mail-unreachable' : null;
+  if (outageMs <= MAX_OUTAGE_MS) {
+    return null;
+  }
+  return error.outcome === 'retryable' ? 'mail-unreachable' : 'unknown';
 }
 
 /**
@@ -95,16 +98,17 @@ export async function pollMailbox(context, deadline = context.getNow() + TIME_BU
   let inbox;
   try {
     inbox = await gateways.mail.openInbox(await getMailAccount(context, channelId));
+    await importNewMails(context, inbox, { channel, cursor, updateCursor, deadline });
     if (cursor.refusedAt) {
       await setChannelStatus(workspaceRef, channelId, { status: 'connected', errorReason: null });
       await updateCursor({ refusedAt: null });
     }
-    await importNewMails(context, inbox, { channel, cursor, updateCursor, deadline });
   } catch (error) {
     const errorReason = getChannelErrorReason(error, getNow() - (cursor.synchronizedAt ?? channel.connectedAt));
     if (!errorReason) {
       throw error;
     }
+    context.logger.warn(`The poll of channel ${channelId} failed with reason ${errorReason}: ${error.message}`);
     await setChannelStatus(workspaceRef, channelId, { status: 'error', errorReason });
     await updateCursor({ refusedAt: getNow() });
   } finally {

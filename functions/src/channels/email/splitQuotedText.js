@@ -2,18 +2,17 @@ const QUOTED_LINE_PATTERN = /^\s*>/;
 const SEPARATOR_PATTERN = /^\s*(-{3,}[^-]{1,40}-{3,}|_{20,})\s*$/;
 const SENDER_LINE_PATTERN = /^\*?(From|Von|De|Kimden|Gönderen|От|من|Kimdan) ?:/;
 const HEADER_LINE_PATTERN = /^\*?[\p{L} ]{2,20}:/u;
-const DATE_LINE_PATTERN =
-  /^\*?(Sent|Date|Gesendet|Datum|Envoyé|Enviado|Fecha|Gönderil|Tarih|Отправлено|Дата|تم الإرسال|التاريخ|Yuboril|Sana)/;
+const RECIPIENT_LINE_PATTERN = /^\*?(To|An|À|Para|Kime|Alıcı|Кому|إلى|Kimga)\s?:/;
 
 // Outlook and Yahoo put the earlier mail's headers above its text, and prefix no line. The fields of a web form look
-// the same, but have no date.
+// the same, but have no recipient.
 function findHeaderBlockIndex(lines) {
   const index = lines.findIndex(
     (line, lineIndex) =>
       SENDER_LINE_PATTERN.test(line) &&
       line.includes('@') &&
       [1, 2].every((offset) => HEADER_LINE_PATTERN.test(lines[lineIndex + offset] ?? '')) &&
-      [1, 2, 3].some((offset) => DATE_LINE_PATTERN.test(lines[lineIndex + offset] ?? '')),
+      [1, 2, 3, 4].some((offset) => RECIPIENT_LINE_PATTERN.test(lines[lineIndex + offset] ?? '')),
   );
   return index > 0 && SEPARATOR_PATTERN.test(lines[index - 1]) ? index - 1 : index;
 }

@@ -76,7 +76,7 @@ function getParticipantFields({ sender, email }, ownAddress) {
 
 /** Stores a received mail once, and returns `{ conversationId, messageId }`. `isTruncated` says that `bytes` end early. */
 export async function storeEmail(context, channel, { bytes, receivedAt, isTruncated = false }) {
-  const mail = await parseEmail(bytes);
+  const mail = await parseEmail(bytes, channel.externalAccountId);
   const { externalId, deliveryReport } = mail;
   const [storedIds, reportedIds, parentIds] = await Promise.all([
     findKnownMessage(context, [externalId]),
