@@ -9,14 +9,19 @@ export function getAiRun({ aiRun, slaStartedAt }) {
   return aiRun?.slaStartedAt === slaStartedAt ? aiRun : { slaStartedAt, replyCount: 0, isHandedOff: false };
 }
 
-function canAiReply({ channel, conversation, message }) {
+// A reply from the provider's own app assigns nobody. `unansweredSinceAt` is null after a conversation's first reply.
+function isPersonAnswering({ unansweredSinceAt, lastReplyAt }, now) {
+  return !unansweredSinceAt && isWithinStandardWindow(lastReplyAt, now);
+}
+
+function canAiReply({ channel, conversation, message }, now) {
   const { replyCount, isHandedOff } = getAiRun(conversation);
   return (
     channel.aiEnabled &&
     conversation.status === 'unassigned' &&
     conversation.isAwaitingReply &&
-    conversation.lastInboundMessageId === message.id &&
-    message.body !== '' &&
+    !isPersonAnswering(conversation, now) &&
+    conversation.lastInboundTextId === message.id &&
     replyCount < MAX_CONSECUTIVE_AI_REPLIES &&
     !isHandedOff
   );
@@ -48,7 +53,7 @@ export function listAutoReplyKinds(inbound, now) {
 
   return [
     isAway && conversation.lastAwayDate !== getLocalTime(channel.timeZone, now).date && 'away',
-    canAiReply(inbound) && 'ai',
+    canAiReply(inbound, now) && 'ai',
     !isAway && isNewConversation && channel.greeting && 'greeting',
   ].filter(Boolean);
 }

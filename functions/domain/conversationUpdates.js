@@ -42,6 +42,7 @@ export function getInboundUpdate(conversation, message) {
     ...createSlaFields(Math.min(conversation.slaStartedAt ?? message.at, message.at)),
     lastInboundAt: Math.max(conversation.lastInboundAt ?? message.at, message.at),
     lastInboundMessageId: message.id,
+    ...(message.body && { lastInboundTextId: message.id }),
     unread: conversation.unread + 1,
   };
 }

@@ -13,11 +13,13 @@ const RULES = [
 ];
 const HANDOFF_RULE = `If you are unsure, or the customer is upset or asks for a person, reply with only the word ${HANDOFF_MARKER}.`;
 
-function convertMessage({ direction, type, body }) {
-  return {
-    role: direction === 'in' ? 'user' : 'assistant',
-    content: truncateText(body, MAX_MESSAGE_LENGTH) || `[${type}]`,
-  };
+function convertMessage({ direction, type, body, attachments, email }) {
+  const text = truncateText(body, MAX_MESSAGE_LENGTH) || `[${type}]`;
+  if (direction !== 'in') {
+    return { role: 'assistant', content: text };
+  }
+  const lines = [email?.subject && `Subject: ${email.subject}`, text, body && attachments.length > 0 && '[attachment]'];
+  return { role: 'user', content: lines.filter(Boolean).join('\n') };
 }
 
 function describeArticle({ title, publicUrl, body }) {

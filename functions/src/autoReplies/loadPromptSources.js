@@ -12,7 +12,10 @@ export async function loadRecentMessages({ workspaceRef }, conversationId) {
   const questions = history.filter(({ direction }) => direction === 'in').slice(0, QUESTION_COUNT);
   return {
     messages: history.filter(({ deliveryStatus }) => isAcceptedStatus(deliveryStatus)).reverse(),
-    customerText: questions.map(({ body }) => body).join('\n'),
+    customerText: questions
+      .flatMap(({ body, email }) => [body, email?.subject])
+      .filter(Boolean)
+      .join('\n'),
   };
 }
 

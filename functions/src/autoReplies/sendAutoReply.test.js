@@ -204,6 +204,16 @@ describe('the AI', () => {
     ]);
   });
 
+  test("gets an email's subject", async () => {
+    const { processMessage } = await createFixture({ type: 'email', aiEnabled: true });
+
+    await processMessage({ mail: { subject: 'Cancel order' } });
+
+    expect(backend.fakeAi.getRequests().at(-1).messages.at(-1).content).toBe(
+      'Subject: Cancel order\nWhere is my order?',
+    );
+  });
+
   test('discards its answer when a person takes over in the meantime', async () => {
     const { processMessage, takeOverConversation, listSentTexts } = await createFixture({ aiEnabled: true });
     jest
