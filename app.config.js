@@ -1,4 +1,6 @@
 const withAndroidMinSdk = require('./plugins/withAndroidMinSdk');
+const withBackToBackground = require('./plugins/withBackToBackground');
+const withRequiredGoogleServices = require('./plugins/withRequiredGoogleServices');
 const permissionPrompts = require('./src/i18n/permissionPrompts.json');
 
 const FIREBASE_SETTING_NAMES = {
@@ -37,7 +39,6 @@ const appConfig = {
     allowBackup: false,
     // WebRTC needs the first two, and punctual reminders the third. Their libraries declare none.
     permissions: ['ACCESS_NETWORK_STATE', 'MODIFY_AUDIO_SETTINGS', 'SCHEDULE_EXACT_ALARM'],
-    // Android needs it to obtain a push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -83,4 +84,4 @@ const appConfig = {
 };
 
 // expo-callkit-telecom uses Android 8 APIs at launch, and does not raise React Native's default of 24.
-module.exports = withAndroidMinSdk(appConfig, { minSdkVersion: 26 });
+module.exports = withAndroidMinSdk(withBackToBackground(withRequiredGoogleServices(appConfig)), { minSdkVersion: 26 });

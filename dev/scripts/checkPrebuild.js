@@ -5,6 +5,7 @@ import { CommandError, runCommand } from './commands.js';
 
 // Checks the native projects that `expo prebuild` wrote into the directory given as the first argument.
 
+const MAIN_ACTIVITY_PATH = 'android/app/src/main/java/com/dostika/app/MainActivity.kt';
 const IOS_BACKGROUND_MODES = ['voip', 'audio'];
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
@@ -48,6 +49,10 @@ function listAndroidRequirements(readText) {
     [
       "expo-notifications' messaging service is removed, so that call pushes reach the call library's",
       /ExpoFirebaseMessagingService"[^>]*tools:node="remove"/.test(appManifest),
+    ],
+    [
+      'Back moves the app to the background',
+      readText(MAIN_ACTIVITY_PATH).includes('if (moveTaskToBack(false)) return'),
     ],
     ['minSdkVersion is 26', /^android\.minSdkVersion=26$/m.test(readText('android/gradle.properties'))],
     ['No activity of the app shows over the lock screen', !appManifest.includes('showWhenLocked')],
