@@ -45,6 +45,7 @@ export default function PreviewRichTextEditor({ ref, label, initialHtml, onChang
     insertLink: ({ text, url }) =>
       runCommand('insertHTML', `<a href="${convertTextToHtml(url)}">${convertTextToHtml(text || url)}</a>`),
     insertHtml: (html) => runCommand('insertHTML', html),
+    dismissKeyboard: () => document.activeElement.blur(),
   }));
 
   return (

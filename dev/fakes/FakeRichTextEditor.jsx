@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 
 const TAGS_BY_FORMAT = { bold: 'b', italic: 'i', unorderedList: 'ul', orderedList: 'ol' };
 
@@ -16,6 +16,7 @@ export default function FakeRichTextEditor({ ref, label, initialHtml, onChangeHt
     toggleFormat: (format) => changeHtml(`<${TAGS_BY_FORMAT[format]}>${html}</${TAGS_BY_FORMAT[format]}>`),
     insertLink: ({ text, url }) => changeHtml(`${html}<a href="${url}">${text || url}</a>`),
     insertHtml: (insertedHtml) => changeHtml(`${html}${insertedHtml}`),
+    dismissKeyboard: () => Keyboard.dismiss(),
   }));
 
   return <TextInput multiline aria-label={label} value={html} onChangeText={changeHtml} onFocus={onFocus} />;

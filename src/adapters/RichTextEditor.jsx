@@ -4,8 +4,8 @@ import { RichEditor } from 'react-native-pell-rich-editor';
 import { useTheme } from '../theme/useTheme';
 
 /**
- * An HTML editor that fills its parent. Its `ref` has `toggleFormat(format)`, `insertLink({ text, url })` and
- * `insertHtml(html)`. A format is `bold`, `italic`, `unorderedList` or `orderedList`.
+ * An HTML editor that fills its parent. Its `ref` has `toggleFormat(format)`, `insertLink({ text, url })`,
+ * `insertHtml(html)` and `dismissKeyboard()`. A format is `bold`, `italic`, `unorderedList` or `orderedList`.
  */
 export default function RichTextEditor({
   ref,
@@ -37,6 +37,8 @@ export default function RichTextEditor({
     },
     insertLink: ({ text, url }) => editorRef.current.insertLink(text, url),
     insertHtml: (html) => editorRef.current.insertHTML(html),
+    // React Native's Keyboard.dismiss does not reach the focus inside a WebView.
+    dismissKeyboard: () => editorRef.current.dismissKeyboard(),
   }));
 
   return (

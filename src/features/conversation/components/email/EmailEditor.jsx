@@ -1,7 +1,7 @@
 import { completeShortcutInHtml } from '@dostika/domain/emailHtml';
 import { findShortcutQuery } from '@dostika/domain/savedReplies';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,6 +38,12 @@ export default function EmailEditor({ title, signature, senderChoice, conversati
   const [editorContent, setEditorContent] = useState({ version: 0, html: draft.initialHtml });
   const shortcutQuery = findShortcutQuery(draft.text);
   const canSend = (draft.text !== '' || files.length > 0) && !errorText && !isPicking;
+
+  useEffect(() => {
+    if (attachmentActions.isInCall) {
+      editorRef.current.dismissKeyboard();
+    }
+  }, [attachmentActions.isInCall]);
 
   // The editor reads `initialHtml` only when it mounts.
   function replaceHtml(html) {

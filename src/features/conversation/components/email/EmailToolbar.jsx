@@ -34,6 +34,11 @@ export default function EmailToolbar({
   const tools = useReplyTools({ conversationId, text });
   const attachTiles = [...listFileSourceTiles(t, onPickFiles), ...tools.tiles];
 
+  function openAttachSheet() {
+    editorRef.current.dismissKeyboard();
+    setOpenSheet('attach');
+  }
+
   return (
     <View
       role="toolbar"
@@ -49,7 +54,7 @@ export default function EmailToolbar({
       ))}
       <IconButton icon="link-outline" label={t('email.addLink')} onPress={() => setOpenSheet('link')} />
       <View style={styles.spacer} />
-      <IconButton icon="attach" label={t('attachments.attach')} onPress={() => setOpenSheet('attach')} />
+      <IconButton icon="attach" label={t('attachments.attach')} onPress={openAttachSheet} />
       {openSheet === 'link' && (
         <LinkSheet onInsert={(link) => editorRef.current.insertLink(link)} onClose={closeSheet} />
       )}
