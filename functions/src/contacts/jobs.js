@@ -6,3 +6,4 @@ export {
   unlinkCompany as companyDeleted,
   unlinkContact as contactDeleted,
 } from './linkedRecords.js';
+export { removeFormerNumber as customerNumberChanged } from './removeFormerNumber.js';

@@ -30,6 +30,15 @@ async function getCustomerFields(context, batch, conversation, { channelType, cu
     return {};
   }
   const link = await linkContact(context, batch, { channelType, customer, contactId: conversation.contactId });
+  if (customer.formerWaId) {
+    const { formerWaId, phones } = customer;
+    addJob(batch, context, 'customerNumberChanged', {
+      channelId: context.channelId,
+      contactId: link.contactId,
+      formerWaId,
+      phones,
+    });
+  }
   // A delayed message must not restore an address that the customer has left.
   const isLatestAddress = at >= (conversation.addressConfirmedAt ?? 0);
   return { ...link, ...(isLatestAddress && { recipientAddress: customer.address, addressConfirmedAt: at }) };

@@ -56,6 +56,19 @@ test('a changed number becomes the address of the same conversation', async () =
   expect(await listDocuments('conversations')).toMatchObject([{ id, recipientAddress: '+905559998877', unread: 2 }]);
 });
 
+test("the next owner of a customer's former number gets another contact", async () => {
+  const { createConversation, receiveMessage, runPendingJobs, readDocument } = await backend.createWorkspace();
+  const { contactId, customer } = await createConversation();
+  const content = { type: 'system', system: { type: 'user_changed_number', wa_id: '905559998877' } };
+  await receiveMessage({ ...customer, content });
+  await runPendingJobs();
+
+  const { conversationId } = await receiveMessage({ waId: customer.waId, name: 'Cem Ak', body: 'Hello' });
+
+  expect(await readDocument(`conversations/${conversationId}`)).toMatchObject({ contactName: 'Cem Ak' });
+  expect(await readDocument(`contacts/${contactId}`)).toMatchObject({ phones: ['+905559998877'] });
+});
+
 test('a user id update links the new id to the conversation', async () => {
   const { channel, receiveMessage } = await backend.createWorkspace();
   const { conversationId } = await receiveMessage({ userId: 'TR.1001', body: 'Hello' });

@@ -62,12 +62,14 @@ function parseCustomer(envelope, { value, direction }) {
   const { system } = envelope;
 
   // A system message comes from the customer's previous ids and names the new ones.
-  return createWhatsappCustomer({
-    waId: system?.wa_id ?? system?.new_wa_id ?? waId,
+  const currentWaId = system?.wa_id ?? system?.new_wa_id ?? waId;
+  const customer = createWhatsappCustomer({
+    waId: currentWaId,
     userId: system?.user_id ?? userId,
     previousIds: [system?.previous_user_id, userId, waId],
     name: contact?.profile?.name || contact?.profile?.username || null,
   });
+  return waId && waId !== currentWaId ? { ...customer, formerWaId: waId } : customer;
 }
 
 function createChange(kind, targetExternalId) {
