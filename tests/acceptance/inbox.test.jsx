@@ -10,7 +10,7 @@ const MINUTE_MS = 60000;
 
 // The swipe gesture and this accessibility action run the same callback.
 async function swipeRow(contactName) {
-  await fireWhenPresent(() => screen.getByRole('button', { name: contactName }), 'accessibilityAction', {
+  await fireWhenPresent(() => screen.queryByRole('button', { name: contactName }), 'accessibilityAction', {
     nativeEvent: { actionName: 'swipe' },
   });
 }

@@ -55,7 +55,7 @@ test('a suggested reply and its translation change only the draft', async () => 
 test("an agent translates a customer's message", async () => {
   await openOwnConversation({ body: 'Wo ist mein Paket?' });
 
-  await fireWhenPresent(() => screen.getByRole('article', { name: 'Wo ist mein Paket?' }), 'longPress');
+  await fireWhenPresent(() => screen.queryByRole('article', { name: 'Wo ist mein Paket?' }), 'longPress');
   await pressControl('Translate');
 
   expect(await screen.findByText('[Translated] Wo ist mein Paket?')).toBeOnTheScreen();
@@ -70,7 +70,7 @@ test('without an AI endpoint, the AI actions are hidden', async () => {
   await phone.waitUntilCached('hasAi');
 
   await fillField('Message', 'Hello');
-  await fireWhenPresent(() => screen.getByRole('article', { name: 'Hallo' }), 'longPress');
+  await fireWhenPresent(() => screen.queryByRole('article', { name: 'Hallo' }), 'longPress');
   await pressControl(/^Attach/);
 
   expect(await screen.findByText('Saved replies')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ async function launchWithConversations(memberName) {
 test('a bulk transfer moves only the selected conversations', async () => {
   const { agent, otherAgent, readField } = await launchWithConversations('agent');
 
-  await fireWhenPresent(() => screen.getByRole('button', { name: 'Elif' }), 'longPress');
+  await fireWhenPresent(() => screen.queryByRole('button', { name: 'Elif' }), 'longPress');
   await pressControl('Mateo', 'checkbox');
   await pressControl('Transfer selected');
   await pressControl('Bora Agent', 'radio');
@@ -32,7 +32,7 @@ test('a bulk transfer moves only the selected conversations', async () => {
 
 test('a bulk close reports the conversation whose customer has just written', async () => {
   const { conversations, receiveMessage, readField } = await launchWithConversations('agent');
-  await fireWhenPresent(() => screen.getByRole('button', { name: 'Elif' }), 'longPress');
+  await fireWhenPresent(() => screen.queryByRole('button', { name: 'Elif' }), 'longPress');
   await pressControl('Select all');
   await pressControl('Close selected');
 

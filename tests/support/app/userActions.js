@@ -5,24 +5,35 @@ import { generateTotpCode } from '../../../dev/seed/generateTotpCode';
 
 // Each action waits for its control. A string matches a whole label or text; a RegExp, a part.
 
+// A `getBy…` query would format the whole tree at each failed attempt.
+function printTree(error) {
+  screen.debug();
+  return error;
+}
+
 /** Fires in the same task as the query. After `await findBy…` the element may be unmounted, and ignores events. */
-export async function fireWhenPresent(getElement, eventName, ...eventData) {
-  await waitFor(() => {
-    fireEvent(getElement(), eventName, ...eventData);
-  });
+export async function fireWhenPresent(queryElement, eventName, ...eventData) {
+  function fireOnElement() {
+    const element = queryElement();
+    if (!element) {
+      throw new Error(`No element is present for event ${eventName}`);
+    }
+    fireEvent(element, eventName, ...eventData);
+  }
+  await waitFor(fireOnElement, { onTimeout: printTree });
 }
 
 export function pressControl(name, role = 'button') {
-  return fireWhenPresent(() => screen.getByRole(role, { name, disabled: false }), 'press');
+  return fireWhenPresent(() => screen.queryByRole(role, { name, disabled: false }), 'press');
 }
 
 export function fillField(label, text) {
-  return fireWhenPresent(() => screen.getByLabelText(label), 'changeText', text);
+  return fireWhenPresent(() => screen.queryByLabelText(label), 'changeText', text);
 }
 
 /** Scrolls to the end of a list that has 15 rows. */
 export function scrollToListEnd(label) {
-  return fireWhenPresent(() => screen.getByLabelText(label), 'scroll', {
+  return fireWhenPresent(() => screen.queryByLabelText(label), 'scroll', {
     nativeEvent: { contentOffset: { x: 0, y: 400 }, contentSize: { height: 1150 }, layoutMeasurement: { height: 844 } },
   });
 }
