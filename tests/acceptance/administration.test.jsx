@@ -8,7 +8,7 @@ import { Linking } from 'react-native';
 import { PROJECT_ID } from '../../dev/environment';
 import { createTeam } from '../../dev/seed/factories';
 import { callDevConsole, createWorkspace } from '../support/app/devBackend';
-import { dropNextRequest, holdNextRequest } from '../support/app/network';
+import { dropNextRequest, holdNextRequest, interceptOperation } from '../support/app/network';
 import { openFromMore } from '../support/app/openFromMore';
 import { launchSignedIn, launchSignedOut } from '../support/app/phone';
 import { completeEnrolment, fillField, pressControl, submitPassword } from '../support/app/userActions';
@@ -161,6 +161,16 @@ test('renaming a team keeps a member who was added meanwhile', async () => {
   await waitFor(async () =>
     expect(await readDocument('teams/care')).toMatchObject({ name: 'Customer care', memberIds }),
   );
+});
+
+test('a save that is answered at once closes its form without a question', async () => {
+  await openTeamForm();
+  await fillField('Team name', 'Customer care');
+  interceptOperation('saveTeam', async () => ({ status: 200, json: async () => ({ result: null }) }));
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'People and teams' })).toBeOnTheScreen();
 });
 
 test("a team's edits survive its failed deletion", async () => {

@@ -5,6 +5,10 @@ import { StreamingXmlHttpRequest } from './StreamingXmlHttpRequest';
 
 Object.assign(globalThis, globalThis.nodeGlobals, { XMLHttpRequest: StreamingXmlHttpRequest });
 
+// React Native sets this. Without it React Navigation assumes a server, and updates its listeners after each commit
+// instead of within it.
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true });
+
 // Hermes lacks these, so code that uses them must fail here too.
 ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].forEach((name) => delete Intl[name]);
 Object.defineProperty(globalThis, 'crypto', { value: undefined });
