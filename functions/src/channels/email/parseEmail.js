@@ -9,6 +9,7 @@ import { truncateText } from '@dostika/domain/truncateText';
 import { simpleParser } from 'mailparser';
 
 import { isAutomatedMail, isSystemNotice, parseDeliveryReport } from './automatedMail.js';
+import { extractMailText } from './extractMailText.js';
 import { limitReferences } from './resolveEmailFields.js';
 import { sanitizeInboundHtml } from './sanitizeEmailHtml.js';
 import { splitQuotedText } from './splitQuotedText.js';
@@ -73,25 +74,17 @@ function parseMime(bytes) {
     keepCidLinks: true,
     keepDeliveryStatus: true,
     skipTextToHtml: true,
-    maxHtmlLengthToParse: MAX_HTML_LENGTH,
+    // extractMailText converts the HTML instead.
+    maxHtmlLengthToParse: 0,
     defaultTextCharset: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
   }).catch(() => ({ isUnreadable: true, headerLines: [], attachments: [] }));
-}
-
-// The parser converts HTML to text only when the HTML is the whole mail, not one part of it.
-async function extractText({ text = '', html }) {
-  if (text.trim() !== '' || !html) {
-    return text;
-  }
-  const htmlMail = await parseMime(Buffer.from(`Content-Type: text/html; charset=utf-8\r\n\r\n${html}`));
-  return htmlMail.text ?? '';
 }
 
 /** Parses an RFC 822 source that `ownAddress` received. One that is not readable yields no text, and itself as a file. */
 export async function parseEmail(bytes, ownAddress) {
   const mail = { headerLines: [], ...(await parseMime(bytes)) };
   // Apple Mail marks the position of each attachment with U+FFFC.
-  const text = (await extractText(mail)).replaceAll('\uFFFC', '');
+  const text = extractMailText(mail).replaceAll('\uFFFC', '');
   const html = (mail.html || '').trim();
   const { ownText, quotedText } = splitQuotedText(text);
   const [from = null] = listMailboxes(mail.from);
