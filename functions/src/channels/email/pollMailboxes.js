@@ -5,7 +5,7 @@ import pMap from 'p-map';
 
 import { commitWithRetry, upsertIfUnchanged } from '../../database/commitWithRetry.js';
 import { decodeSnapshot } from '../../database/documents.js';
-import { getChannelRef, getWorkspaceRef } from '../../database/references.js';
+import { createLookupId, getChannelRef, getWorkspaceRef } from '../../database/references.js';
 import { setChannelStatus } from '../setChannelStatus.js';
 import { getMailAccount } from './mailSecrets.js';
 import { storeEmail } from './storeEmail.js';
@@ -36,19 +36,19 @@ function acquireLease({ firestore, getNow }, cursorRef, channel) {
   });
 }
 
-// A first poll and a changed UIDVALIDITY have no usable UID, so they resume by date. Known mail is then deduplicated.
-async function findLastUid(inbox, cursor, connectedAt) {
-  if (cursor.uidValidity === inbox.uidValidity) {
-    return cursor.lastUid;
-  }
-  const mails = await inbox.listMails({ since: new Date((cursor.synchronizedAt ?? connectedAt) - SEARCH_MARGIN_MS) });
+async function findLastUidBefore(inbox, time) {
+  const mails = await inbox.listMails({ since: new Date(time - SEARCH_MARGIN_MS) });
   return mails.reduce((firstUid, { uid }) => Math.min(firstUid, uid), inbox.uidNext) - 1;
 }
 
-async function importNewMails(context, inbox, { channel, cursor, updateCursor, deadline }) {
+async function importNewMails(context, inbox, { account, channel, cursor, updateCursor, deadline }) {
   const startedAt = context.getNow();
-  const { uidValidity } = inbox;
-  let lastUid = await findLastUid(inbox, cursor, channel.connectedAt);
+  // A UID is valid for one login and UIDVALIDITY. Otherwise the poll resumes by date, and known mail is deduplicated.
+  const uidScope = createLookupId(account.imapHost, account.username, inbox.uidValidity);
+  let lastUid =
+    cursor.uidScope === uidScope
+      ? cursor.lastUid
+      : await findLastUidBefore(inbox, cursor.synchronizedAt ?? channel.connectedAt);
   // The range always includes the newest mail, even an old one.
   const mails = (await inbox.listMails({ uid: `${lastUid + 1}:*` })).filter(({ uid }) => uid > lastUid);
 
@@ -58,12 +58,12 @@ async function importNewMails(context, inbox, { channel, cursor, updateCursor, d
       await storeEmail(context, channel, { bytes, receivedAt, isTruncated: size > MAX_MAIL_BYTES });
     }
     lastUid = uid;
-    await updateCursor({ uidValidity, lastUid });
+    await updateCursor({ uidScope, lastUid });
     if (context.getNow() > deadline) {
       return;
     }
   }
-  await updateCursor({ uidValidity, lastUid, synchronizedAt: startedAt });
+  await updateCursor({ uidScope, lastUid, synchronizedAt: startedAt });
 }
 
 // Returns null for an error that the next poll can resolve without an admin.
@@ -96,15 +96,19 @@ export async function pollMailbox(context, deadline = context.getNow() + TIME_BU
   }
 
   let inbox;
+  let failingSinceAt = null;
   try {
-    inbox = await gateways.mail.openInbox(await getMailAccount(context, channelId));
-    await importNewMails(context, inbox, { channel, cursor, updateCursor, deadline });
+    const account = await getMailAccount(context, channelId);
+    inbox = await gateways.mail.openInbox(account);
+    await importNewMails(context, inbox, { account, channel, cursor, updateCursor, deadline });
     if (cursor.refusedAt) {
       await setChannelStatus(workspaceRef, channelId, { status: 'connected', errorReason: null });
       await updateCursor({ refusedAt: null });
     }
   } catch (error) {
-    const errorReason = getChannelErrorReason(error, getNow() - (cursor.synchronizedAt ?? channel.connectedAt));
+    const wasReconnected = channel.status === 'connected' && cursor.refusedAt >= cursor.failingSinceAt;
+    failingSinceAt = wasReconnected ? getNow() : (cursor.failingSinceAt ?? getNow());
+    const errorReason = getChannelErrorReason(error, getNow() - failingSinceAt);
     if (!errorReason) {
       throw error;
     }
@@ -113,7 +117,7 @@ export async function pollMailbox(context, deadline = context.getNow() + TIME_BU
     await updateCursor({ refusedAt: getNow() });
   } finally {
     await inbox?.closeInbox();
-    await updateCursor({ leaseExpiresAt: null });
+    await updateCursor({ leaseExpiresAt: null, failingSinceAt });
   }
   return true;
 }

@@ -34,6 +34,19 @@ test('a changed UIDVALIDITY neither loses nor repeats a mail', async () => {
   expect(await listDocuments('conversations')).toMatchObject([{ unread: 1 }, { unread: 1 }]);
 });
 
+test('another login with the same UIDVALIDITY does not skip its new mail', async () => {
+  const { context, channel, workspaceRef, addToMailbox, listDocuments } = await createMailboxFixture(backend);
+  await addToMailbox();
+  await pollMailbox(context);
+  const account = createFakeMailAccount(`other.${channel.externalAccountId}`);
+  await getChannelSecretRef(workspaceRef, channel.id).set(createMailSecret(context.secretCipher, account));
+  context.gateways.mail.controls.addMail(account.address, Buffer.from('From: cem@example.org\r\n\r\nHello'));
+
+  await pollMailbox(context);
+
+  expect(await listDocuments('conversations')).toHaveLength(2);
+});
+
 test('mail from before the channel was connected is not imported', async () => {
   const { context, addToMailbox, listDocuments } = await createMailboxFixture(backend);
   await addToMailbox({}, Date.now() - 60 * 60 * 1000);
@@ -60,20 +73,26 @@ test('a mail that failed to store is imported by the next poll', async () => {
   expect(await listDocuments('conversations')).toHaveLength(1);
 });
 
-async function pollUnreachableMailbox({ offlineMinutes }) {
+async function pollUnreachableMailbox({ pollMinutes }) {
   const { context, channel, readDocument } = await createMailboxFixture(backend);
   const error = createConnectionError('imap.example.org', { code: 'ENOTFOUND' });
-  jest.spyOn(context.gateways.mail, 'openInbox').mockRejectedValueOnce(error);
-  await Promise.allSettled([pollMailbox({ ...context, getNow: () => Date.now() + offlineMinutes * 60000 })]);
+  jest.spyOn(context.gateways.mail, 'openInbox').mockRejectedValue(error);
+  for (const minutes of pollMinutes) {
+    await Promise.allSettled([pollMailbox({ ...context, getNow: () => Date.now() + minutes * 60000 })]);
+  }
   return readDocument(`channels/${channel.id}`);
 }
 
 test('a server that is unreachable for 5 minutes leaves the channel connected', async () => {
-  expect(await pollUnreachableMailbox({ offlineMinutes: 5 })).toMatchObject({ status: 'connected' });
+  expect(await pollUnreachableMailbox({ pollMinutes: [0, 5] })).toMatchObject({ status: 'connected' });
+});
+
+test('one failure after a day without polls leaves the channel connected', async () => {
+  expect(await pollUnreachableMailbox({ pollMinutes: [24 * 60] })).toMatchObject({ status: 'connected' });
 });
 
 test('a server that is unreachable for 31 minutes puts the channel in error', async () => {
-  expect(await pollUnreachableMailbox({ offlineMinutes: 31 })).toMatchObject({
+  expect(await pollUnreachableMailbox({ pollMinutes: [0, 15, 31] })).toMatchObject({
     status: 'error',
     errorReason: 'mail-unreachable',
   });
