@@ -12,8 +12,8 @@ export function removeFormerNumber(context, { channelId, contactId, formerWaId, 
 
   return commitWithRetry(firestore, async (batch) => {
     batch.delete(getConversationKeyRef(workspaceRef, channelId, formerWaId));
-    const snapshot = await getContactRef(workspaceRef, contactId).get();
-    if (snapshot.exists) {
+    const snapshot = contactId && (await getContactRef(workspaceRef, contactId).get());
+    if (snapshot?.exists) {
       await saveContact(context, batch, snapshot, {
         handles: snapshot.get('handles').filter((handle) => !isFormerHandle(handle)),
         phones: snapshot.get('phones').filter((phone) => !formerPhones.includes(phone)),

@@ -15,6 +15,7 @@ import { countCustomerMessage, countFirstResponse } from '../teamOverview/conver
 import { saveConversation } from './conversationLookup.js';
 import { findMessageByExternalId } from './findMessageByExternalId.js';
 import { linkContact } from './linkContact.js';
+import { isBeforeNumberChange, recordCustomerNumber } from './numberChanges.js';
 
 const MAX_GROUP_TITLE_NAMES = 8;
 
@@ -25,23 +26,20 @@ function getGroupFields(conversation, { groupId, customer }) {
   return { isGroup: true, recipientAddress: groupId, participantNames, contactName: participantNames.join(', ') };
 }
 
-async function getCustomerFields(context, batch, conversation, { channelType, customer, at }) {
-  if (!customer) {
+async function getCustomerFields(context, batch, lookup, { channelType, customer, at }) {
+  const { conversation } = lookup;
+  if (!customer || isBeforeNumberChange(conversation, at)) {
     return {};
   }
-  const link = await linkContact(context, batch, { channelType, customer, contactId: conversation.contactId });
-  if (customer.formerWaId) {
-    const { formerWaId, phones } = customer;
-    addJob(batch, context, 'customerNumberChanged', {
-      channelId: context.channelId,
-      contactId: link.contactId,
-      formerWaId,
-      phones,
-    });
-  }
+  const link = await linkContact(context, batch, { channelType, customer, contactId: conversation?.contactId });
   // A delayed message must not restore an address that the customer has left.
-  const isLatestAddress = at >= (conversation.addressConfirmedAt ?? 0);
-  return { ...link, ...(isLatestAddress && { recipientAddress: customer.address, addressConfirmedAt: at }) };
+  const isLatestAddress = at >= (conversation?.addressConfirmedAt ?? 0);
+  const canChangeNumber = isLatestAddress || Boolean(customer.formerWaId);
+  return {
+    ...link,
+    ...(isLatestAddress && { recipientAddress: customer.address, addressConfirmedAt: at }),
+    ...(canChangeNumber && recordCustomerNumber(context, batch, { lookup, customer, contactId: link.contactId, at })),
+  };
 }
 
 async function findQuotedMessage(context, conversationId, quotedExternalId) {
@@ -84,7 +82,7 @@ export async function addChannelMessage(context, batch, { lookup, event }) {
   const conversation = lookup.conversation ?? createConversation({ channelId: context.channelId, channelType });
 
   const [participantFields, quotedMessage] = await Promise.all([
-    groupId ? getGroupFields(conversation, event) : getCustomerFields(context, batch, conversation, event),
+    groupId ? getGroupFields(conversation, event) : getCustomerFields(context, batch, lookup, event),
     findQuotedMessage(context, conversationRef.id, event.quotedExternalId),
   ]);
   const messageRef = conversationRef.collection('messages').doc();

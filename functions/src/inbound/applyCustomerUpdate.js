@@ -1,6 +1,7 @@
 import { commitWithRetry } from '../database/commitWithRetry.js';
 import { findConversationByKeys, saveConversation } from './conversationLookup.js';
 import { linkContact } from './linkContact.js';
+import { recordCustomerNumber } from './numberChanges.js';
 
 /** Records a known customer's new ids or preferences. */
 export async function applyCustomerUpdate(context, { channelType, customer, conversationFields }) {
@@ -13,6 +14,9 @@ export async function applyCustomerUpdate(context, { channelType, customer, conv
     if (contactId) {
       await linkContact(context, batch, { channelType, customer, contactId });
     }
-    saveConversation(batch, lookup, conversationFields);
+    const numberFields =
+      conversationFields.recipientAddress &&
+      recordCustomerNumber(context, batch, { lookup, customer, contactId, at: context.getNow() });
+    saveConversation(batch, lookup, { ...conversationFields, ...numberFields });
   });
 }

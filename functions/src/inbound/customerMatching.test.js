@@ -69,6 +69,70 @@ test("the next owner of a customer's former number gets another contact", async 
   expect(await readDocument(`contacts/${contactId}`)).toMatchObject({ phones: ['+905559998877'] });
 });
 
+describe('after a number change that names only the new business-scoped id', () => {
+  const FORMER_IDS = { waId: '905551112233', userId: 'TR.1001' };
+
+  function deliverNotice({ channel }) {
+    const system = { type: 'user_changed_user_id', previous_user_id: FORMER_IDS.userId, user_id: 'TR.2002' };
+    const value = { messages: [{ id: 'wamid.notice', type: 'system', system }] };
+    return backend.fakeMeta.deliverWebhook(createWhatsappWebhook(channel, [value], 'messages'));
+  }
+
+  function deliverUpdate({ channel }) {
+    const update = { wa_id: '905559998877', user_id: { previous: FORMER_IDS.userId, current: 'TR.2002' } };
+    const value = { user_id_update: [update] };
+    return backend.fakeMeta.deliverWebhook(createWhatsappWebhook(channel, [value], 'user_id_update'));
+  }
+
+  async function changeNumber(deliverChange) {
+    const workspace = await backend.createWorkspace();
+    const conversation = await workspace.createConversation(FORMER_IDS);
+    await deliverChange(workspace);
+    await workspace.runPendingJobs();
+    return { ...workspace, conversation };
+  }
+
+  test.each([
+    ['a system message', deliverNotice],
+    ['a user id update', deliverUpdate],
+  ])("in %s, the number's next owner gets another conversation", async (description, deliverChange) => {
+    const { conversation, receiveMessage } = await changeNumber(deliverChange);
+
+    const { conversationId } = await receiveMessage({ waId: FORMER_IDS.waId, body: 'Hello' });
+
+    expect(conversationId).not.toBe(conversation.id);
+  });
+
+  test('a customer who had hidden their number does not share a conversation with its next owner', async () => {
+    const { conversation, receiveMessage } = await changeNumber(async (workspace) => {
+      await workspace.receiveMessage({ userId: FORMER_IDS.userId, body: 'Hello' });
+      await deliverUpdate(workspace);
+    });
+
+    const { conversationId } = await receiveMessage({ waId: FORMER_IDS.waId, body: 'Hello' });
+
+    expect(conversationId).not.toBe(conversation.id);
+  });
+
+  test('a delayed message does not link the former number again', async () => {
+    const { conversation, receiveMessage, readDocument } = await changeNumber(deliverUpdate);
+    await receiveMessage({ ...FORMER_IDS, body: 'Delayed', at: Date.now() - 60000 });
+
+    const { conversationId } = await receiveMessage({ waId: FORMER_IDS.waId, body: 'Hello' });
+
+    expect((await readDocument(`conversations/${conversationId}`)).contactId).not.toBe(conversation.contactId);
+  });
+
+  test('a second notice of the change keeps the new number', async () => {
+    const workspace = await changeNumber(deliverUpdate);
+
+    await deliverNotice(workspace);
+    await workspace.runPendingJobs();
+
+    expect(await workspace.listDocuments('contacts')).toMatchObject([{ phones: ['+905559998877'] }]);
+  });
+});
+
 test('a user id update links the new id to the conversation', async () => {
   const { channel, receiveMessage } = await backend.createWorkspace();
   const { conversationId } = await receiveMessage({ userId: 'TR.1001', body: 'Hello' });

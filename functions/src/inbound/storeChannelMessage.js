@@ -5,6 +5,7 @@ import { addChannelMessage } from './addChannelMessage.js';
 import { addMessageChange } from './addMessageChange.js';
 import { findConversationById, findConversationByKeys } from './conversationLookup.js';
 import { findMessageByExternalId } from './findMessageByExternalId.js';
+import { isBeforeNumberChange } from './numberChanges.js';
 
 // An edit or deletion can arrive before its original. It is stored in the original's stead, which then is a duplicate.
 async function reserveOriginalId({ workspaceRef, channelId }, batch, change, messageIds) {
@@ -14,10 +15,12 @@ async function reserveOriginalId({ workspaceRef, channelId }, batch, change, mes
   }
 }
 
-function findEventConversation(context, { conversationId, groupId, customer }) {
-  return conversationId === undefined
-    ? findConversationByKeys(context, groupId ? [groupId] : customer.externalIds)
-    : findConversationById(context, conversationId);
+async function findEventConversation(context, { conversationId, groupId, customer, at }) {
+  if (conversationId !== undefined) {
+    return findConversationById(context, conversationId);
+  }
+  const lookup = await findConversationByKeys(context, groupId ? [groupId] : customer.externalIds);
+  return isBeforeNumberChange(lookup.conversation, at) ? { ...lookup, missingKeyRefs: [] } : lookup;
 }
 
 /** Stores a `message` event once, in one atomic commit, and returns `{ conversationId, messageId }`. */

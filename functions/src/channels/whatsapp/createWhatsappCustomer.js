@@ -8,6 +8,7 @@ export function createWhatsappCustomer({ waId, userId, name = null, previousIds 
   const phones = getWhatsappPhoneVariants(waId ?? '');
   return {
     externalIds: [...new Set([...previousIds, userId, waId].filter(Boolean))],
+    waId,
     phones,
     name,
     // Without the plus sign, Meta may prepend the business's own country code.
