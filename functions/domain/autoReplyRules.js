@@ -9,9 +9,9 @@ export function getAiRun({ aiRun, slaStartedAt }) {
   return aiRun?.slaStartedAt === slaStartedAt ? aiRun : { slaStartedAt, replyCount: 0, isHandedOff: false };
 }
 
-// A reply from the provider's own app assigns nobody. `unansweredSinceAt` is null after a conversation's first reply.
-function isPersonAnswering({ unansweredSinceAt, lastReplyAt }, now) {
-  return !unansweredSinceAt && isWithinStandardWindow(lastReplyAt, now);
+// A reply from the provider's own app neither assigns nor opens the conversation.
+function isPersonAnswering({ closedAt = 0, lastReplyAt }, now) {
+  return lastReplyAt > closedAt && isWithinStandardWindow(lastReplyAt, now);
 }
 
 function canAiReply({ channel, conversation, message }, now) {

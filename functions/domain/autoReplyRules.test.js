@@ -21,9 +21,10 @@ test('the AI answers a question that a photo without a caption follows', () => {
 });
 
 test.each([
-  ['an hour ago', { lastReplyAt: NOW - HOUR_MS, unansweredSinceAt: null }, []],
-  ['25 hours ago', { lastReplyAt: NOW - 25 * HOUR_MS, unansweredSinceAt: null }, ['ai']],
-  ['before the conversation reopened', { lastReplyAt: NOW - HOUR_MS, unansweredSinceAt: NOW }, ['ai']],
+  ['an hour ago', { lastReplyAt: NOW - HOUR_MS }, []],
+  ['25 hours ago', { lastReplyAt: NOW - 25 * HOUR_MS }, ['ai']],
+  ['before Close', { lastReplyAt: NOW - 2 * HOUR_MS, closedAt: NOW - HOUR_MS }, ['ai']],
+  ['after Close', { lastReplyAt: NOW - HOUR_MS, closedAt: NOW - 2 * HOUR_MS }, []],
 ])("a person's reply %s decides whether the AI answers", (description, fields, expectedKinds) => {
   expect(listKindsForQuestion(applyInboundMessage(createConversation(fields), QUESTION))).toEqual(expectedKinds);
 });

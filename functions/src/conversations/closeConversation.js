@@ -67,7 +67,7 @@ export const closeConversation = {
       const counterFields = countClose(transaction, workspaceRef, { closeTag, at });
       transaction.update(
         conversationRef,
-        encodeWithUpdatedAt({ status: 'closed', closeTag, ...createSlaFields(null), ...counterFields }),
+        encodeWithUpdatedAt({ status: 'closed', closedAt: at, closeTag, ...createSlaFields(null), ...counterFields }),
       );
       addAssignmentEvent(transaction, conversationRef, { eventName: 'closed', actorId: user.id, closeTag, at });
     });
