@@ -73,6 +73,43 @@ test('the chat survives a reload', async () => {
   expect(await readStoredTexts(1)).toEqual(['Hello']);
 });
 
+describe('two days after the last message', () => {
+  async function reloadAfterTwoDays() {
+    const fixture = await openChat();
+    await submitText('Hello');
+    await readStoredTexts(1);
+    await page.keyboard.press('Escape');
+    await fixture.sendReply();
+    await page.clock.setFixedTime(Date.now() + 2 * 24 * 60 * 60 * 1000);
+    await page.addInitScript(() => {
+      const sendRequest = globalThis.fetch;
+      globalThis.pollCount = 0;
+      globalThis.fetch = (url, options) => {
+        globalThis.pollCount += String(url).endsWith('/updates') ? 1 : 0;
+        return sendRequest(url, options);
+      };
+    });
+    await page.reload();
+    await page.getByRole('button', { name: 'Open chat' }).getByText('1').waitFor();
+    return fixture;
+  }
+
+  test('a closed chat loads its unread count and stops polling', async () => {
+    await reloadAfterTwoDays();
+
+    expect(await page.evaluate(() => globalThis.pollCount)).toBe(1);
+  });
+
+  test('an opened chat receives replies again', async () => {
+    const { sendReply } = await reloadAfterTwoDays();
+    await page.getByRole('button', { name: 'Open chat' }).click();
+
+    await sendReply();
+
+    expect(await readStoredTexts(3)).toEqual(['Hello', 'On its way', 'On its way']);
+  });
+});
+
 test('a file reaches the conversation', async () => {
   const { listThread } = await openChat();
 

@@ -8,8 +8,11 @@ function generateId() {
   return crypto.getRandomValues(new Uint32Array(4)).join('-');
 }
 
-/** The state of one visitor's chat. `onChange` runs after each change of `state`. */
-export function createChat({ getProfile, onChange }) {
+/**
+ * The state of one visitor's chat. `onChange` runs after each change of `state`. `pollMessages` loads the messages,
+ * and then waits for more while `shouldKeepPolling` returns true.
+ */
+export function createChat({ getProfile, shouldKeepPolling, onChange }) {
   const state = { messages: [], unsentEntries: [], isConnected: true };
   let isPolling = false;
   let sendQueue = Promise.resolve();
@@ -29,7 +32,7 @@ export function createChat({ getProfile, onChange }) {
     isPolling = true;
     let version;
     let backoffMs = FIRST_BACKOFF_MS;
-    while (getToken() && version !== null) {
+    while (getToken() && version !== null && (version === undefined || shouldKeepPolling())) {
       try {
         const update = await postRequest('updates', { version });
         version = update.version;

@@ -5,6 +5,8 @@ import { MAX_FILE_BYTES } from './limits.js';
 import { renderMessages } from './renderMessages.js';
 import { WIDGET_TEXTS } from './texts.js';
 
+const ACTIVE_CHAT_MS = 24 * 60 * 60 * 1000;
+
 function chooseLanguage(defaultLanguage) {
   return [document.documentElement.lang, ...navigator.languages, defaultLanguage, 'en']
     .map((tag) => tag.split('-')[0].toLowerCase())
@@ -16,7 +18,24 @@ function startWidget(settings) {
   const texts = WIDGET_TEXTS[language];
   const view = createView({ settings, texts, language });
   const { panel, launcher, form, textInput, fileInput } = view;
-  const chat = createChat({ getProfile: () => Object.fromEntries(new FormData(form)), onChange: renderChat });
+  const chat = createChat({
+    getProfile: () => Object.fromEntries(new FormData(form)),
+    shouldKeepPolling,
+    onChange: renderChat,
+  });
+
+  // Each poll costs reads and holds a request open, and a visitor keeps the token for months.
+  function shouldKeepPolling() {
+    const hasRecentMessage = chat.state.messages.some(({ at }) => at > Date.now() - ACTIVE_CHAT_MS);
+    return !document.hidden && (!panel.hidden || hasRecentMessage);
+  }
+
+  function refreshChat() {
+    renderChat();
+    if (!document.hidden) {
+      chat.pollMessages();
+    }
+  }
 
   function renderChat() {
     chat.reportReceipt(panel.hidden || document.hidden ? 'delivered' : 'read');
@@ -31,7 +50,7 @@ function startWidget(settings) {
     panel.hidden = !isOpen;
     launcher.hidden = isOpen;
     (isOpen ? textInput : launcher).focus();
-    renderChat();
+    refreshChat();
   }
 
   function sendContent(content) {
@@ -76,7 +95,7 @@ function startWidget(settings) {
   fileInput.addEventListener('change', submitFile);
   form.addEventListener('submit', submitText);
   panel.addEventListener('keydown', handleKeyDown);
-  document.addEventListener('visibilitychange', renderChat);
+  document.addEventListener('visibilitychange', refreshChat);
   chat.pollMessages();
 }
 
