@@ -2,6 +2,8 @@ import { findDuplicate, indexAddresses } from './contactMerging.js';
 import { convertContactRow } from './contactRows.js';
 
 export const IMPORT_BATCH_SIZE = 100;
+// The search tokens of each phone, email and tag are index entries, which count toward a commit's limit of 10 MiB.
+const MAX_BATCH_VALUE_COUNT = 1000;
 
 /** Returns a function that adds `contact` or `refusal` to each row of a file in turn. It refuses a repeated contact. */
 export function createRowConverter(options) {
@@ -42,8 +44,23 @@ export function createContactImport(rows, options, sendContacts) {
     }
   }
 
+  function convertNextRows() {
+    const convertedRows = [];
+    let valueCount = 0;
+    for (const row of rows.slice(processedCount, processedCount + IMPORT_BATCH_SIZE)) {
+      const convertedRow = convertRow(row);
+      const { phones = [], emails = [], tags = [] } = convertedRow.contact ?? {};
+      convertedRows.push(convertedRow);
+      valueCount += phones.length + emails.length + tags.length;
+      if (valueCount >= MAX_BATCH_VALUE_COUNT) {
+        break;
+      }
+    }
+    return convertedRows;
+  }
+
   async function importNextBatch() {
-    pendingRows ??= rows.slice(processedCount, processedCount + IMPORT_BATCH_SIZE).map(convertRow);
+    pendingRows ??= convertNextRows();
     const validRows = pendingRows.filter(({ contact }) => contact);
     const outcomes = validRows.length > 0 ? (await sendContacts(validRows.map(({ contact }) => contact))).outcomes : [];
 

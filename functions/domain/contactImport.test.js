@@ -51,6 +51,18 @@ test.each([
   await expect(readContacts(createContent())).rejects.toMatchObject({ details: { reason } });
 });
 
+test('contacts with 20 addresses and tags each are sent in batches of 50', async () => {
+  const sendContacts = jest.fn(acceptContacts);
+  const listValues = (formatValue) => `"${Array.from({ length: 10 }, (_, index) => formatValue(index))}"`;
+  const rows = Array.from({ length: 100 }, (_, rowIndex) =>
+    ['Ece', listValues((index) => `ece${rowIndex}.${index}@example.org`), listValues((index) => `tag${index}`)].join(),
+  );
+
+  await importCsv(['Name,Email,Tags', ...rows].join('\n'), sendContacts);
+
+  expect(sendContacts.mock.calls.map(([contacts]) => contacts.length)).toEqual([50, 50]);
+});
+
 test('a file of 50,000 rows is read in full', () => {
   const { rows } = readContactTable(Buffer.from(`Title\nName,Phone\n${'Ece,05551112233\n'.repeat(50000)}`));
 
