@@ -10,6 +10,8 @@ const FIREBASE_SETTING_NAMES = {
   region: 'FIREBASE_REGION',
 };
 
+// The stores refuse a build whose number they already have.
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#028578';
 const MICROPHONE_PERMISSION = permissionPrompts.en.NSMicrophoneUsageDescription;
 const applicationId = process.env.APPLICATION_ID ?? 'com.dostika.app';
@@ -31,11 +33,13 @@ const appConfig = {
   locales: Object.fromEntries(Object.entries(permissionPrompts).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: false,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: applicationId,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     // WebRTC needs the first two, and punctual reminders the third. Their libraries declare none.
     permissions: ['ACCESS_NETWORK_STATE', 'MODIFY_AUDIO_SETTINGS', 'SCHEDULE_EXACT_ALARM'],

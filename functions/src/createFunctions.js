@@ -33,9 +33,11 @@ export function createFunctions({ runtimeOptions, minInstances = 0, loadConfigur
       handleAttachmentRequest(services, request, response),
     ),
 
-    // Each waiting visitor holds a request open, so this function keeps the default concurrency.
-    serveLiveChat: onRequest({ ...runtimeOptions, memory: '1GiB', cors: false }, (request, response) =>
-      handleLiveChatRequest(services, request, response),
+    // Each waiting visitor holds a request open, so this function keeps the default concurrency. The timeout is
+    // that of the widget's upload.
+    serveLiveChat: onRequest(
+      { ...runtimeOptions, memory: '1GiB', timeoutSeconds: 120, cors: false },
+      (request, response) => handleLiveChatRequest(services, request, response),
     ),
 
     receiveMetaWebhook: onRequest({ ...runtimeOptions, minInstances, cors: false }, (request, response) =>

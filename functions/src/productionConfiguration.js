@@ -57,7 +57,10 @@ export function loadConfiguration() {
         }),
         push: createPushGateway({ ...dependencies, pushRelay, bundleId: values.APPLICATION_ID }),
         pushRelay,
-        systemMailer: values.SMTP_URL ? createSystemMailer({ smtpUrl: values.SMTP_URL, from: values.MAIL_FROM }) : null,
+        systemMailer:
+          values.SMTP_URL && values.MAIL_FROM
+            ? createSystemMailer({ smtpUrl: values.SMTP_URL, from: values.MAIL_FROM })
+            : null,
       };
     },
   };
