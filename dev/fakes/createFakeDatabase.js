@@ -1,7 +1,7 @@
 import initializeSqlite from 'sql.js/dist/sql-wasm-inline.js';
 
 // The expo-sqlite methods that the cache calls.
-function wrapConnection(connection, onClose) {
+function wrapConnection(connection) {
   return {
     execAsync: async (sql) => connection.exec(sql),
     runAsync: async (sql, parameters) => connection.run(sql, parameters),
@@ -19,7 +19,6 @@ function wrapConnection(connection, onClose) {
         throw error;
       }
     },
-    closeAsync: async () => onClose(),
   };
 }
 
@@ -27,21 +26,14 @@ function wrapConnection(connection, onClose) {
 export function createFakeDatabase() {
   let sqlite;
   let database = null;
-  let isOpen = false;
 
   return {
     async openDatabase() {
       sqlite = await initializeSqlite();
       database ??= new sqlite.Database();
-      isOpen = true;
-      return wrapConnection(database, () => {
-        isOpen = false;
-      });
+      return wrapConnection(database);
     },
     async deleteDatabase() {
-      if (isOpen) {
-        throw new Error('The database is open and cannot be deleted');
-      }
       database = null;
     },
     controls: {

@@ -51,9 +51,7 @@ export function createDocumentCache(database, { onReset }) {
   let lastTask = Promise.resolve();
 
   async function deleteFile() {
-    const openConnection = connection;
     connection = null;
-    await openConnection?.closeAsync();
     await database.deleteDatabase();
   }
 
