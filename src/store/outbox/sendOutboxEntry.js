@@ -1,4 +1,4 @@
-import { writeOwnedDocument } from '../../services/firebase/writeOwnedDocument';
+import { commitOwnedDocument } from '../../services/firebase/writeOwnedDocument';
 import { selectStoredCollection } from '../documents/documentSelectors';
 import { documentsReceived, documentsRemoved } from '../documents/documentsSlice';
 import { getWorkspace } from '../documents/documentThunks';
@@ -46,7 +46,7 @@ function sendOwnerWrite({ documentKey, fields, isCreation }) {
   return async (dispatch, getState, { firebaseClient }) => {
     const { collectionPath, id } = documentKey;
     try {
-      await writeOwnedDocument(getWorkspace(getState(), firebaseClient), documentKey, fields);
+      await commitOwnedDocument(getWorkspace(getState(), firebaseClient), documentKey, fields);
     } catch (error) {
       if (error.reason === 'permission-denied') {
         await dispatch(verifySession());
