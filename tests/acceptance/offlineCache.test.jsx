@@ -4,6 +4,7 @@ import { createWorkspace } from '../support/app/devBackend';
 import { openOwnConversation } from '../support/app/openOwnConversation';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl, sendReply, signIn, signOut } from '../support/app/userActions';
+import { waitUntil } from '../support/waitUntil';
 
 async function expireIdToken({ keyValueStorage }) {
   const key = (await keyValueStorage.getAllKeys()).find((candidate) => candidate.startsWith('firebase:authUser'));
@@ -43,6 +44,22 @@ test('a cached conversation that was transferred meanwhile leaves Mine', async (
   await phone.launchApp();
 
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+test('a conversation below the first page that was transferred meanwhile leaves the badge', async () => {
+  const { agent, otherAgent, createConversation, runOperationAs } = await createWorkspace();
+  const { id } = await createConversation({ assignee: agent, at: Date.now() - 60000 });
+  await Promise.all(Array.from({ length: 15 }, () => createConversation({ assignee: agent })));
+  const phone = await launchSignedIn(agent);
+  const { controls } = phone.adapters.systemNotifications;
+  await waitUntil(() => controls.getBadgeCount() === 16);
+  await phone.waitUntilCached(id);
+  await phone.stopApp();
+  await runOperationAs(agent, 'transferConversation', { conversationId: id, userId: otherAgent.id });
+
+  await phone.launchApp();
+
+  await waitFor(() => expect(controls.getBadgeCount()).toBe(15));
 });
 
 test('a corrupt cache is rebuilt, and the queued reply is still sent', async () => {

@@ -7,7 +7,7 @@ import { countDocuments, fetchQuery } from '../documents/documentThunks';
 import { createThreadQuery } from '../messages/messageQueries';
 import { selectSessionUser } from '../session/sessionSlice';
 import { listOfflineQueries } from './offlineQueries';
-import { selectOwnConversations } from './offlineThreads';
+import { createOwnConversationsQuery, selectOwnConversations } from './offlineThreads';
 
 // This collection exists only on the phone. It is cached with the documents that it describes, and lost with them.
 const CURSORS_PATH = 'syncCursors';
@@ -63,10 +63,12 @@ export function prefetchQuery(definition) {
 }
 
 export function prefetchLists() {
-  return (dispatch, getState) =>
-    Promise.all(
-      listOfflineQueries(selectSessionUser(getState())).map((definition) => dispatch(prefetchQuery(definition))),
-    );
+  return async (dispatch, getState) => {
+    const user = selectSessionUser(getState());
+    await Promise.all(listOfflineQueries(user).map((definition) => dispatch(prefetchQuery(definition))));
+    // A conversation that was transferred to a teammate no longer matches any of the user's queries.
+    await dispatch(removeDeletedDocuments(createOwnConversationsQuery(user.id)));
+  };
 }
 
 /** Fetches the new messages of each of the user's open conversations whose last message is not on the phone. */
