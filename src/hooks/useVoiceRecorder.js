@@ -29,7 +29,7 @@ function setRecordingAllowed(allowsRecording) {
 /**
  * `recording` is null or `{ durationMs, recentLevels }`. A finished recording goes to `onRecord` as a draft file.
  * When the microphone is not allowed, `startRecording` calls `onPermissionDenied('microphone')`. A recording finishes
- * when `isHidden` becomes true.
+ * when `isHidden` becomes true, a call starts or the user leaves the app.
  */
 export function useVoiceRecorder({ isHidden, onRecord, onPermissionDenied }) {
   const dispatch = useDispatch();
@@ -88,7 +88,7 @@ export function useVoiceRecorder({ isHidden, onRecord, onPermissionDenied }) {
         },
     );
     // iOS halts the recorder for a mobile call, and when a voice message starts to play.
-    if (!isRecorderRunning || durationMillis >= MAX_DURATION_MS || !isInForeground || isInCall || isHidden) {
+    if (!isRecorderRunning || durationMillis >= MAX_DURATION_MS) {
       stopRecording();
     }
   });
@@ -103,6 +103,14 @@ export function useVoiceRecorder({ isHidden, onRecord, onPermissionDenied }) {
       setRecordingAllowed(false).catch(reportError);
     };
   }, [isRecording]);
+
+  // Android pauses timers in the background, so this cannot wait for the next sample.
+  const shouldStop = isRecording && (!isInForeground || isInCall || isHidden);
+  useEffect(() => {
+    if (shouldStop) {
+      stopRecording();
+    }
+  }, [shouldStop, stopRecording]);
 
   return { recording, startRecording, stopRecording };
 }

@@ -142,6 +142,18 @@ test('a recording that the system halts is kept for review', async () => {
   expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
+test('leaving the app finishes a recording at once', async () => {
+  const { phone } = await openOwnConversation();
+  const { stop } = EXPO_AUDIO_MOCK.useAudioRecorder();
+  await pressControl('Record a voice message');
+  await screen.findByRole('timer');
+  stop.mockClear();
+
+  await phone.setAppState('background');
+
+  expect(stop).toHaveBeenCalledTimes(1);
+});
+
 describe('when a supervisor closes the conversation', () => {
   test('a picked file is still in the draft after Reopen', async () => {
     const fixture = await openOwnConversation();

@@ -33,7 +33,7 @@ export default function Composer({
   const textDirection = text ? getTextDirection(text) : direction;
   const action =
     isEmpty && onRecord
-      ? { icon: 'mic', label: t('voiceNotes.record'), onPress: onRecord }
+      ? { icon: 'mic', label: t('voiceNotes.record'), ignoresDoubleTap: true, onPress: onRecord }
       : { icon: 'send', label: t('thread.send'), isDisabled: isEmpty || Boolean(errorText), onPress: onSend };
 
   return (

@@ -1,19 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import Banner from '../Banner';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import ComposerButton from './ComposerButton';
 
 const HEIGHT = 52;
 
-/** A pill that holds `children`, beside the round button that `action`, `{ icon, label, isDisabled?, onPress }`, describes. */
+/** A pill that holds `children`, beside a ComposerButton with the props in `action`. */
 export default function ComposerFrame({ header, errorText, isNote = false, action, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const enabledColor = isNote ? colors.warning : colors.primary;
   const pillColors = isNote
     ? { backgroundColor: colors.warningContainer, borderColor: colors.warningBorder }
     : { backgroundColor: colors.incomingBubble, borderColor: colors.incomingBubble };
@@ -24,14 +22,7 @@ export default function ComposerFrame({ header, errorText, isNote = false, actio
       {header}
       <View style={styles.controls}>
         <View style={[styles.pill, pillColors]}>{children}</View>
-        <Touchable
-          aria-label={action.label}
-          disabled={action.isDisabled}
-          style={[styles.button, { backgroundColor: action.isDisabled ? colors.incomingBubble : enabledColor }]}
-          onPress={() => action.onPress()}
-        >
-          <Icon name={action.icon} size={22} color={action.isDisabled ? 'textSecondary' : 'onPrimary'} />
-        </Touchable>
+        <ComposerButton {...action} size={HEIGHT} isNote={isNote} />
       </View>
     </View>
   );
@@ -49,5 +40,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: HEIGHT / 2,
   },
-  button: { width: HEIGHT, height: HEIGHT, borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,22 @@ import IconButton from '../IconButton';
 import { BUBBLE_PALETTES } from './bubblePalettes';
 import ComposerFrame from './ComposerFrame';
 
+function RecordingIndicator({ recording, palette }) {
+  const { t } = useTranslation();
+  // The automatic screen lock would end the recording.
+  useKeepAwake('voice-note', { suppressDeactivateWarnings: true });
+
+  return (
+    <View accessible role="timer" aria-label={t('voiceNotes.recording')} style={styles.recording}>
+      <Icon name="ellipse" size={10} color="danger" />
+      <AppText size="title" style={styles.duration}>
+        {formatPlaybackTime(recording.durationMs / 1000)}
+      </AppText>
+      <WaveformBars levels={recording.recentLevels} progress={1} palette={palette} />
+    </View>
+  );
+}
+
 /** Replaces the text field while `draft` records a voice note, and then while the user reviews it. */
 export default function VoiceNoteBar({ draft, header, isNote }) {
   const { t } = useTranslation();
@@ -18,7 +35,13 @@ export default function VoiceNoteBar({ draft, header, isNote }) {
   const palette = isNote ? BUBBLE_PALETTES.internal : BUBBLE_PALETTES.in;
   const action = recording
     ? { icon: 'stop', label: t('voiceNotes.stop'), onPress: draft.stopRecording }
-    : { icon: 'send', label: t('thread.send'), isDisabled: Boolean(errorText), onPress: draft.sendDraft };
+    : {
+        icon: 'send',
+        label: t('thread.send'),
+        isDisabled: Boolean(errorText),
+        ignoresDoubleTap: true,
+        onPress: draft.sendDraft,
+      };
 
   return (
     <ComposerFrame header={header} errorText={errorText} isNote={isNote} action={action}>
@@ -30,13 +53,7 @@ export default function VoiceNoteBar({ draft, header, isNote }) {
         onPress={() => (recording ? draft.stopRecording({ shouldDiscard: true }) : draft.removeFiles(files))}
       />
       {recording ? (
-        <View accessible role="timer" aria-label={t('voiceNotes.recording')} style={styles.recording}>
-          <Icon name="ellipse" size={10} color="danger" />
-          <AppText size="title" style={styles.duration}>
-            {formatPlaybackTime(recording.durationMs / 1000)}
-          </AppText>
-          <WaveformBars levels={recording.recentLevels} progress={1} palette={palette} />
-        </View>
+        <RecordingIndicator recording={recording} palette={palette} />
       ) : (
         <View style={styles.review}>
           <AudioAttachment key={files[0].id} attachment={files[0]} palette={palette} />
