@@ -70,5 +70,11 @@ export function useDraft(draftId, defaultText = '') {
     }
   }
 
-  return { text, setText, submitDraft };
+  /** Also works after the component has unmounted. */
+  function clearDraft() {
+    setText('');
+    saveLatestText();
+  }
+
+  return { text, setText, submitDraft, clearDraft };
 }

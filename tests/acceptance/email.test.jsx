@@ -52,6 +52,26 @@ test('a draft keeps its formatting after the editor is closed', async () => {
   expect(await screen.findByLabelText('Write your email')).toHaveDisplayValue('<i>Later</i>');
 });
 
+test('leaving the editor during a send keeps its headers out of the next reply', async () => {
+  const { phone, waitForSentMail } = await openEmailThread();
+  const { keyValueStorage } = phone.adapters;
+  const { setItem } = keyValueStorage;
+  await pressControl('Reply by email');
+  await fillField('Write your email', 'Attached');
+  keyValueStorage.setItem = async (key, value) => {
+    if (key.includes('outbox')) {
+      await waitUntil(() => !screen.queryByLabelText('Write your email', { includeHiddenElements: true }));
+    }
+    return setItem(key, value);
+  };
+
+  await pressControl('Send');
+  await pressControl('Back');
+  await waitForSentMail();
+
+  expect((await keyValueStorage.getAllKeys()).filter((key) => key.includes('emails/'))).toEqual([]);
+});
+
 test('a slash inserts a saved reply after formatted text', async () => {
   const { supervisor, runOperationAs } = await openEmailThread();
   await runOperationAs(supervisor, 'saveSavedReply', { replyId: 'one', shortcut: 'thanks', body: 'Thank you' });

@@ -37,7 +37,7 @@ export function useEmailDraft({ draftId, defaultHeaders, onSend }) {
     async onSend(content) {
       const { html, ...headers } = form.getValues();
       await onSend({ ...content, email: { ...emailFormSchema.parse(headers), html } });
-      savedValues.setText('');
+      savedValues.clearDraft();
     },
   });
 

@@ -34,9 +34,9 @@ export default function EmailToolbar({
   const tools = useReplyTools({ conversationId, text });
   const attachTiles = [...listFileSourceTiles(t, onPickFiles), ...tools.tiles];
 
-  function openAttachSheet() {
+  function showSheet(sheetName) {
     editorRef.current.dismissKeyboard();
-    setOpenSheet('attach');
+    setOpenSheet(sheetName);
   }
 
   return (
@@ -52,9 +52,9 @@ export default function EmailToolbar({
           onPress={() => editorRef.current.toggleFormat(format)}
         />
       ))}
-      <IconButton icon="link-outline" label={t('email.addLink')} onPress={() => setOpenSheet('link')} />
+      <IconButton icon="link-outline" label={t('email.addLink')} onPress={() => showSheet('link')} />
       <View style={styles.spacer} />
-      <IconButton icon="attach" label={t('attachments.attach')} onPress={openAttachSheet} />
+      <IconButton icon="attach" label={t('attachments.attach')} onPress={() => showSheet('attach')} />
       {openSheet === 'link' && (
         <LinkSheet onInsert={(link) => editorRef.current.insertLink(link)} onClose={closeSheet} />
       )}
