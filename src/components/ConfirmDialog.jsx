@@ -7,7 +7,7 @@ import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
 
-/** Asks before a destructive action. It is open while it is mounted. */
+/** Asks before a destructive action. It is open while it is mounted. An action that `isPending` cannot be cancelled. */
 export default function ConfirmDialog({
   icon,
   title,
@@ -22,7 +22,13 @@ export default function ConfirmDialog({
   const { colors } = useTheme();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={() => !isPending && onCancel()}
+    >
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View role="alertdialog" aria-label={title} style={[styles.dialog, { backgroundColor: colors.card }]}>
           <IconTile icon={icon} tone="danger" size={56} radius={RADII.pill} />
@@ -38,7 +44,13 @@ export default function ConfirmDialog({
             </AppText>
           )}
           <View style={styles.buttons}>
-            <Button label={t('common.cancel')} variant="neutral" style={styles.button} onPress={onCancel} />
+            <Button
+              label={t('common.cancel')}
+              variant="neutral"
+              isDisabled={isPending}
+              style={styles.button}
+              onPress={onCancel}
+            />
             <Button
               label={confirmLabel}
               variant="danger"

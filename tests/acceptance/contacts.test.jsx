@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createWorkspace } from '../support/app/devBackend';
+import { holdNextRequest } from '../support/app/network';
 import { launchSignedIn } from '../support/app/phone';
 import { fillField, pressControl } from '../support/app/userActions';
 import { createContactFixture } from '../support/createContactFixture';
@@ -139,6 +140,17 @@ test('an admin deletes a contact', async () => {
   await pressControl('Delete');
 
   expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
+});
+
+test('a confirmed deletion cannot be cancelled', async () => {
+  await openContact({ memberName: 'admin' });
+  holdNextRequest('deleteContact');
+  await pressControl('More options');
+  await pressControl('Delete contact');
+
+  await pressControl('Delete');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled());
 });
 
 test("Message opens the contact's open conversation", async () => {

@@ -3,6 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { launchSoftphone } from '../support/app/launchSoftphone';
 import { fillField, pressControl } from '../support/app/userActions';
+import { waitUntil } from '../support/waitUntil';
 
 async function openWrapUp() {
   const fixture = await launchSoftphone();
@@ -41,6 +42,39 @@ test('a wrap-up saved offline is sent on reconnect', async () => {
   await phone.setOnline(true);
 
   expect(await waitForCall('ended')).toMatchObject({ outcomeCodeId: 'sale', note: 'Two towels' });
+});
+
+test('Save cannot be pressed again while the sheet closes', async () => {
+  const { phone } = await openWrapUp();
+
+  await saveOfflineWrapUp(phone);
+
+  await waitFor(() => expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(''));
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('sign-out is refused during a call', async () => {
+  const { answerCall } = await launchSoftphone();
+  await answerCall();
+  await pressControl('Minimize call');
+
+  await pressControl('More', 'tab');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+
+  expect(await screen.findByText('End your current call first.')).toBeOnTheScreen();
+});
+
+test('the unsent record of a call schedules no warning', async () => {
+  const { agent, phone, answerCall } = await launchSoftphone();
+  await answerCall();
+  await phone.setOnline(false);
+  await pressControl('End');
+  await waitUntil(async () => (await phone.readOutboxEntries(agent)).length > 0);
+
+  await phone.setAppState('background');
+
+  expect(phone.adapters.systemNotifications.controls.listNotifications()).toEqual([]);
 });
 
 test('a wrap-up whose code was deactivated meanwhile is pending again, with its note', async () => {

@@ -1,8 +1,10 @@
 import { clearAuthentication, subscribeToUserId } from '../../services/firebase/authentication';
 import { callOperation } from '../../services/firebase/callOperation';
 import { reportError, reportUnlessRetryable } from '../../services/reportError';
+import { RequestError } from '../../services/RequestError';
 import { removeStoredSession } from '../../services/storage/storedSession';
 import { eraseUserRecords } from '../../services/storage/userStorage';
+import { selectIsInCall } from '../calls/callsSlice';
 import { selectIsOnline } from '../device/deviceSlice';
 import { selectUserId, sessionEnded } from './sessionSlice';
 
@@ -27,6 +29,9 @@ function endSession(endReason) {
 
 export function signOut() {
   return async (dispatch, getState, { keyValueStorage, attachmentFiles, pushGateway }) => {
+    if (selectIsInCall(getState())) {
+      throw new RequestError('call-in-progress');
+    }
     // Offline, the registration stays until the phone's next sign-in claims the device.
     if (selectIsOnline(getState())) {
       await pushGateway.unregister().catch(reportUnlessRetryable);

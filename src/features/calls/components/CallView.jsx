@@ -43,8 +43,13 @@ export default function CallView({ call, onMinimize, onOpenRoute }) {
   const { openTicket } = call;
   const subtitle = call.companyName || (call.contactName && formatPhoneNumber(call.number));
 
+  // Without a native view of its own, the root would pass touches through iOS's overlay to the screen beneath.
   return (
-    <View aria-modal style={[styles.view, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg }]}>
+    <View
+      aria-modal
+      collapsable={false}
+      style={[styles.view, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg }]}
+    >
       <Wallpaper />
       <View style={styles.header}>
         <View style={styles.headerSide}>

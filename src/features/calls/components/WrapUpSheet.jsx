@@ -35,6 +35,8 @@ function WrapUpForm({ call, onClose }) {
   const [outcomeCodeId, setOutcomeCodeId] = useState(null);
   const [callbackTime, setCallbackTime] = useState(null);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
+  // The form stays mounted while the sheet closes.
+  const [isSaved, setIsSaved] = useState(false);
   const hasOutcome = codes.some(({ id }) => id === outcomeCodeId);
 
   const save = useAsyncAction(async () => {
@@ -48,7 +50,8 @@ function WrapUpForm({ call, onClose }) {
       const title = t('wrapUp.callbackTitle', { name: getCallerName(t, call) });
       await dispatch(saveCallbackTask(call, { title, start: callbackTime, note: note.text.trim() }));
     }
-    note.setText('');
+    setIsSaved(true);
+    note.clearDraft();
     playSuccessHaptic();
     onClose();
   });
@@ -73,7 +76,7 @@ function WrapUpForm({ call, onClose }) {
         onNoteChange={note.setText}
       />
       <CallbackField value={callbackTime} onChange={setCallbackTime} />
-      <Button label={t('common.save')} isPending={save.isPending} onPress={save.runAction} />
+      <Button label={t('common.save')} isPending={save.isPending || isSaved} onPress={save.runAction} />
     </>
   );
 }

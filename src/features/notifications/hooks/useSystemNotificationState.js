@@ -13,6 +13,15 @@ const UNSENT_NOTIFICATION_ID = 'unsent-entries';
 // A send that is under way has this long to finish before the user is warned.
 const UNSENT_WARNING_DELAY_MS = 15000;
 
+// A call that is answered from the lock screen is recorded in the background, where Android pauses Firestore's timers.
+function isAutomaticCallRecord({ documentKey, fields }) {
+  return documentKey?.collectionPath === 'calls' && fields.status !== 'ended';
+}
+
+function selectShouldWarn(state) {
+  return !selectIsInForeground(state) && !selectOutboxEntries(state).every(isAutomaticCallRecord);
+}
+
 /** Keeps the push registration, the app's badge and the "not sent yet" warning current. */
 export function useSystemNotificationState() {
   const { t } = useTranslation();
@@ -20,7 +29,7 @@ export function useSystemNotificationState() {
   const { systemNotifications } = usePlatformAdapters();
   const isOnline = useSelector(selectIsOnline);
   const unreadCount = useUnreadConversationCount();
-  const shouldWarn = useSelector((state) => !selectIsInForeground(state) && selectOutboxEntries(state).length > 0);
+  const shouldWarn = useSelector(selectShouldWarn);
 
   useEffect(() => {
     systemNotifications.setChannelName(t('notifications.title')).catch(reportError);
