@@ -28,7 +28,7 @@ function getGroupFields(conversation, { groupId, customer }) {
 
 async function getCustomerFields(context, batch, lookup, { channelType, customer, at }) {
   const { conversation } = lookup;
-  if (!customer || isBeforeNumberChange(conversation, at)) {
+  if (!customer || isBeforeNumberChange(conversation, { at, customer })) {
     return {};
   }
   const link = await linkContact(context, batch, { channelType, customer, contactId: conversation?.contactId });

@@ -69,10 +69,10 @@ test("the next owner of a customer's former number gets another contact", async 
   expect(await readDocument(`contacts/${contactId}`)).toMatchObject({ phones: ['+905559998877'] });
 });
 
-describe('after a number change that names only the new business-scoped id', () => {
+describe('after a number change that replaces the business-scoped id', () => {
   const FORMER_IDS = { waId: '905551112233', userId: 'TR.1001' };
 
-  function deliverNotice({ channel }) {
+  function deliverIdNotice({ channel }) {
     const system = { type: 'user_changed_user_id', previous_user_id: FORMER_IDS.userId, user_id: 'TR.2002' };
     const value = { messages: [{ id: 'wamid.notice', type: 'system', system }] };
     return backend.fakeMeta.deliverWebhook(createWhatsappWebhook(channel, [value], 'messages'));
@@ -84,16 +84,21 @@ describe('after a number change that names only the new business-scoped id', () 
     return backend.fakeMeta.deliverWebhook(createWhatsappWebhook(channel, [value], 'user_id_update'));
   }
 
+  function deliverNumberNotice({ receiveMessage }) {
+    const content = { type: 'system', system: { type: 'user_changed_number', wa_id: '905559998877' } };
+    return receiveMessage({ ...FORMER_IDS, content, at: Date.now() - 5000 });
+  }
+
   async function changeNumber(deliverChange) {
     const workspace = await backend.createWorkspace();
-    const conversation = await workspace.createConversation(FORMER_IDS);
+    const conversation = await workspace.createConversation({ ...FORMER_IDS, at: Date.now() - 120000 });
     await deliverChange(workspace);
     await workspace.runPendingJobs();
     return { ...workspace, conversation };
   }
 
   test.each([
-    ['a system message', deliverNotice],
+    ['a system message', deliverIdNotice],
     ['a user id update', deliverUpdate],
   ])("in %s, the number's next owner gets another conversation", async (description, deliverChange) => {
     const { conversation, receiveMessage } = await changeNumber(deliverChange);
@@ -123,10 +128,14 @@ describe('after a number change that names only the new business-scoped id', () 
     expect((await readDocument(`conversations/${conversationId}`)).contactId).not.toBe(conversation.contactId);
   });
 
-  test('a second notice of the change keeps the new number', async () => {
-    const workspace = await changeNumber(deliverUpdate);
+  test.each([
+    ['an update and an id notice', deliverUpdate, deliverIdNotice],
+    ['a number notice and an id notice', deliverNumberNotice, deliverIdNotice],
+    ['an id notice and an earlier number notice', deliverIdNotice, deliverNumberNotice],
+  ])('%s leave the contact with the new number', async (description, deliverFirst, deliverSecond) => {
+    const workspace = await changeNumber(deliverFirst);
 
-    await deliverNotice(workspace);
+    await deliverSecond(workspace);
     await workspace.runPendingJobs();
 
     expect(await workspace.listDocuments('contacts')).toMatchObject([{ phones: ['+905559998877'] }]);

@@ -20,7 +20,7 @@ async function findEventConversation(context, { conversationId, groupId, custome
     return findConversationById(context, conversationId);
   }
   const lookup = await findConversationByKeys(context, groupId ? [groupId] : customer.externalIds);
-  return isBeforeNumberChange(lookup.conversation, at) ? { ...lookup, missingKeyRefs: [] } : lookup;
+  return isBeforeNumberChange(lookup.conversation, { at, customer }) ? { ...lookup, missingKeyRefs: [] } : lookup;
 }
 
 /** Stores a `message` event once, in one atomic commit, and returns `{ conversationId, messageId }`. */
