@@ -52,5 +52,11 @@ function convertHtmlToText(html) {
  */
 export function extractMailText({ text = '', html, textConversionError }) {
   const shouldConvertHtml = html && (textConversionError || text.trim() === '');
-  return shouldConvertHtml ? `${convertHtmlToText(html).trim()}\n\n${text.trim()}` : text;
+  if (!shouldConvertHtml) {
+    return text;
+  }
+  // mailparser leaves an empty line in `text` for each HTML part.
+  const isHtmlFirst = text.startsWith('\n');
+  const parts = [text.trim(), convertHtmlToText(html).trim()];
+  return (isHtmlFirst ? parts.reverse() : parts).join('\n\n');
 }
