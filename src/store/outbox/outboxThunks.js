@@ -84,12 +84,14 @@ export function removeOutboxEntry(entryId) {
   };
 }
 
-/** Resolves when the queue is empty. Rejects when offline, or when an entry needs the user's Retry or Discard. */
-export function waitUntilQueueEmpty(queueKey) {
+/** Resolves when the queue is empty. Rejects when offline, after `timeoutMs`, or when an entry needs Retry or Discard. */
+export function waitUntilQueueEmpty(queueKey, { timeoutMs = Infinity } = {}) {
   return async (dispatch, getState) => {
+    const deadline = Date.now() + timeoutMs;
     while (selectQueueEntries(getState(), queueKey).length > 0) {
       assertOnline(getState());
-      if (selectQueueEntries(getState(), queueKey).some(({ status }) => status !== 'pending')) {
+      const hasFailedEntry = selectQueueEntries(getState(), queueKey).some(({ status }) => status !== 'pending');
+      if (hasFailedEntry || Date.now() > deadline) {
         throw new RequestError('unsent-messages');
       }
       await new Promise((resolve) => setTimeout(resolve, QUEUE_POLL_INTERVAL_MS));

@@ -11,6 +11,9 @@ import { selectUserId } from '../session/sessionSlice';
 import { selectActiveUsers } from '../workspace/workspaceSelectors';
 import { selectDirectThread } from './teamChatSelectors';
 
+// The confirmation dialog blocks the app meanwhile, and an upload can take minutes.
+const LEAVE_TIMEOUT_MS = 15000;
+
 /** Resolves to the id of the thread with a teammate. Only the first one needs a connection. */
 export function openDirectThread(userId) {
   return async (dispatch, getState) =>
@@ -45,7 +48,7 @@ export function evictTeamThread(threadId) {
 
 export function leaveTeamGroup(threadId) {
   return async (dispatch) => {
-    await dispatch(waitUntilQueueEmpty(getTeamMessagesPath(threadId)));
+    await dispatch(waitUntilQueueEmpty(getTeamMessagesPath(threadId), { timeoutMs: LEAVE_TIMEOUT_MS }));
     await dispatch(runOperation('leaveTeamGroup', { threadId }));
     dispatch(evictTeamThread(threadId));
   };

@@ -13,7 +13,7 @@ export default function SignOutRow() {
   const dispatch = useDispatch();
   const unsentCount = useSelector((state) => selectOutboxEntries(state).length);
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOutAction = useAsyncAction(() => dispatch(signOut()), { isErrorInline: true });
+  const signOutAction = useAsyncAction(() => dispatch(signOut()).finally(() => setIsConfirming(false)));
 
   return (
     <>
@@ -27,7 +27,6 @@ export default function SignOutRow() {
           }
           confirmLabel={t('settings.signOutConfirm')}
           isPending={signOutAction.isPending}
-          errorText={signOutAction.errorText}
           onConfirm={signOutAction.runAction}
           onCancel={() => setIsConfirming(false)}
         />
