@@ -42,9 +42,13 @@ export async function runCommand(main) {
 }
 
 /** Runs a package's script, such as `expo/bin/cli`, and rejects unless it exits with 0. */
-export async function runNodeScript(scriptName, scriptArguments, { cwd = PROJECT_ROOT, env, addCleanup }) {
+export async function runNodeScript(
+  scriptName,
+  scriptArguments,
+  { cwd = PROJECT_ROOT, env, nodeFlags = [], addCleanup },
+) {
   const scriptPath = createRequire(import.meta.url).resolve(scriptName);
-  const child = spawn(process.execPath, [scriptPath, ...scriptArguments], {
+  const child = spawn(process.execPath, [...nodeFlags, scriptPath, ...scriptArguments], {
     cwd,
     stdio: 'inherit',
     env: { ...process.env, ...env },

@@ -9,6 +9,9 @@ Object.assign(globalThis, globalThis.nodeGlobals, { XMLHttpRequest: StreamingXml
 // instead of within it.
 Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' }, configurable: true });
 
+// React reads the clock for each component, and the preset's mock function would record every call.
+globalThis.performance.now = Date.now;
+
 // Hermes lacks these, so code that uses them must fail here too.
 ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].forEach((name) => delete Intl[name]);
 Object.defineProperty(globalThis, 'crypto', { value: undefined });
