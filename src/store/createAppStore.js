@@ -37,7 +37,7 @@ function reduceRootState(state, action) {
  * - `documentCache`: the SQLite copy of the loaded documents.
  * - `activeQueries`: the query definitions that have a listener.
  * - `staleDocuments`: the stored versions that have left a query on the server while they had their own listener.
- * - `sessionServices`: the signed-in user's `outbox`, and the state of the cache tasks.
+ * - `sessionServices`: the signed-in user's `outbox`, the `pendingVerification` and the state of the cache tasks.
  */
 export function createAppStore(platformAdapters) {
   const documentCache = createDocumentCache(platformAdapters.database, {

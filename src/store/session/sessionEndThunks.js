@@ -42,8 +42,7 @@ export function signOut() {
   };
 }
 
-/** Asks the server why access was denied, and ends the session when it is no longer valid. Never rejects. */
-export function verifySession() {
+function endSessionIfInvalid() {
   return async (dispatch, getState, { firebaseClient }) => {
     const { session } = getState();
     try {
@@ -55,6 +54,24 @@ export function verifySession() {
       // After a network failure, the next denied request verifies again.
       reportUnlessRetryable(error);
     }
+  };
+}
+
+/**
+ * Asks the server why access was denied, and ends the session when it is no longer valid. Never rejects.
+ * A revocation denies every listener at once, so concurrent calls share a request.
+ */
+export function verifySession() {
+  return async (dispatch, getState, { sessionServices }) => {
+    // The response to a request that has already started may predate this denial.
+    await sessionServices.pendingVerification;
+    if (selectUserId(getState()) === null) {
+      return;
+    }
+    sessionServices.pendingVerification ??= dispatch(endSessionIfInvalid()).finally(() => {
+      sessionServices.pendingVerification = null;
+    });
+    await sessionServices.pendingVerification;
   };
 }
 
