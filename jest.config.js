@@ -27,7 +27,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/limitStackTraces.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/selectWorkerBackend.js', '<rootDir>/tests/support/limitStackTraces.js'],
+  // No test sees another's calls, and the recorded arguments do not keep stopped apps in memory.
+  clearMocks: true,
 };
 
 // `.test.js` runs in Node; `.test.jsx` runs on both phone presets.
@@ -69,8 +71,9 @@ function createPhoneProject(displayName, { watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios', iosPreset), createPhoneProject('android', androidPreset)],
+  filter: '<rootDir>/tests/batches/omitBatchMembers.cjs',
   testTimeout: 240000,
-  // Two workers and the emulators fill two cores. With more, the Functions emulator keeps starting new processes.
+  // Two workers and their emulators fill two cores.
   maxWorkers: 2,
   workerIdleMemoryLimit: '2GB',
 };

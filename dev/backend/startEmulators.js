@@ -10,6 +10,14 @@ import { CommandError, findProgram, PROJECT_ROOT } from '../scripts/commands.js'
 
 const READY_TEXT = 'All emulators ready';
 const PROBLEM_PATTERN = /"severity":"(WARNING|ERROR)"|Error:/;
+const JAVA_OPTIONS = [
+  // The optimizing compiler costs more CPU than it saves in an emulator that runs for minutes.
+  '-XX:TieredStopAtLevel=1',
+  '-XX:+UseSerialGC',
+  // Huge pages make queries, which scan the heap, faster. Only Linux has the option.
+  '-XX:+IgnoreUnrecognizedVMOptions',
+  '-XX:+UseTransparentHugePages',
+];
 
 function createEmulatorConfig(ports, host) {
   return {
@@ -82,8 +90,7 @@ export async function startEmulators({ basePort, host, addCleanup }) {
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
-        // Java's optimizing compiler costs more CPU than it saves in an emulator that runs for minutes.
-        JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+        JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? JAVA_OPTIONS.join(' '),
       },
     },
   );

@@ -20,7 +20,9 @@ export function createFakePushGateway({ firestore, logger }) {
   return { send: sendPush };
 }
 
-export async function listRecordedPushes(firestore) {
-  const records = await firestore.collection(RECORD_COLLECTION).orderBy('sentAt').get();
+/** Without `workspaceId`, lists the pushes of every workspace. */
+export async function listRecordedPushes(firestore, workspaceId) {
+  const query = firestore.collection(RECORD_COLLECTION).orderBy('sentAt');
+  const records = await (workspaceId ? query.where('payload.workspaceId', '==', workspaceId) : query).get();
   return records.docs.map((record) => ({ userId: record.get('userId'), payload: record.get('payload') }));
 }

@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { findFreeBasePort } from '../backend/ports.js';
 import { startDevBackend } from '../backend/startDevBackend.js';
 import { runCommand, runNodeScript } from './commands.js';
@@ -9,13 +11,26 @@ const NODE_FLAGS = [
   '--max-semi-space-size=128',
   '--single-threaded-gc',
   '--no-flush-bytecode',
+  `--require=${fileURLToPath(new URL('useOrdinaryGlobals.cjs', import.meta.url))}`,
 ];
 
+// One for each Jest worker. For each query an emulator scans every document that its project ever had, and it runs one
+// trigger at a time.
+const BACKEND_COUNT = 2;
+
+async function startWorkerBackends(addCleanup) {
+  const basePorts = new Set();
+  while (basePorts.size < BACKEND_COUNT) {
+    basePorts.add(await findFreeBasePort());
+  }
+  await Promise.all([...basePorts].map((basePort) => startDevBackend({ basePort, shouldSeed: false, addCleanup })));
+  return [...basePorts];
+}
+
 await runCommand(async ({ addCleanup }) => {
-  const basePort = await findFreeBasePort();
-  await startDevBackend({ basePort, shouldSeed: false, addCleanup });
+  const basePorts = await startWorkerBackends(addCleanup);
   await runNodeScript('jest/bin/jest', process.argv.slice(2), {
-    env: { DOSTIKA_BASE_PORT: String(basePort) },
+    env: { DOSTIKA_WORKER_BASE_PORTS: basePorts.join(',') },
     nodeFlags: NODE_FLAGS,
     addCleanup,
   });

@@ -60,8 +60,7 @@ export async function createTestWorkspace(services, workspaceFields) {
     admin,
     channel,
     runPendingJobs: () => runPendingJobs(services, workspaceRef),
-    listPushes: async () =>
-      (await listRecordedPushes(services.firestore)).filter(({ payload }) => payload.workspaceId === workspaceRef.id),
+    listPushes: () => listRecordedPushes(services.firestore, workspaceRef.id),
     runOperationAs,
     readDocument,
     listDocuments,

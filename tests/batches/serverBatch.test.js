@@ -1,0 +1,5 @@
+import { listBatchMembers } from './listBatchMembers.cjs';
+
+describe.each(listBatchMembers(__filename))('%s', (memberPath) => {
+  jest.requireActual(memberPath);
+});
