@@ -39,20 +39,20 @@ export async function createWorkspace({ firestore }, { id = randomUUID(), ...fie
   return workspaceRef;
 }
 
-/** Creates a Firebase account that belongs to no workspace. */
-export async function createAccount({ auth }, { id = randomUUID(), email = `${id}@example.org` } = {}) {
-  await auth.createUser({ uid: id, email, password: TEST_PASSWORD });
+function buildAccount({ id = randomUUID(), email = `${id}@example.org` } = {}) {
   return { id, email, password: TEST_PASSWORD, totpSecret: null, role: null, workspaceId: null };
 }
 
-/** With `totpSecret: null` the member has not enrolled. */
-export async function createMember(
-  services,
-  workspaceRef,
-  { id, email, totpSecret = generateTotpSecret(), ...fields },
-) {
-  const { firestore, secretCipher } = services;
-  const account = await createAccount(services, { id, email });
+/** Creates a Firebase account that belongs to no workspace. */
+export async function createAccount({ importAccounts }, accountFields) {
+  const account = buildAccount(accountFields);
+  await importAccounts([account]);
+  return account;
+}
+
+function addMemberToBatch(batch, { firestore, secretCipher }, workspaceRef, memberFields) {
+  const { id, email, totpSecret = generateTotpSecret(), ...fields } = memberFields;
+  const account = buildAccount({ id, email });
   const user = {
     workspaceId: workspaceRef.id,
     name: 'Test Member',
@@ -67,7 +67,6 @@ export async function createMember(
     ...fields,
   };
 
-  const batch = firestore.batch();
   batch.create(getMembershipRef(firestore, account.id), { workspaceId: workspaceRef.id });
   batch.create(getUserRef(workspaceRef, account.id), encodeWithUpdatedAt(user));
   if (totpSecret !== null) {
@@ -77,8 +76,20 @@ export async function createMember(
       hasSavedRecoveryCodes: true,
     });
   }
-  await batch.commit();
   return { ...account, ...user, totpSecret };
+}
+
+/** Creates a member for each item of `memberFieldsList`. With `totpSecret: null` the member has not enrolled. */
+export async function createMembers(services, workspaceRef, memberFieldsList) {
+  const batch = services.firestore.batch();
+  const members = memberFieldsList.map((fields) => addMemberToBatch(batch, services, workspaceRef, fields));
+  await Promise.all([services.importAccounts(members), batch.commit()]);
+  return members;
+}
+
+export async function createMember(services, workspaceRef, memberFields) {
+  const [member] = await createMembers(services, workspaceRef, [memberFields]);
+  return member;
 }
 
 export async function createTeam(workspaceRef, { id = randomUUID(), name, members }) {

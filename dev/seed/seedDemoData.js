@@ -6,7 +6,7 @@ import {
   EMPTY_WORKSPACE_ADMIN,
 } from './demoAccounts.js';
 import { seedTemplates } from './demoTemplates.js';
-import { createAccount, createChannel, createMember, createTeam, createWorkspace } from './factories.js';
+import { createAccount, createChannel, createMember, createMembers, createTeam, createWorkspace } from './factories.js';
 import { runPendingJobs } from './inProcessCalls.js';
 import { MEDIA_CONVERSATIONS } from './mediaConversations.js';
 import { seedCalls } from './seedCalls.js';
@@ -26,9 +26,8 @@ function describeAccount({ id, email, password, totpSecret, role, workspaceId },
 
 async function seedShop({ urls, services, fakeMeta, language }) {
   const workspaceRef = await createWorkspace(services, { id: DEMO_WORKSPACE_ID, name: 'Kumsal Store' });
-  const members = await Promise.all(
-    DEMO_MEMBERS.map((member) => createMember(services, workspaceRef, { ...member, language })),
-  );
+  const memberFieldsList = DEMO_MEMBERS.map((member) => ({ ...member, language }));
+  const members = await createMembers(services, workspaceRef, memberFieldsList);
   const channels = await Promise.all(DEMO_CHANNELS.map((channel) => createChannel(services, workspaceRef, channel)));
   const membersById = Object.fromEntries(members.map((member) => [member.id, member]));
 

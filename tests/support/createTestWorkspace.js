@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { listRecordedPushes } from '../../dev/fakes/createFakePushGateway.js';
-import { createChannel, createMember, createWorkspace } from '../../dev/seed/factories.js';
+import { createChannel, createMembers, createWorkspace } from '../../dev/seed/factories.js';
 import { runOperationInProcess, runPendingJobs, storeWhatsappMessage } from '../../dev/seed/inProcessCalls.js';
 import { decodeSnapshot, getDocument } from '../../functions/src/database/documents.js';
 
@@ -12,13 +12,13 @@ export function createWaId() {
 /** Creates a workspace with one member of each role, a second agent and a WhatsApp channel. */
 export async function createTestWorkspace(services, workspaceFields) {
   const workspaceRef = await createWorkspace(services, workspaceFields);
-  const [agent, otherAgent, supervisor, admin, channel] = await Promise.all([
-    createMember(services, workspaceRef, { name: 'Ada Agent', extension: '1001' }),
-    createMember(services, workspaceRef, { name: 'Bora Agent', extension: '1002' }),
-    createMember(services, workspaceRef, { name: 'Sena Supervisor', role: 'supervisor', extension: '1003' }),
-    createMember(services, workspaceRef, { name: 'Derin Admin', role: 'admin', extension: '1004' }),
-    createChannel(services, workspaceRef),
+  const [agent, otherAgent, supervisor, admin] = await createMembers(services, workspaceRef, [
+    { name: 'Ada Agent', extension: '1001' },
+    { name: 'Bora Agent', extension: '1002' },
+    { name: 'Sena Supervisor', role: 'supervisor', extension: '1003' },
+    { name: 'Derin Admin', role: 'admin', extension: '1004' },
   ]);
+  const channel = await createChannel(services, workspaceRef);
 
   function runOperationAs(member, operationName, input) {
     return runOperationInProcess(services, member, operationName, input);

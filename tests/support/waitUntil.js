@@ -1,6 +1,6 @@
 // Only a failing test waits this long. On a busy machine the Functions emulator needs tens of seconds to start a process.
 export const WAIT_TIMEOUT_MS = 60000;
-const POLL_INTERVAL_MS = 25;
+const POLL_INTERVAL_MS = 100;
 
 /** Polls `getValue` and returns its first truthy result. */
 export async function waitUntil(getValue) {

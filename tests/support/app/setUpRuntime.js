@@ -1,3 +1,5 @@
+import './reduceRenderingCost';
+
 import { configure } from '@testing-library/react-native';
 
 import { WAIT_TIMEOUT_MS } from '../waitUntil';
