@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -13,7 +14,7 @@ import { CHANNEL_APPEARANCES } from '../../../theme/colors';
 import { SPACING } from '../../../theme/metrics';
 import TabCount from './TabCount';
 
-export default function InboxControls() {
+function InboxControls() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const view = useSelector(selectInboxView);
@@ -71,6 +72,8 @@ export default function InboxControls() {
     </>
   );
 }
+
+export default memo(InboxControls);
 
 const styles = StyleSheet.create({
   tabs: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FloatingButton from '../../../components/FloatingButton';
 
-export default function NewConversationButton() {
+function NewConversationButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -15,3 +16,5 @@ export default function NewConversationButton() {
     />
   );
 }
+
+export default memo(NewConversationButton);

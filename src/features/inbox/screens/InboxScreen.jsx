@@ -1,16 +1,12 @@
-import Logo from '../../../components/Logo';
 import NotificationsOffBanner from '../../../components/NotificationsOffBanner';
 import Screen from '../../../components/Screen';
-import ScreenHeader from '../../../components/ScreenHeader';
-import SearchButton from '../../../components/SearchButton';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import BulkActions from '../components/BulkActions';
-import CommentsButton from '../components/CommentsButton';
 import ConversationList from '../components/ConversationList';
 import FailedEntriesBanner from '../components/FailedEntriesBanner';
 import InboxControls from '../components/InboxControls';
+import InboxHeader from '../components/InboxHeader';
 import NewConversationButton from '../components/NewConversationButton';
-import NotificationBell from '../components/NotificationBell';
 import SelectionHeader from '../components/SelectionHeader';
 import { useInboxConversations } from '../hooks/useInboxConversations';
 import { useSelection } from '../hooks/useSelection';
@@ -23,21 +19,7 @@ export default function InboxScreen() {
 
   return (
     <Screen>
-      {isSelecting ? (
-        <SelectionHeader selection={selection} />
-      ) : (
-        <ScreenHeader
-          actions={
-            <>
-              <SearchButton />
-              <CommentsButton />
-              <NotificationBell />
-            </>
-          }
-        >
-          <Logo />
-        </ScreenHeader>
-      )}
+      {isSelecting ? <SelectionHeader selection={selection} /> : <InboxHeader />}
       <InboxControls />
       <NotificationsOffBanner {...notificationPermission} />
       <FailedEntriesBanner />
