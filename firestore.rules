@@ -9,12 +9,15 @@ service cloud.firestore {
       }
 
       // Custom token claims survive every refresh, so sessionVersion is compared with the user document.
+      function hasValidSession(user) {
+        return user.status == 'active' && user.sessionVersion == request.auth.token.sessionVersion;
+      }
+
       function isMember() {
         return request.auth != null
           && request.auth.token.firebase.sign_in_provider == 'custom'
           && request.auth.token.workspaceId == workspaceId
-          && getCurrentUser().status == 'active'
-          && getCurrentUser().sessionVersion == request.auth.token.sessionVersion;
+          && hasValidSession(getCurrentUser());
       }
 
       function isSupervisorOrAdmin() {
