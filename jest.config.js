@@ -30,6 +30,8 @@ const sharedOptions = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/selectWorkerBackend.js', '<rootDir>/tests/support/limitStackTraces.js'],
   // No test sees another's calls, and the recorded arguments do not keep stopped apps in memory.
   clearMocks: true,
+  // Reading a global is slow in Jest's sandbox, and React and the Firestore clients read these most.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
 };
 
 // `.test.js` runs in Node; `.test.jsx` runs on both phone presets.

@@ -1,5 +1,3 @@
-import { fileURLToPath } from 'node:url';
-
 import { findFreeBasePort } from '../backend/ports.js';
 import { startDevBackend } from '../backend/startDevBackend.js';
 import { runCommand, runNodeScript } from './commands.js';
@@ -11,7 +9,6 @@ const NODE_FLAGS = [
   '--max-semi-space-size=128',
   '--single-threaded-gc',
   '--no-flush-bytecode',
-  `--require=${fileURLToPath(new URL('useOrdinaryGlobals.cjs', import.meta.url))}`,
 ];
 
 // One for each Jest worker. For each query an emulator scans every document that its project ever had, and it runs one

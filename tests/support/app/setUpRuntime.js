@@ -1,5 +1,3 @@
-import './reduceRenderingCost';
-
 import { configure } from '@testing-library/react-native';
 
 import { WAIT_TIMEOUT_MS } from '../waitUntil';
