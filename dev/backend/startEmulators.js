@@ -90,6 +90,8 @@ export async function startEmulators({ basePort, host, addCleanup }) {
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
+        // Every function process compiles the same modules. Node 20 ignores this.
+        NODE_COMPILE_CACHE: path.join(PROJECT_ROOT, 'node_modules/.cache/node'),
         JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? JAVA_OPTIONS.join(' '),
       },
     },
