@@ -1,4 +1,7 @@
-/** Creates `accounts` in the Authentication emulator with one request. The Admin SDK sends two for each account. */
+/**
+ * Creates `accounts` in the Authentication emulator with one request. The Admin SDK's `createUser` sends two for each
+ * account, and its `importUsers` accepts no plain password.
+ */
 export async function importAccounts({ authUrl, projectId }, accounts) {
   const users = accounts.map(({ id, email, password }) => ({ localId: id, email, rawPassword: password }));
   const url = `${authUrl}/identitytoolkit.googleapis.com/v1/projects/${projectId}/accounts:batchCreate`;

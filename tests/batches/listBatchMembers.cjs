@@ -1,7 +1,7 @@
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
-// Jest loads and compiles every module again for each test file. A batch runs many files for the cost of one load.
+// For each test file, Jest evaluates every module again and V8 optimizes it again. A batch has that cost once.
 const MEMBER_DIRECTORIES = {
   'appBatch.test.jsx': '../acceptance',
   'serverBatch.test.js': '../../functions/src',
